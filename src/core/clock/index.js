@@ -1,0 +1,3 @@
+export const clockReducer = (state = {}) => state
+export const clockSagas = []
+export const createClockServices = () => ({})

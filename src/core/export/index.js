@@ -1,0 +1,2 @@
+export const exportReducer = (state = {}) => state
+export const exportSagas = []

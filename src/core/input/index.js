@@ -1,0 +1,3 @@
+export const inputReducer = (state = {}) => state
+export const inputSagas = []
+export const createInputServices = () => ({})

@@ -1,0 +1,3 @@
+export const mixerReducer = (state = {}) => state
+export const mixerSagas = []
+export const createMixerServices = () => ({})

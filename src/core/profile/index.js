@@ -1,0 +1,2 @@
+export const profileReducer = (state = {}) => state
+export const profileSagas = []

@@ -1,0 +1,2 @@
+export const recordingReducer = (state = {}) => state
+export const recordingSagas = []

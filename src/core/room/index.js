@@ -1,0 +1,3 @@
+export const roomReducer = (state = {}) => state
+export const roomSagas = []
+export const createRoomServices = () => ({})

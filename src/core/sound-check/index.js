@@ -1,0 +1,3 @@
+export const soundCheckReducer = (state = {}) => state
+export const soundCheckSagas = []
+export const createSoundCheckServices = () => ({})

@@ -1,0 +1,3 @@
+export const takesReducer = (state = {}) => state
+export const takesSagas = []
+export const createTakesServices = () => ({})

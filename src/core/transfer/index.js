@@ -1,0 +1,2 @@
+export const transferReducer = (state = {}) => state
+export const transferSagas = []

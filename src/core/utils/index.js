@@ -1,0 +1,5 @@
+export { SAMPLE_RATE, framesToMs, msToFrames } from './frames.js'
+export { fromByteString, toByteString } from './byte-string.js'
+export { createEmitter } from './emitter.js'
+export { createQueue } from './queue.js'
+export { getDevice, getServices, listen, sleep, until, watch } from './effects.js'
