@@ -1,0 +1,36 @@
+import { View } from 'react-native'
+import { makeStyles, space } from '#styles'
+import { Button } from '#views/components/button'
+import { Icon } from '#views/components/icon'
+import { Text } from '#views/components/text'
+import { useAnnouncement } from '#views/hooks'
+
+/** A full-width strip that stays while something is amiss. `tone` is 'bad' or 'quiet'; `steps` is `[{ label, onPress }]`. */
+export function Banner ({ text, detail, tone = 'bad', icon = tone === 'bad' ? 'error-outline' : 'info-outline', steps = [] }) {
+  const styles = useStyles()
+  useAnnouncement(text)
+  return (
+    <View role='alert' style={[styles.banner, styles[tone], steps.length > 0 && styles.withSteps]}>
+      <Icon name={icon} size={22} tone={tone === 'bad' ? 'badInk' : 'quiet'} />
+      <View style={styles.words}>
+        <Text kind='strong'>{text}</Text>
+        {detail && <Text kind='small' tone='quiet'>{detail}</Text>}
+        {steps.length > 0 && (
+          <View style={styles.steps}>
+            {steps.map(({ label, onPress }) => <Button key={label} kind='link' label={label} onPress={onPress} style={styles.step} />)}
+          </View>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = makeStyles(theme => ({
+  banner: { flexDirection: 'row', gap: space.m, paddingHorizontal: space.l, paddingVertical: space.m },
+  bad: { backgroundColor: theme.active },
+  quiet: { backgroundColor: theme.head, borderBottomWidth: 1, borderColor: theme.hairline },
+  withSteps: { paddingBottom: 0 },
+  words: { flex: 1, gap: 2 },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.m - 1 },
+  step: { maxWidth: '100%' }
+}))

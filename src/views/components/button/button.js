@@ -1,0 +1,54 @@
+import { Pressable } from 'react-native'
+import { makeStyles, space } from '#styles'
+import { Icon } from '#views/components/icon'
+import { Text } from '#views/components/text'
+
+const TONES = { main: 'onInk', danger: 'onInk', plain: 'text', link: 'accentInk' }
+
+/** `kind`: 'main' and 'danger' are filled, 'plain' is outlined, and 'link' is bare. */
+export function Button ({ label, icon, kind = 'plain', disabled = false, style, ...props }) {
+  const styles = useStyles()
+  const tone = disabled ? 'quiet' : TONES[kind]
+  const isFilled = TONES[kind] === 'onInk'
+  return (
+    <Pressable
+      role='button'
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.button,
+        styles[kind],
+        disabled && kind !== 'link' && styles.disabled,
+        pressed && (isFilled ? styles.faded : styles.shaded),
+        style
+      ]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <Text kind='strong' tone={tone} style={styles.label}>{label}</Text>
+    </Pressable>
+  )
+}
+
+const useStyles = makeStyles(theme => ({
+  button: {
+    minHeight: space.target,
+    minWidth: space.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderRadius: space.corner,
+    borderWidth: 1,
+    borderColor: 'transparent'
+  },
+  main: { backgroundColor: theme.accentInk },
+  danger: { backgroundColor: theme.badInk },
+  plain: { borderColor: theme.outline },
+  link: { paddingHorizontal: space.m },
+  disabled: { backgroundColor: theme.hairline, borderColor: 'transparent' },
+  faded: { opacity: 0.75 },
+  shaded: { backgroundColor: theme.pressed },
+  label: { flexShrink: 1, textAlign: 'center' }
+}))

@@ -1,0 +1,1 @@
+export { Heading } from './heading.js'

@@ -1,0 +1,1 @@
+export { Pill } from './pill.js'

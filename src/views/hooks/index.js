@@ -1,0 +1,5 @@
+export { AppContext, useDevice, useServices } from './app-context.js'
+export { useFrameState, useFrameValue } from './frames.js'
+export { useAnnouncement } from './use-announcement.js'
+export { useBackButton } from './use-back-button.js'
+export { useLargeText } from './use-large-text.js'
