@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#1B1C1D</color>
+</resources>
