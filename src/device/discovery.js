@@ -1,0 +1,88 @@
+import { isUsableAddress } from './network.js'
+
+const SERVICE = ['syncedband', 'tcp', 'local.']
+
+// A scan can fail without a word, so it is started afresh for as long as anyone looks.
+const RESCAN_MS = 3000
+
+/** Bonjour, on react-native-zeroconf. A scan reports each service again every few seconds. */
+export function createDiscovery (Zeroconf, { app, clock, network, random }) {
+  const zeroconf = new Zeroconf()
+  const scanners = new Set()
+  const withdrawn = new Set()
+  let stopRescanning
+
+  // Android can unpublish only a service that it has confirmed. Names are random, so no system renames one.
+  const confirmed = new Set()
+  zeroconf.on('published', ({ name }) => {
+    if (withdrawn.delete(name)) zeroconf.unpublishService(name)
+    else confirmed.add(name)
+  })
+
+  function announce (port, txt) {
+    const name = random.uuid()
+    zeroconf.publishService(...SERVICE, name, port, txt)
+    return {
+      name,
+      withdraw () {
+        if (confirmed.delete(name)) zeroconf.unpublishService(name)
+        else withdrawn.add(name)
+      }
+    }
+  }
+
+  /** The library has one scan, which every caller shares. Starting it again reports everything anew. */
+  function listen (event, listener) {
+    const scan = () => zeroconf.scan(...SERVICE)
+    if (scanners.size === 0) stopRescanning = clock.every(RESCAN_MS, scan)
+    scanners.add(listener)
+    zeroconf.on(event, listener)
+    scan()
+    return () => {
+      if (!scanners.delete(listener)) return
+      zeroconf.removeListener(event, listener)
+      if (scanners.size > 0) return
+      stopRescanning()
+      zeroconf.stop()
+    }
+  }
+
+  function publish ({ id, port }) {
+    let service
+    let isWanted = true
+
+    async function renew () {
+      // Android resolves a single address, often an IPv6 one, so the record carries the IPv4 address too.
+      const { address } = await network.read()
+      if (!isWanted) return
+      service?.withdraw()
+      service = announce(port, address ? { id, address } : { id })
+    }
+
+    const stops = [network.onChange(renew), app.onForeground(renew)]
+    renew()
+    return () => {
+      if (!isWanted) return
+      isWanted = false
+      for (const stop of stops) stop()
+      service?.withdraw()
+    }
+  }
+
+  const scan = onFound => listen('resolved', ({ addresses = [], port, txt }) => {
+    const address = [...addresses, txt?.address].find(isUsableAddress)
+    if (address && txt?.id) onFound({ id: txt.id, address, port })
+  })
+
+  /** Publishes a service with no id, and calls back if this phone can see it. Returns the function that stops. */
+  function lookForSelf (onSeen) {
+    const service = announce(9, {})
+    const stopScan = listen('found', name => { if (name === service.name) onSeen() })
+    return () => {
+      stopScan()
+      service.withdraw()
+    }
+  }
+
+  return { publish, scan, lookForSelf }
+}
