@@ -9,10 +9,13 @@ import { FORMATS, profileActions } from './slice.js'
 const KEY = 'profile'
 const VERSION = 1
 
+const storedId = v.fallback(v.nullable(v.pipe(v.string(), v.uuid())), null)
+
 // Each field falls back alone, so that one bad value does not cost the phone its identity.
 const storedSchema = v.object({
   displayName: v.fallback(v.nullable(displayNameSchema), null),
-  deviceId: v.fallback(v.nullable(v.pipe(v.string(), v.uuid())), null),
+  deviceId: storedId,
+  deviceKey: storedId,
   defaultFormat: v.fallback(v.picklist(FORMATS), FORMATS[0]),
   keepTrack: v.fallback(v.boolean(), false)
 })
@@ -21,7 +24,7 @@ function * load () {
   const { storage, random } = yield getDevice()
   const record = yield storage.get(KEY).catch(() => null)
   const stored = v.parse(storedSchema, { ...record })
-  yield put(profileActions.profileLoaded({ ...stored, deviceId: stored.deviceId ?? random.uuid() }))
+  yield put(profileActions.profileLoaded({ ...stored, deviceId: stored.deviceId ?? random.uuid(), deviceKey: stored.deviceKey ?? random.uuid() }))
 }
 
 function * save ({ loaded, ...fields }) {
@@ -33,7 +36,7 @@ function * save ({ loaded, ...fields }) {
   }
 }
 
-/** The id is first stored along with the name, and no room can be entered without a name. */
+/** The id and key are first stored along with the name, and no room can be entered without a name. */
 function * keepProfile () {
   if (!(yield select(getProfile)).loaded) yield call(load)
   let saved = yield select(getProfile)

@@ -1,3 +1,9 @@
-export const roomReducer = (state = {}) => state
-export const roomSagas = []
-export const createRoomServices = () => ({})
+export { roomActions, roomReducer } from './slice.js'
+export { getNetwork, getRoom } from './selectors.js'
+export { roomSagas } from './sagas.js'
+export { createRoomServices } from './services.js'
+
+// For the relay.
+export * as rules from './rules.js'
+export { randomCode } from './create-attempt.js'
+export { parseJson, read, requestSchema } from './messages.js'

@@ -1,0 +1,6 @@
+export { addressOf, toEndpoint } from './addresses.js'
+export { createDialler } from './dialler.js'
+export { createLinks } from './peers.js'
+export { sign } from './proofs.js'
+export { createRateLimit } from './rate-limit.js'
+export { PROTOCOL, createStation } from './station.js'

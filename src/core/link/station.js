@@ -1,0 +1,115 @@
+import * as v from 'valibot'
+import { createEmitter } from '#core/utils'
+import { USUAL_PORT, checkEndpoint, fingerprintOf, toEndpoint } from './addresses.js'
+import { createChannel } from './channel.js'
+import { sign } from './proofs.js'
+
+export const PROTOCOL = 1
+
+const DIAL_TIMEOUT_MS = 2000
+const STRANGERS_PER_ADDRESS = 8
+const MAX_STRANGERS = 64
+
+const word = v.pipe(v.string(), v.maxLength(64))
+const helloSchema = v.object({ nonce: word, tag: word, hosting: v.nullable(v.pipe(v.string(), v.uuid())), hostAddress: v.nullable(word) })
+
+/**
+ * Another phone, after both have said hello.
+ * @typedef {object} Meeting
+ * @property {object} channel
+ * @property {string | null} endpoint what was dialled, or null if the other phone dialled
+ * @property {string | null} hosting the session that it hosts
+ * @property {string | null} hostAddress where its own host is, if it is a member
+ * @property {string} ownNonce
+ * @property {string} theirNonce
+ * @property {(deviceId: string) => boolean} isDevice recognises a known phone; a stranger learns no lasting id
+ */
+
+/**
+ * What this phone is doing on the network.
+ * @typedef {{ hosting?: string, hostAddress?: () => string, onMeeting: (meeting: Meeting) => void, onOtherProtocol?: () => void }} Role
+ */
+const BYSTANDER = { onMeeting: ({ channel }) => channel.close() }
+
+/** This phone's place on the local network: its one listener, its dialling, and the hello that both lead to. */
+export function createStation ({ clock, random, sockets }, getDeviceId) {
+  const moved = createEmitter()
+  const strangers = new Set()
+  let network = { kind: 'none', address: null, mask: null, gateway: null }
+  let role = BYSTANDER
+  let opening = null
+  let port = null
+
+  function greet (connection, endpoint) {
+    const channel = createChannel(connection, clock)
+    const ownNonce = random.uuid()
+    channel.handle({
+      onMessage (type, body) {
+        if (type === 'hello' && body?.protocol !== PROTOCOL) {
+          role.onOtherProtocol?.()
+          return channel.refuse('unsupported_protocol', { protocol: PROTOCOL })
+        }
+        const { success, output: hello } = v.safeParse(helloSchema, body)
+        if (type !== 'hello' || !success) return channel.refuse('bad_message')
+        const { hosting, hostAddress, nonce: theirNonce, tag } = hello
+        channel.handle({})
+        role.onMeeting({ channel, endpoint, hosting, hostAddress, ownNonce, theirNonce, isDevice: deviceId => tag === sign(deviceId, theirNonce) })
+      }
+    })
+    channel.send('hello', {
+      protocol: PROTOCOL, nonce: ownNonce, tag: sign(getDeviceId(), ownNonce), hosting: role.hosting ?? null, hostAddress: role.hostAddress?.() ?? null
+    })
+    return channel
+  }
+
+  function accept (connection) {
+    const fromThere = [...strangers].filter(({ remoteAddress }) => remoteAddress === connection.remoteAddress)
+    if (strangers.size >= MAX_STRANGERS || fromThere.length >= STRANGERS_PER_ADDRESS) return connection.close()
+    const channel = greet(connection, null)
+    strangers.add(channel)
+    channel.settled.then(() => strangers.delete(channel))
+  }
+
+  /** Resolves to whether this phone listens. The listener then stays, to tell a late member that its host has left. */
+  function open () {
+    opening ??= sockets.listen(USUAL_PORT, accept).catch(() => sockets.listen(0, accept)).then(listener => {
+      port = listener.port
+      moved.emit({ hasNewAddress: false })
+      return true
+    }, () => {
+      opening = null
+      return false
+    })
+    return opening
+  }
+
+  const lanAddress = () => port && toEndpoint(network.address, port)
+
+  /** Resolves when the call has failed or its handshake is over. */
+  async function dial (endpoint) {
+    const target = checkEndpoint(endpoint, network.address)
+    if (!target || endpoint === lanAddress()) return
+    const connection = await sockets.dial(target.address, target.port, DIAL_TIMEOUT_MS).catch(() => null)
+    if (connection) await greet(connection, endpoint).settled
+  }
+
+  function setNetwork (next) {
+    const before = network
+    network = next
+    if (before.address === next.address && before.gateway === next.gateway && before.mask === next.mask) return
+    moved.emit({ hasNewAddress: Boolean(before.address && next.address) && before.address !== next.address })
+  }
+
+  return {
+    open,
+    dial,
+    setNetwork,
+    /** `fn({ hasNewAddress })`, when the way to this phone has changed. A new address kills every connection. */
+    onMove: moved.on,
+    /** @param {Role | null} next */
+    setRole (next) { role = next ?? BYSTANDER },
+    port: () => port,
+    gatewayEndpoint: () => toEndpoint(network.gateway),
+    whereabouts: () => ({ lanAddress: lanAddress(), networkFingerprint: fingerprintOf(network) })
+  }
+}

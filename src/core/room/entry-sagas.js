@@ -1,0 +1,79 @@
+import { call, put, select, takeLatest } from 'redux-saga/effects'
+import { checkCode, getProfile } from '#core/profile'
+import { getDevice, getServices, until } from '#core/utils'
+import { describeProblem } from './problems.js'
+import { getNetwork, getRoom } from './selectors.js'
+import { roomActions } from './slice.js'
+
+// Each step here returns the kind of problem that stops the phone getting in, or null.
+
+export function * noteNetwork (network) {
+  const { room } = yield getServices()
+  room.setNetwork(network)
+  yield put(roomActions.networkRead(network.kind))
+}
+
+const askMicrophone = async ({ permissions }) => await permissions.microphone() === 'granted' ? null : 'microphone_denied'
+const askLocalNetwork = async ({ permissions }) => await permissions.localNetwork() === 'granted' ? null : 'local_network_denied'
+
+function * checkPhone () {
+  const device = yield getDevice()
+  if (!(yield select(getProfile)).displayName) return 'no_name'
+  yield call(noteNetwork, yield device.network.read())
+  if (!(yield select(getNetwork)).usable) return 'no_wifi'
+  return yield askMicrophone(device)
+}
+
+function * askPermissions () {
+  const device = yield getDevice()
+  return (yield askMicrophone(device)) ?? (yield askLocalNetwork(device))
+}
+
+function * create ({ isLocal }) {
+  const device = yield getDevice()
+  const { room } = yield getServices()
+  yield put(roomActions.attemptBegan('creating'))
+  const problem = (yield call(checkPhone)) ?? (yield askLocalNetwork(device))
+  if (problem) return problem
+  if (!(yield room.listen())) return 'cannot_listen'
+  if (!isLocal && device.config.relayUrl) return yield room.create()
+  room.createLocally()
+  return null
+}
+
+function * join (text) {
+  const device = yield getDevice()
+  const { room } = yield getServices()
+  const { code } = checkCode(text)
+  if (!code) return 'bad_code'
+  yield put(roomActions.attemptBegan('joining'))
+  const problem = yield call(checkPhone)
+  if (problem) return problem
+  // iOS takes a second to answer this, so it runs beside the join, and matters only if that fails.
+  const refusal = askLocalNetwork(device)
+  // A member that cannot listen can still dial.
+  yield room.listen()
+  const failure = yield room.join(code)
+  return failure && ((yield refusal) ?? failure)
+}
+
+const STEPS = {
+  [roomActions.createTapped.type]: () => call(create, { isLocal: false }),
+  [roomActions.localRoomChosen.type]: () => call(create, { isLocal: true }),
+  [roomActions.joinTapped.type]: () => call(askPermissions),
+  [roomActions.codeEntered.type]: text => call(join, text),
+  [roomActions.attemptCancelled.type]: () => null
+}
+
+/** A new attempt, or a cancel, ends the one before. */
+export function * enterRooms () {
+  const { room } = yield getServices()
+  yield takeLatest(Object.keys(STEPS), function * (action) {
+    yield until(state => getRoom(state).phase !== 'starting')
+    if ((yield select(getRoom)).phase === 'inside') return
+    room.cancel()
+    if (roomActions.joinTapped.match(action)) yield put(roomActions.attemptFailed(null))
+    const problem = yield STEPS[action.type](action.payload)
+    if (problem) yield put(roomActions.attemptFailed(describeProblem(problem, action)))
+  })
+}

@@ -1,0 +1,101 @@
+import { createCalls } from './host-calls.js'
+import { createDoor } from './host-door.js'
+import { linkSchemas, reportCommand } from './messages.js'
+import { FAILED_AFTER_MS, FIRST_REPORT, ROOM_LIFE_MS, changeSeat, expire, moveRoom, obey, seatOf, seatsOf, snapshotOf, tokenOf } from './rules.js'
+
+// Members may have seen later changes than were stored, so a relaunched host counts on from well beyond them.
+const RELAUNCH_SEQ_STEP = 1e6
+
+/** A stored room as it stands at launch: the same take and seats, with nobody in reach yet. */
+export function resumeRoom (room, dateMs) {
+  const members = room.members.map(row => row.deviceId === room.hostDeviceId ? { ...row, ...FIRST_REPORT } : { ...row, reachable: false })
+  return { ...room, members, seq: Math.max(room.seq + RELAUNCH_SEQ_STEP, dateMs) }
+}
+
+/**
+ * This phone as the room's authority. Every change goes to the members on the link, and to the relay, which
+ * passes it on by the second path.
+ * @returns {import('./services.js').Stay}
+ */
+export function createHost (phone, relay, { room, ageMs = 0 }, { onChange, onEnd }) {
+  const { device: { clock }, links, self, station } = phone
+  const openedAtMs = clock.nowMs() - ageMs
+  const heardAtMs = new Map(room.members.map(({ deviceId }) => [deviceId, clock.nowMs()]))
+  const calls = createCalls(phone, () => room)
+  const getAgeMs = () => clock.nowMs() - openedAtMs
+  const memberIds = () => seatsOf(room).slice(1).map(seat => seat.deviceId)
+
+  function setRoom (next, cause = { type: 'update_room' }) {
+    if (next === room) return
+    const before = memberIds()
+    room = next
+    const snapshot = snapshotOf(room)
+    for (const deviceId of before) {
+      if (seatOf(room, deviceId)) links.peers.send(deviceId, 'members', snapshot)
+      else links.peers.send(deviceId, 'removed', null)
+    }
+    relay.send({ ...cause, room })
+    // The relay has let an expired code go, and may give it to another room.
+    if (room.expired) relay.close()
+    if (room.state === 'closed') return end()
+    onChange()
+    for (const deviceId of before) if (!seatOf(room, deviceId)) links.drop(deviceId)
+  }
+
+  const command = message => setRoom(obey(room, self.deviceId, message).room ?? room, message)
+  const obeyMember = (deviceId, message) => setRoom(obey(room, deviceId, message).room ?? room)
+
+  function register () {
+    const { deviceId, displayName } = self
+    relay.enter('create_room', { deviceId, displayName, ...station.whereabouts(), sessionId: room.sessionId, token: tokenOf(room, deviceId), room, ageMs: getAgeMs() })
+  }
+
+  function onReply (reply) {
+    if (reply.type === 'knock') calls.onKnock(reply.lanAddress)
+    // A live link has brought the same command already, and perhaps a later one.
+    else if (reply.type === 'forwarded' && reply.from !== self.deviceId && !links.isLive(reply.from)) obeyMember(reply.from, reply.command)
+    else if (reply.type === 'error' && reply.code === 'expired') setRoom(expire(room))
+    else if (reply.type === 'error') relay.retryLater()
+  }
+
+  const stops = [
+    calls.stop,
+    links.onRedial(calls.hurry),
+    links.peers.on('command', linkSchemas.command, ({ from, body }) => obeyMember(from, body)),
+    links.onChange((deviceId, atMs) => {
+      heardAtMs.set(deviceId, atMs)
+      setRoom(changeSeat(room, deviceId, { reachable: links.isLive(deviceId) }))
+    }),
+    station.onMove(({ hasNewAddress }) => {
+      setRoom(moveRoom(room, station.whereabouts()))
+      if (hasNewAddress) links.dropAll()
+      if (!room.expired) relay.reconnect()
+      calls.hurry()
+    })
+  ]
+
+  function end () {
+    for (const stop of stops) stop()
+    onEnd('left')
+  }
+
+  return {
+    begin () {
+      station.setRole({ hosting: room.sessionId, onMeeting: createDoor(phone, { getRoom: () => room, setRoom }) })
+      room = moveRoom(room, station.whereabouts())
+      if (!room.expired) relay.follow({ onOpen: register, onReply })
+      onChange()
+    },
+    tick () {
+      if (getAgeMs() >= ROOM_LIFE_MS) setRoom(expire(room))
+      for (const { deviceId, reachable } of seatsOf(room)) {
+        if (!reachable && clock.nowMs() - heardAtMs.get(deviceId) >= FAILED_AFTER_MS) setRoom(changeSeat(room, deviceId, { status: 'failed' }))
+      }
+    },
+    command,
+    report: report => command(reportCommand(report)),
+    leave: () => command({ type: 'close' }),
+    view: () => ({ room: snapshotOf(room), isHost: true, hostReachable: true }),
+    record: () => ({ isHost: true, room, ageMs: getAgeMs() })
+  }
+}

@@ -1,0 +1,38 @@
+import { call, put, select, takeEvery } from 'redux-saga/effects'
+import { getProfile } from '#core/profile'
+import { getDevice, getServices, listen, until, watch } from '#core/utils'
+import { enterRooms, noteNetwork } from './entry-sagas.js'
+import { getReport, getRoom } from './selectors.js'
+import { roomActions } from './slice.js'
+
+function * followNetwork () {
+  const { network } = yield getDevice()
+  yield listen(network.onChange, noteNetwork)
+}
+
+function * resumeStay () {
+  const { network } = yield getDevice()
+  const { room } = yield getServices()
+  const seat = yield room.loadSeat()
+  const { displayName } = yield until(state => getProfile(state).loaded && getProfile(state))
+  if (seat?.isHotspot) yield put(roomActions.hotspotClaimed())
+  yield call(noteNetwork, yield network.read())
+  if ((yield select(getRoom)).phase !== 'starting') return
+  if (seat && displayName) room.resume(seat)
+  else yield put(roomActions.noSeatFound())
+}
+
+function * passOnEvents () {
+  const { permissions } = yield getDevice()
+  const { room } = yield getServices()
+  const on = (action, handle) => takeEvery(action, ({ payload }) => { handle(payload) })
+  yield on(roomActions.takeStarted, ({ id, startAtHostMs, memberIds }) => room.command({ type: 'start', takeId: id, startAtHostMs, memberIds }))
+  yield on(roomActions.takeStopped, ({ id, stopAtHostMs }) => room.command({ type: 'stop', takeId: id, stopAtHostMs }))
+  yield on(roomActions.gatheringEnded, () => room.command({ type: 'status', state: 'open' }))
+  yield on(roomActions.memberRemoved, deviceId => room.command({ type: 'remove', deviceId }))
+  yield on(roomActions.leaveConfirmed, room.leave)
+  yield on(roomActions.settingsTapped, () => permissions.openSettings())
+  yield watch(getReport, room.report)
+}
+
+export const roomSagas = [followNetwork, resumeStay, enterRooms, passOnEvents]

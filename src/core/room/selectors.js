@@ -1,0 +1,13 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+export const NO_WIFI = 'Connect to the same Wi-Fi as your band'
+
+export const getRoom = state => state.room.current
+export const getReport = state => state.room.report
+export const getIsHotspot = state => state.room.isHotspot
+
+/** A hotspot's owner cannot be told from a phone on mobile data, so it has to say so itself. */
+export const getNetwork = createSelector([state => state.room.networkKind, getIsHotspot], (kind, isHotspot) => {
+  const usable = kind === 'wifi' || (kind === 'cellular' && isHotspot)
+  return { usable, mayBeHotspot: kind === 'cellular' && !isHotspot, banner: usable || kind === null ? null : NO_WIFI }
+})

@@ -1,0 +1,120 @@
+import { createLinks, createStation, sign } from '#core/link'
+import { noticeActions } from '#core/notices'
+import { getProfile } from '#core/profile'
+import { attemptCreate, openLocalRoom } from './create-attempt.js'
+import { createHost, resumeRoom } from './host.js'
+import { attemptJoin } from './join-attempt.js'
+import { createMember } from './member.js'
+import { ENDINGS, describeProblem } from './problems.js'
+import { createRelayClient } from './relay-client.js'
+import { getIsHotspot } from './selectors.js'
+import { roomActions } from './slice.js'
+import { createSeatStore } from './stored-seat.js'
+
+const TICK_MS = 1000
+
+/**
+ * This phone's time in one room, as its host or as a member.
+ * @typedef {object} Stay
+ * @property {() => void} begin
+ * @property {() => void} tick
+ * @property {(report: object) => void} report
+ * @property {(command: object) => void} [command] the host's alone
+ * @property {() => void} leave
+ * @property {() => object} view for the store
+ * @property {() => object} record for storage
+ */
+
+/** The sockets' side of the room. A phone has one attempt to get in, or one stay, or neither. */
+export function createRoomServices ({ device, store }) {
+  const profile = () => getProfile(store.getState())
+  const links = createLinks(device)
+  const station = createStation(device, () => profile().deviceId)
+  const relay = createRelayClient(device)
+  const seats = createSeatStore(device)
+  let stay = null
+  let stopAttempt = null
+
+  function describePhone () {
+    const { deviceId, deviceKey, displayName } = profile()
+    // A token that can be made again needs no storing, and is the same however often a join is repeated.
+    return { device, links, station, self: { deviceId, displayName, tokenFor: sessionId => sign(deviceKey, sessionId) } }
+  }
+
+  const saveSeat = () => seats.save({ ...stay.record(), isHotspot: getIsHotspot(store.getState()) })
+
+  function beginStay (createStay, start) {
+    stopAttempt = null
+    const stopTicking = device.clock.every(TICK_MS, () => {
+      if (seats.isStale()) saveSeat()
+      stay.tick()
+    })
+    stay = createStay(describePhone(), relay, start, {
+      onChange () {
+        saveSeat()
+        store.dispatch(roomActions.roomChanged(stay.view()))
+      },
+      onEnd (reason) {
+        stay = null
+        stopTicking()
+        relay.close()
+        station.setRole(null)
+        seats.save(null)
+        links.dropAll()
+        if (ENDINGS[reason]) store.dispatch(noticeActions.noticeRaised({ text: ENDINGS[reason], tone: 'bad' }))
+        store.dispatch(roomActions.roomEnded({ reason }))
+      }
+    })
+    stay.begin()
+  }
+
+  function cancel () {
+    if (!stopAttempt) return
+    stopAttempt()
+    stopAttempt = null
+    relay.close()
+  }
+
+  /** Resolves to the kind of problem that ended the attempt, or to null once inside. */
+  const attempt = run => new Promise(resolve => {
+    const enterAs = createStay => start => {
+      beginStay(createStay, start)
+      resolve(null)
+    }
+    stopAttempt = run(enterAs, kind => {
+      cancel()
+      resolve(kind)
+    })
+  })
+
+  const create = () => attempt((enterAs, onFailed) => attemptCreate(describePhone(), relay, { onOpened: room => enterAs(createHost)({ room }), onFailed }))
+
+  const join = code => attempt((enterAs, onFailed) => attemptJoin(describePhone(), relay, code, {
+    onSeated: enterAs(createMember),
+    onHeld: kind => store.dispatch(roomActions.attemptHeld(describeProblem(kind))),
+    onFailed
+  }))
+
+  function resume ({ isHost, room, awayMs, ageMs, silentMs, hostAddress }) {
+    if (isHost) beginStay(createHost, { room: resumeRoom(room, device.clock.dateMs()), ageMs: ageMs + awayMs })
+    else beginStay(createMember, { room, hostAddress, silentMs: silentMs + awayMs })
+    station.open()
+  }
+
+  return {
+    peers: links.peers,
+    room: {
+      listen: station.open,
+      setNetwork: station.setNetwork,
+      loadSeat: seats.load,
+      resume,
+      create,
+      createLocally: () => beginStay(createHost, { room: openLocalRoom(describePhone()) }),
+      join,
+      cancel,
+      report: report => stay?.report(report),
+      command: command => stay?.command?.(command),
+      leave: () => stay?.leave()
+    }
+  }
+}
