@@ -49,11 +49,13 @@ function * join (text) {
   yield put(roomActions.attemptBegan('joining'))
   const problem = yield call(checkPhone)
   if (problem) return problem
-  // iOS takes a second to answer this, so it runs beside the join, and matters only if that fails.
-  const refusal = askLocalNetwork(device)
   // A member that cannot listen can still dial.
   yield room.listen()
-  const failure = yield room.join(code)
+  // iOS takes a second to answer about the local network, so that question runs beside the join.
+  const refusal = askLocalNetwork(device)
+  const outcome = room.join(code)
+  const failure = yield Promise.race([outcome, refusal.then(problem => problem ?? outcome)])
+  room.cancel()
   return failure && ((yield refusal) ?? failure)
 }
 
@@ -72,7 +74,6 @@ export function * enterRooms () {
     yield until(state => getRoom(state).phase !== 'starting')
     if ((yield select(getRoom)).phase === 'inside') return
     room.cancel()
-    if (roomActions.joinTapped.match(action)) yield put(roomActions.attemptFailed(null))
     const problem = yield STEPS[action.type](action.payload)
     if (problem) yield put(roomActions.attemptFailed(describeProblem(problem, action)))
   })

@@ -18,6 +18,10 @@ const OUTSIDE = {
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b)
 const isEntering = ({ current }) => !['starting', 'inside'].includes(current.phase)
 
+function backOutside (state) {
+  if (isEntering(state)) state.current = OUTSIDE
+}
+
 // The sagas act on these.
 const event = () => {}
 
@@ -27,7 +31,7 @@ export const { actions: roomActions, reducer: roomReducer } = createSlice({
   reducers: {
     createTapped: event,
     localRoomChosen: event,
-    joinTapped: event,
+    joinTapped: backOutside,
     codeEntered: event,
     settingsTapped: event,
     memberRemoved: event,
@@ -58,9 +62,7 @@ export const { actions: roomActions, reducer: roomReducer } = createSlice({
     attemptFailed (state, { payload: problem }) {
       if (isEntering(state)) state.current = { ...OUTSIDE, problem }
     },
-    attemptCancelled (state) {
-      if (isEntering(state)) state.current = OUTSIDE
-    },
+    attemptCancelled: backOutside,
     /** Whatever has not changed keeps its identity, so that `take` can be watched. */
     roomChanged ({ current }, { payload: { room, isHost, hostReachable } }) {
       const { code, sessionId, hostDeviceId, state, expired, members, take } = room
