@@ -1,0 +1,1 @@
+export const createOfflineContext = options => new globalThis.OfflineAudioContext(options)

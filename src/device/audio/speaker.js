@@ -1,0 +1,57 @@
+import { SAMPLE_RATE, framesToMs } from '#core/utils'
+
+// An interrupted output never reports the end of its sound.
+const END_OVERDUE_MS = 1000
+
+/** Plays short sounds through one output, which runs for as long as anyone needs it. */
+export function createSpeaker ({ audio, clock }) {
+  let output = null
+
+  /** Resolves to the running context and the function that lets go of it. */
+  async function keepRunning () {
+    output ??= { context: audio.createContext(), holders: 0 }
+    const held = output
+    held.holders++
+
+    async function release () {
+      if (--held.holders > 0) return
+      output = null
+      await held.context.close()
+    }
+
+    // An output that will not start plays nothing, which is no reason to fail the microphone that asked for it.
+    await held.context.resume().catch(() => {})
+    return { context: held.context, release }
+  }
+
+  function playOn (context, samples) {
+    const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE)
+    buffer.getChannelData(0).set(samples)
+    const source = context.createBufferSource()
+    source.buffer = buffer
+    source.connect(context.destination)
+    source.start()
+
+    return new Promise(resolve => {
+      const cancel = clock.after(framesToMs(samples.length) + END_OVERDUE_MS, () => {
+        source.stop()
+        resolve()
+      })
+      source.onEnded = () => {
+        cancel()
+        resolve()
+      }
+    })
+  }
+
+  async function play (samples) {
+    const { context, release } = await keepRunning()
+    try {
+      await playOn(context, samples)
+    } finally {
+      await release()
+    }
+  }
+
+  return { play, keepRunning }
+}
