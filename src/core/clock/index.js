@@ -1,3 +1,7 @@
-export const clockReducer = (state = {}) => state
-export const clockSagas = []
-export const createClockServices = () => ({})
+export { clockReducer } from './slice.js'
+export { getClockGate, getRoomKey } from './selectors.js'
+export { clockSagas } from './sagas.js'
+export { createClockServices } from './service.js'
+export { MAX_MARKS } from './evidence.js'
+export { timeMapSchema } from './time-map.js'
+export { fitTrackTiming } from './timing-file.js'

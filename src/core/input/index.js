@@ -1,3 +1,4 @@
-export const inputReducer = (state = {}) => state
-export const inputSagas = []
-export const createInputServices = () => ({})
+export { inputReducer } from './slice.js'
+export { getInput } from './selectors.js'
+export { inputSagas } from './sagas.js'
+export { createInputServices } from './service.js'

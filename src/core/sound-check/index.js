@@ -1,3 +1,5 @@
-export const soundCheckReducer = (state = {}) => state
-export const soundCheckSagas = []
-export const createSoundCheckServices = () => ({})
+export { soundCheckActions, soundCheckReducer } from './slice.js'
+export { soundCheckSagas } from './sagas.js'
+export { createSoundCheckServices } from './service.js'
+export { fitTrack, hearingsSchema, mergeHearings } from './hearings.js'
+export { solveLatencies } from './solve.js'

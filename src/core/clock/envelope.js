@@ -1,0 +1,110 @@
+// A message or a buffer can come late by any amount, but never early. So its delays, drawn against time, rest on a
+// straight floor, and the floor's slope is the rate between the two clocks.
+
+/**
+ * @typedef {{ xs: number[], ys: number[], sign: 1 | -1 }} Side One series of delays `ys` at rising times `xs`, in ms.
+ *   Its floor climbs at `sign` times the shared slope.
+ */
+
+const MAX_SLOPE = 0.002
+const HALVINGS = 22
+// How far the lowest few points lie apart says how sharp the floor is. Points further up than this many spreads have no say.
+const SPREAD_RANK = 6
+const SPREADS_HEARD = 4
+const MIN_SPREAD_MS = 0.002
+// What the points are worth against the prior, per spread: found by Monte-Carlo runs over several kinds of Wi-Fi.
+const EVIDENCE_PER_SPREAD = 12
+
+/** Finds where a falling function crosses zero. */
+function findSlope (gradientAt) {
+  let low = -MAX_SLOPE
+  let high = MAX_SLOPE
+  for (let step = 0; step < HALVINGS; step++) {
+    const middle = (low + high) / 2
+    if (gradientAt(middle) > 0) low = middle
+    else high = middle
+  }
+  return (low + high) / 2
+}
+
+function lowerHull ({ xs, ys, sign }) {
+  const hull = { xs: [], ys: [], sign }
+  let count = 0
+  for (let i = 0; i < xs.length; i++) {
+    const x = xs[i]
+    const y = ys[i]
+    while (count > 1 && (hull.ys[count - 1] - hull.ys[count - 2]) * (x - hull.xs[count - 2]) >=
+      (y - hull.ys[count - 2]) * (hull.xs[count - 1] - hull.xs[count - 2])) count--
+    hull.xs[count] = x
+    hull.ys[count++] = y
+  }
+  hull.xs.length = hull.ys.length = count
+  return hull
+}
+
+/** Each point's delay once the slope is taken out, as it would be at time `atX`. */
+function heightsOf ({ xs, ys, sign }, slope, atX) {
+  const heights = new Float64Array(xs.length)
+  const climb = sign * slope
+  for (let i = 0; i < xs.length; i++) heights[i] = ys[i] - climb * (xs[i] - atX)
+  return heights
+}
+
+const lowest = heights => Math.min.apply(null, heights)
+
+/** The floor under one side at time `atX`, for a given slope. */
+export const floorAt = (side, slope, atX) => lowest(heightsOf(side, slope, atX))
+
+/** How fast the sum of the floors at `middleX` rises with the slope, when each floor is a minimum made soft by `spread`. */
+function gradientOf (sides, slope, middleX, spread) {
+  let gradient = 0
+  for (const side of sides) {
+    const heights = heightsOf(side, slope, middleX)
+    const floor = lowest(heights)
+    let weights = 0
+    let moment = 0
+    for (let i = 0; i < heights.length; i++) {
+      const weight = Math.exp((floor - heights[i]) / spread)
+      weights += weight
+      moment += weight * (side.xs[i] - middleX)
+    }
+    gradient -= side.sign * moment / weights
+  }
+  return gradient
+}
+
+function spreadOf (heights) {
+  const sorted = heights.slice().sort()
+  return sorted[Math.min(SPREAD_RANK, sorted.length - 1)] - sorted[0]
+}
+
+function pointsUnder (side, heights, limit) {
+  const kept = { xs: [], ys: [], sign: side.sign }
+  for (let i = 0; i < heights.length; i++) {
+    if (heights[i] > limit) continue
+    kept.xs.push(side.xs[i])
+    kept.ys.push(side.ys[i])
+  }
+  return kept
+}
+
+/**
+ * The one slope that lifts all the floors highest. The exact answer rests on just three points, so it is only the
+ * first guess: letting every point near the floor have a say cuts the error by a third.
+ *
+ * @param {Side[]} sides
+ * @param {number} usualSlope how steep such slopes tend to be, which steadies the fit while the points span little time
+ */
+export function fitSlope (sides, usualSlope) {
+  const [{ xs }] = sides
+  const middleX = xs.reduce((sum, x) => sum + x, 0) / xs.length
+  const search = (points, spread) => findSlope(slope =>
+    gradientOf(points, slope, middleX, spread) - slope / usualSlope ** 2 * spread / EVIDENCE_PER_SPREAD)
+
+  const guess = search(sides.map(lowerHull), MIN_SPREAD_MS)
+  const heights = sides.map(side => heightsOf(side, guess, middleX))
+  const spread = Math.max(MIN_SPREAD_MS, heights.reduce((sum, each) => sum + spreadOf(each), 0) / sides.length)
+  return search(sides.map((side, i) => pointsUnder(side, heights[i], lowest(heights[i]) + SPREADS_HEARD * spread)), spread)
+}
+
+export const sliceSide = ({ xs, ys, sign }, from, to) => ({ xs: xs.slice(from, to), ys: ys.slice(from, to), sign })

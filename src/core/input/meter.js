@@ -1,0 +1,35 @@
+import { framesToMs } from '#core/utils'
+
+const CLIPPING_PEAK = 0.99
+const CLIPPING_HOLD_MS = 3000
+// -80 dBFS is under any live microphone's own noise, so a player who rests is not called silent.
+const SILENT_PEAK = 0.0001
+const SILENT_AFTER_MS = 2000
+const LEVEL_HALF_LIFE_MS = 100
+
+export function peakOf (samples) {
+  // The engine's own loops, several times faster than one in JS where there is no JIT.
+  const peak = Math.max(Math.max.apply(null, samples), -Math.min.apply(null, samples))
+  return peak > 0 ? Math.min(peak, 1) : 0
+}
+
+/** Follows the level and the health of a stream of buffers. It counts time in frames, so a stall changes nothing. */
+export function createMeter () {
+  let level = 0
+  let sinceClipMs = Infinity
+  let sinceSoundMs = 0
+
+  return {
+    add (peak, frames) {
+      const ms = framesToMs(frames)
+      level = Math.max(peak, level * 0.5 ** (ms / LEVEL_HALF_LIFE_MS))
+      sinceClipMs = peak >= CLIPPING_PEAK ? 0 : sinceClipMs + ms
+      sinceSoundMs = peak >= SILENT_PEAK ? 0 : sinceSoundMs + ms
+    },
+    level: () => level,
+    health () {
+      if (sinceSoundMs >= SILENT_AFTER_MS) return 'silent'
+      return sinceClipMs < CLIPPING_HOLD_MS ? 'clipping' : 'ok'
+    }
+  }
+}

@@ -1,0 +1,38 @@
+import * as v from 'valibot'
+import { MAX_MARKS, fitTrackTiming } from '#core/clock'
+
+/**
+ * @typedef {object} Hearing One call, as one phone heard it.
+ * @property {string} round
+ * @property {string} from the caller's device id
+ * @property {string} opening the listener's opening of its microphone, since each has its own latency
+ * @property {number} atHostMs the first arrival
+ * @property {number} leadMs how long before the strongest arrival that was
+ * @property {boolean} isClear the first arrival was the strongest, and well above the noise
+ */
+
+export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/))
+export const msSchema = v.pipe(v.number(), v.finite())
+
+export const hearingsSchema = v.pipe(
+  v.array(v.object({ round: idSchema, from: idSchema, opening: idSchema, atHostMs: msSchema, leadMs: msSchema, isClear: v.boolean() })),
+  v.maxLength(MAX_MARKS)
+)
+
+export const callOf = ({ round, from }) => `${round} ${from}`
+
+/** Each maps a device id to its hearings, oldest first. Where both know a call, the newer fit wins. */
+export function mergeHearings (older, newer) {
+  const merged = { ...older }
+  for (const [deviceId, hearings] of Object.entries(newer)) {
+    const known = new Set(hearings.map(callOf))
+    merged[deviceId] = [...(older[deviceId] ?? []).filter(hearing => !known.has(callOf(hearing))), ...hearings].slice(-MAX_MARKS)
+  }
+  return merged
+}
+
+/** A track's time map, and the calls that its phone heard, both by the fit over the whole take. Null if the file is of no use. */
+export function fitTrack (timingFile, frameCount) {
+  const fit = fitTrackTiming(timingFile, frameCount)
+  return fit && { timeMap: fit.timeMap, hearings: fit.marks.slice(-MAX_MARKS) }
+}

@@ -1,0 +1,66 @@
+import { call, put, select, takeEvery } from 'redux-saga/effects'
+import { getClockGate } from '#core/clock'
+import { getInput } from '#core/input'
+import { getRoom, roomActions } from '#core/room'
+import { createQueue, getDevice, getServices, listen, msToFrames, watch } from '#core/utils'
+import { HEARD, LISTEN, PLAY, PLAYED, REPORT, RESULT, RETRY } from './messages.js'
+import { soundCheckActions } from './slice.js'
+import { callSamples } from './sweep.js'
+
+/** The count of the microphone's opening while this phone can take part, or else null. */
+const getUsableOpening = state => getInput(state).isOpen && getClockGate(state) !== 'waiting' ? getInput(state).opening : null
+const getStatus = state => state.soundCheck.status
+
+/** Every phone's part, the host's included, for as long as it is in this room. */
+export function * takePart () {
+  const { clock, crashReports, random, speaker } = yield getDevice()
+  const { hostClock, peers, timing, soundCheck: { post, ear, recentAudio } } = yield getServices()
+  const { hostDeviceId } = yield select(getRoom)
+  const fromHost = (message, saga) => listen(emit => post.on(message, (body, from) => { if (from === hostDeviceId) emit(body) }), saga)
+  const inTurn = createQueue()
+  let opening = null
+  let listening = Promise.resolve()
+
+  const report = round => post.send(hostDeviceId, HEARD, { round, opening, hearings: timing.marks() })
+
+  function * play ({ round, byHostMs }) {
+    const playedIn = opening
+    const { state } = yield select(getRoom)
+    const wasLate = state === 'recording' || hostClock.toHostMs(clock.nowMs()) > byHostMs
+    let frame = null
+    if (playedIn && !wasLate) {
+      // A speaker that fails is the same as one that nobody hears.
+      speaker.play(callSamples()).catch(() => {})
+      frame = yield call(ear.findOwn, recentAudio.endFrame())
+    }
+    const atHostMs = frame !== null && opening === playedIn ? timing.fitFrames()(frame) : null
+    post.send(hostDeviceId, PLAYED, { round, wasLate, atHostMs })
+  }
+
+  async function hear ({ round, from, atHostMs }) {
+    const heardIn = opening
+    if (!heardIn) return
+    const nowFrame = recentAudio.endFrame()
+    const arrival = await ear.hear(nowFrame + msToFrames(atHostMs - timing.fitFrames()(nowFrame)))
+    if (!arrival || opening !== heardIn) return
+    timing.mark({ round, from, opening, leadMs: arrival.leadMs, isClear: arrival.isClear }, arrival.frame)
+  }
+
+  yield fromHost(PLAY, play)
+  yield takeEvery(soundCheckActions.retryTapped, () => post.send(hostDeviceId, RETRY, {}))
+  yield fromHost(LISTEN, heardCall => { listening = inTurn(() => hear(heardCall)).catch(crashReports.report) })
+  yield fromHost(REPORT, function * ({ round }) {
+    yield listening
+    report(round)
+  })
+  yield put(soundCheckActions.statusChanged('checking'))
+  yield fromHost(RESULT, function * ({ status }) {
+    if (status !== (yield select(getStatus))) yield put(soundCheckActions.statusChanged(status))
+  })
+  yield watch(getStatus, function * (status) { yield put(roomActions.selfReported({ soundCheck: status })) })
+  yield listen(peers.onConnect, deviceId => { if (deviceId === hostDeviceId) report(null) })
+  yield watch(getUsableOpening, count => {
+    opening = count === null ? null : random.uuid().slice(0, 8)
+    report(null)
+  })
+}

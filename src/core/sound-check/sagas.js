@@ -1,0 +1,16 @@
+import { fork, select } from 'redux-saga/effects'
+import { getRoomKey } from '#core/clock'
+import { getRoom } from '#core/room'
+import { watch } from '#core/utils'
+import { conduct } from './conductor.js'
+import { takePart } from './player.js'
+
+function * checkEachRoom () {
+  yield watch(getRoomKey, function * (roomKey) {
+    if (!roomKey) return
+    if ((yield select(getRoom)).isHost) yield fork(conduct)
+    yield fork(takePart)
+  })
+}
+
+export const soundCheckSagas = [checkEachRoom]

@@ -1,0 +1,20 @@
+import { createAction, createSlice } from '@reduxjs/toolkit'
+
+const slice = createSlice({
+  name: 'soundCheck',
+  initialState: { status: 'checking' },
+  reducers: {
+    /** @param {{ payload: 'checking' | 'checked' | 'clock_only' }} action */
+    statusChanged (state, { payload }) {
+      state.status = payload
+    }
+  }
+})
+
+export const soundCheckReducer = slice.reducer
+export const soundCheckActions = {
+  ...slice.actions,
+  retryTapped: createAction('soundCheck/retryTapped'),
+  /** On the host, once a round's hearings are in. */
+  roundFinished: createAction('soundCheck/roundFinished')
+}
