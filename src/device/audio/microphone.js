@@ -18,16 +18,18 @@ function assertSuccess (result) {
 export function createMicrophone (audioApi, { session, keepSpeakerRunning, asHandler, clock, os }) {
   const { AudioManager, AudioRecorder, RecordingNotificationManager } = audioApi
   const inTurn = createQueue()
+  const undoSteps = []
   let recorder = null
-  let undoSteps = []
+  let handlers = null // null while closed
   let hasAskedToNotify = false
 
-  async function startRecorder (onBuffer) {
-    const options = { sampleRate: SAMPLE_RATE, bufferLength: BUFFER_FRAMES[os], channelCount: 1 }
-    assertSuccess(recorder.onAudioReady(options, asHandler(({ buffer }) => {
-      const arrivedAtMs = clock.nowMs()
-      if (buffer) onBuffer(buffer.getChannelData(0), arrivedAtMs)
-    })))
+  const receive = asHandler(({ buffer }) => {
+    const arrivedAtMs = clock.nowMs()
+    if (buffer) handlers.onBuffer(buffer.getChannelData(0), arrivedAtMs)
+  })
+
+  async function startRecorder () {
+    assertSuccess(recorder.onAudioReady({ sampleRate: SAMPLE_RATE, bufferLength: BUFFER_FRAMES[os], channelCount: 1 }, receive))
     assertSuccess(await recorder.start())
   }
 
@@ -35,6 +37,13 @@ export function createMicrophone (audioApi, { session, keepSpeakerRunning, asHan
     // First, because stopping flushes a short buffer, whose arrival says nothing about the microphone's clock.
     recorder.clearOnAudioReady()
     await recorder.stop()
+  }
+
+  /** Keeps the session and the service, which neither system would grant again behind a locked screen. */
+  async function restart () {
+    await stopRecorder()
+    await session.claim('microphone')
+    await startRecorder()
   }
 
   /** Without the service behind this notification, a locked Android phone records silence. */
@@ -47,44 +56,39 @@ export function createMicrophone (audioApi, { session, keepSpeakerRunning, asHan
     AudioManager.requestNotificationPermissions().catch(() => {})
   }
 
-  /** Once its interruptions are observed, the library leaves iOS's engine stopped after a call. */
-  function restartAfterCall (opening, onBuffer) {
-    return inTurn(async () => {
-      if (undoSteps !== opening) return
-      await stopRecorder()
-      await session.claim('microphone')
-      await startRecorder(onBuffer)
-    }).catch(() => {}) // The caller sees that buffers stay away, and may open again.
+  function passInterruption (type) {
+    // Once its interruptions are observed, the library leaves iOS's engine stopped after a call.
+    // Should this fail, the caller sees that buffers stay away, and may open again.
+    if (os === 'ios' && type === 'ended') inTurn(() => handlers && restart()).catch(() => {})
+    handlers.onInterruption(type)
   }
 
-  async function start ({ onBuffer, onInterruption, onRouteChange }) {
-    const opening = undoSteps
-    opening.push(() => session.release('microphone'))
+  async function start () {
+    undoSteps.push(() => session.release('microphone'))
     await session.claim('microphone')
     if (os === 'android') await showNotification()
 
     // On iOS an output that starts restarts the engine, and would tear a gap in the input at every sweep.
-    opening.push((await keepSpeakerRunning()).release)
+    undoSteps.push((await keepSpeakerRunning()).release)
 
     recorder ??= new AudioRecorder()
-    opening.push(stopRecorder, session.onRouteChange(onRouteChange), session.onInterruption(type => {
-      if (os === 'ios' && type === 'ended') restartAfterCall(opening, onBuffer)
-      onInterruption(type)
-    }))
-    await startRecorder(onBuffer)
+    undoSteps.push(stopRecorder, session.onRouteChange(() => handlers.onRouteChange()), session.onInterruption(passInterruption))
+    await startRecorder()
   }
 
   async function undo () {
-    const steps = undoSteps.reverse()
-    undoSteps = []
     // A step that fails must not leave the microphone or its service running.
-    for (const step of steps) await Promise.resolve().then(step).catch(() => {})
+    for (const step of undoSteps.splice(0).reverse()) await Promise.resolve().then(step).catch(() => {})
+    handlers = null
   }
 
-  const open = handlers => inTurn(async () => {
-    await undo()
+  /** While it is open, opening again restarts the recorder. Even if that fails, it stays to be closed. */
+  const open = given => inTurn(async () => {
+    const wasOpen = handlers !== null
+    handlers = given
+    if (wasOpen) return restart()
     try {
-      await start(handlers)
+      await start()
     } catch (error) {
       await undo()
       throw error

@@ -24,7 +24,7 @@ export function createSpeaker ({ audio, clock }) {
     return { context: held.context, release }
   }
 
-  function playOn (context, samples) {
+  async function playOn (context, samples) {
     const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE)
     buffer.getChannelData(0).set(samples)
     const source = context.createBufferSource()
@@ -32,7 +32,7 @@ export function createSpeaker ({ audio, clock }) {
     source.connect(context.destination)
     source.start()
 
-    return new Promise(resolve => {
+    await new Promise(resolve => {
       const cancel = clock.after(framesToMs(samples.length) + END_OVERDUE_MS, () => {
         source.stop()
         resolve()
@@ -42,6 +42,8 @@ export function createSpeaker ({ audio, clock }) {
         resolve()
       }
     })
+    // The library keeps a handler, and through it the whole context, until it is taken away.
+    source.onEnded = null
   }
 
   async function play (samples) {
