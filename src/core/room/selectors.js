@@ -6,8 +6,9 @@ export const getRoom = state => state.room.current
 export const getReport = state => state.room.report
 export const getIsHotspot = state => state.room.isHotspot
 
-/** A hotspot's owner cannot be told from a phone on mobile data, so it has to say so itself. */
+/** A hotspot's owner cannot be told from a phone on mobile data, or in a basement from one with no network, so it has to say so itself. */
 export const getNetwork = createSelector([state => state.room.networkKind, getIsHotspot], (kind, isHotspot) => {
-  const usable = kind === 'wifi' || (kind === 'cellular' && isHotspot)
-  return { usable, mayBeHotspot: kind === 'cellular' && !isHotspot, banner: usable || kind === null ? null : NO_WIFI }
+  const usable = kind === 'wifi' || isHotspot
+  const lacksWifi = !usable && kind !== null
+  return { usable, mayBeHotspot: lacksWifi, banner: lacksWifi ? NO_WIFI : null }
 })
