@@ -21,14 +21,14 @@ export function createStage ({ scheduler, scenario, random, codec = 'aac' }) {
         launch = current
         running.add(current)
         process.onExit(() => {
-          running.delete(current)
-          current.shutDown()
+          if (running.delete(current)) current.shutDown()
         })
         return libraries
       },
       holdsAudio: () => running.has(launch) && launch.holdsAudio(),
       dropAudio: hardware.dropAudio,
       call: hardware.call,
+      ring: hardware.ring,
       setLocked: hardware.setLocked,
       connectHeadset: hardware.connectHeadset,
       setHears: hardware.setHears,

@@ -72,6 +72,13 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
     scheduler.after(ms, () => { if (--callCount === 0) calls.emit('ended') })
   }
 
+  /** A call that nobody answers. On Android it takes the audio focus and leaves the microphone. */
+  function ring (ms) {
+    if (os === 'ios') return call(ms)
+    calls.emit('began')
+    scheduler.after(ms, () => calls.emit('ended'))
+  }
+
   function connectHeadset () {
     hasHeadset = true
     restartInput()
@@ -88,6 +95,7 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
     restartInput,
     sound,
     call,
+    ring,
     connectHeadset,
     onCall: calls.on,
     onHeadset: headsets.on,

@@ -52,7 +52,7 @@ export function addResampled (target, sound, from, to) {
   return true
 }
 
-// The simulator's hottest loop. Written out, it runs about twice as fast as with a loop over the taps.
+// The simulator's hottest loop, so the taps are written out.
 function filter (target, x, h, start, step, gain) {
   for (let frame = 0; frame < target.length; frame++) {
     const position = start + frame * step

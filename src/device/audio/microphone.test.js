@@ -105,6 +105,14 @@ test('android: buffers go on through a call, as digital silence', async () => {
   assert.deepEqual(heard.events, ['began', 'ended'])
 })
 
+test('android: a ring is reported like a call, but the microphone goes on hearing', async () => {
+  const { rig, phone, heard } = await start('android')
+  phone.ring(1000)
+  await rig.run(1500)
+  assert.deepEqual(heard.events, ['began', 'ended'])
+  assert.ok(!heard.buffers.some(isSilent))
+})
+
 test('android: without the foreground service a locked phone records silence', async () => {
   const { rig, phone, next } = await start('android')
   await rig.finish(phone.audioApi.RecordingNotificationManager.hide())
