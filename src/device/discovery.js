@@ -2,11 +2,14 @@ import { isUsableAddress } from './network.js'
 
 const SERVICE = ['syncedband', 'tcp', 'local.']
 
-// A scan can fail without a word, so it is started afresh for as long as anyone looks.
-const RESCAN_MS = 3000
+// A scan can fail without a word, so it is started afresh while anyone looks: ever less often, since each start
+// makes an older Android resolve every service again, one at a time.
+const FIRST_RESCAN_MS = 1500
+const LONGEST_RESCAN_MS = 30000
+const DISCARD_PORT = 9
 
-/** Bonjour, on react-native-zeroconf. A scan reports each service again every few seconds. */
-export function createDiscovery (Zeroconf, { app, clock, network, random }) {
+/** Bonjour, on react-native-zeroconf. A scan may report a service many times. */
+export function createDiscovery (Zeroconf, { app, clock, network, os, random }) {
   const zeroconf = new Zeroconf()
   const scanners = new Set()
   const withdrawn = new Set()
@@ -31,13 +34,17 @@ export function createDiscovery (Zeroconf, { app, clock, network, random }) {
     }
   }
 
+  function restartScan (againAfterMs) {
+    stopRescanning?.()
+    stopRescanning = clock.after(againAfterMs, () => restartScan(Math.min(LONGEST_RESCAN_MS, 2 * againAfterMs)))
+    zeroconf.scan(...SERVICE)
+  }
+
   /** The library has one scan, which every caller shares. Starting it again reports everything anew. */
   function listen (event, listener) {
-    const scan = () => zeroconf.scan(...SERVICE)
-    if (scanners.size === 0) stopRescanning = clock.every(RESCAN_MS, scan)
     scanners.add(listener)
     zeroconf.on(event, listener)
-    scan()
+    restartScan(FIRST_RESCAN_MS)
     return () => {
       if (!scanners.delete(listener)) return
       zeroconf.removeListener(event, listener)
@@ -60,6 +67,8 @@ export function createDiscovery (Zeroconf, { app, clock, network, random }) {
     }
 
     const stops = [network.onChange(renew), app.onForeground(renew)]
+    // Android may filter out the others' queries unless the multicast lock is held, which only a scan does.
+    if (os === 'android') stops.push(listen('found', () => {}))
     renew()
     return () => {
       if (!isWanted) return
@@ -76,7 +85,7 @@ export function createDiscovery (Zeroconf, { app, clock, network, random }) {
 
   /** Publishes a service with no id, and calls back if this phone can see it. Returns the function that stops. */
   function lookForSelf (onSeen) {
-    const service = announce(9, {})
+    const service = announce(DISCARD_PORT, {})
     const stopScan = listen('found', name => { if (name === service.name) onSeen() })
     return () => {
       stopScan()

@@ -24,7 +24,7 @@ export function createDevice (libraries) {
   const app = createAppState(libraries)
   const files = createFiles(libraries.fs)
   const network = createNetwork(libraries, { app, clock })
-  const discovery = createDiscovery(libraries.Zeroconf, { app, clock, network, random })
+  const discovery = createDiscovery(libraries.Zeroconf, { app, clock, network, os, random })
 
   return {
     os,
@@ -41,7 +41,7 @@ export function createDevice (libraries) {
     webSocket: createWebSocket(libraries.WebSocket, { clock }),
     permissions: createPermissions(libraries, { app, clock, discovery, network }),
     clipboard: { read: () => libraries.Clipboard.getString() },
-    screen: createScreen(libraries.keepAwake),
+    screen: createScreen(libraries.keepAwake, { app }),
     haptics: createHaptics(libraries.HapticFeedback),
     share: createShare(libraries.Share, { files }),
     ...createAudioDevice(libraries, { clock, files, os })

@@ -1,0 +1,98 @@
+import { createApp } from '#core/app.js'
+import { createEmitter } from '#core/utils'
+import { createDevice } from '#device/index.js'
+import { createLibraries } from '../stand-ins/index.js'
+import { createDisk } from './disk.js'
+import { createDiskView } from './disk-view.js'
+import { createProcess } from './process.js'
+import { createScreen } from './screen.js'
+import { followSuspension } from './suspension.js'
+import { createSystemClock } from './system-clock.js'
+
+const CALL_MS = 10000
+
+/** A virtual phone: the shipped app over stand-ins, and the things that a person or bad luck can do to it. */
+export function createPhone ({ index, spec, scheduler, random, air, relay, sound, config, startDateMs, reportError }) {
+  const { name, os } = spec
+  const radio = air.radios[index]
+  const disk = createDisk()
+  const screen = createScreen(scheduler)
+  const systemClock = createSystemClock({ scheduler, random: random.fork('clock'), ppm: spec.clockPpm, startDateMs })
+  const granted = { microphone: true, localNetwork: true }
+  const appChanged = createEmitter()
+  const fileShared = createEmitter()
+  let process = null
+  let launches = 0
+
+  const signs = {
+    shared: [],
+    haptics: [],
+    prompts: [],
+    breadcrumbs: [],
+    isAwake: false,
+    settingsOpened: 0,
+    clipboard: '',
+    noteShared (file) {
+      signs.shared.push(file)
+      fileShared.emit(file)
+    }
+  }
+
+  function kill () {
+    if (!process?.isAlive()) return
+    process.exit()
+    signs.isAwake = false
+    appChanged.emit()
+  }
+
+  function launch () {
+    kill()
+    screen.unlock()
+    const chance = random.fork(`launch ${++launches}`)
+    const isGranted = kind => granted[kind]
+    const container = os === 'ios' ? `/var/mobile/Containers/${launches}` : '/data/user/0/app'
+    process = createProcess({ scheduler, random: chance.fork('thread'), reportError })
+    const parts = { scheduler, process, screen, systemClock, radio, sound, air, relay, disk, signs }
+    if (os === 'ios') followSuspension(parts)
+    phone.libraries = createLibraries({ ...parts, name, os, config, container, isGranted, random: chance })
+    phone.device = createDevice(phone.libraries)
+    phone.app = createApp(phone.device)
+    appChanged.emit()
+  }
+
+  screen.onChange(sound.setLocked)
+
+  // `app`, `device` and `libraries` are those of the latest launch.
+  const phone = Object.assign(signs, {
+    index,
+    name,
+    os,
+    kill,
+    launch,
+    disk: createDiskView(disk),
+    truth: Object.assign(sound.truth, { uptimeAt: systemClock.uptimeAt, roomMsAtUptime: systemClock.roomMsAt }),
+    state: () => phone.app.store.getState(),
+    dispatch: action => process.isAlive() && phone.app.store.dispatch(action),
+    isRunning: () => process.isAlive(),
+    isResponsive: () => process.isResponsive(),
+    onAppChange: appChanged.on,
+    onShare: fileShared.on,
+    address: radio.address,
+    isOnline: radio.isUp,
+    setWifi: radio.setOn,
+    moveTo: networkName => radio.join(air.networkNamed(networkName)),
+    changeAddress: () => radio.join(radio.network()),
+    lock: screen.lock,
+    unlock: screen.unlock,
+    isLocked: screen.isLocked,
+    stall: ms => process.stall(ms),
+    setDate: systemClock.shiftDate,
+    setFreeBytes: disk.setFreeBytes,
+    setPermission (kind, isGranted) { granted[kind] = isGranted },
+    call: (ms = CALL_MS) => sound.call(ms),
+    dropAudio: ms => sound.dropAudio(ms),
+    connectHeadset: () => sound.connectHeadset(),
+    setHears: samples => sound.setHears(samples)
+  })
+  return phone
+}

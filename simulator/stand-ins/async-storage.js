@@ -1,0 +1,31 @@
+import { createDiskQueue } from '../phone/disk-queue.js'
+
+const ANDROID_ROW_LIMIT = 2 * 2 ** 20
+
+/** async-storage 3, which is SQLite on both systems: each call is one transaction, stored whole or not at all. */
+export function createAsyncStorageStandIn (launch) {
+  const { disk, os } = launch
+  const enqueue = createDiskQueue(launch)
+
+  function get (key) {
+    const value = disk.records.get(key) ?? null
+    if (os === 'android' && value?.length > ANDROID_ROW_LIMIT) throw new Error('Row too big to fit into CursorWindow')
+    return value
+  }
+
+  const setMany = entries => enqueue(() => {
+    const values = Object.values(entries)
+    if (values.some(value => typeof value !== 'string')) throw new Error('A value must be a string')
+    if (values.join('').length > disk.freeBytes()) throw new Error('database or disk is full')
+    for (const [key, value] of Object.entries(entries)) disk.records.set(key, value)
+  })
+
+  return () => ({
+    setMany,
+    setItem: (key, value) => setMany({ [key]: value }),
+    getItem: key => enqueue(() => get(key)),
+    getMany: keys => enqueue(() => Object.fromEntries(keys.map(key => [key, get(key)]))),
+    removeMany: keys => enqueue(() => { for (const key of keys) disk.records.delete(key) }),
+    getAllKeys: () => enqueue(() => [...disk.records.keys()])
+  })
+}

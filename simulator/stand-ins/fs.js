@@ -1,0 +1,77 @@
+import { sha256 } from '@noble/hashes/sha2.js'
+import { bytesToHex } from '@noble/hashes/utils.js'
+import { DiskFullError } from '../phone/disk.js'
+import { createDiskQueue } from '../phone/disk-queue.js'
+import { fromBase64, toBase64 } from './base64.js'
+
+const absent = () => new Error('ENOENT: no such file or directory')
+
+/** @dr.pogodin/react-native-fs, in base64 only. */
+export function createFsStandIn (launch) {
+  const { container, disk, os } = launch
+  const enqueue = createDiskQueue(launch)
+  const isIos = os === 'ios'
+
+  /** A path from another launch is outside the container, as it is on iOS after an update. */
+  function inside (path) {
+    if (!path.startsWith(`${container}/`)) throw absent()
+    return path.slice(container.length).replace(/\/+$/, '')
+  }
+
+  function fileAt (path) {
+    const file = disk.file(inside(path))
+    if (!file) throw absent()
+    return file
+  }
+
+  function existing (path) {
+    if (!disk.exists(inside(path))) throw absent()
+    return inside(path)
+  }
+
+  function store (text, encoding, put) {
+    if (encoding !== 'base64') throw new Error('The stand-in for fs takes only base64')
+    const bytes = fromBase64(text)
+    const cut = fraction => put(bytes.subarray(0, Math.floor(bytes.length * fraction)))
+    return enqueue(() => put(bytes), { byteCount: bytes.length, cut })
+      .catch(error => { throw isIos && error instanceof DiskFullError ? absent() : error })
+  }
+
+  function read (path, length, position) {
+    const file = fileAt(path)
+    if (!isIos && length > 0 && position >= file.size()) throw new Error('length=-1')
+    return toBase64(file.read(position, isIos && length === 0 ? file.size() : length))
+  }
+
+  function moveFile (from, to) {
+    if (isIos && disk.exists(inside(to))) throw new Error('An item with the same name already exists.')
+    disk.move(existing(from), inside(to))
+  }
+
+  function hash (path) {
+    const digest = sha256.create()
+    for (const chunk of fileAt(path).chunks()) digest.update(chunk)
+    return bytesToHex(digest.digest())
+  }
+
+  const sizeOf = path => disk.file(path.slice(container.length))?.size() ?? 0
+
+  return {
+    DocumentDirectoryPath: `${container}/Documents`,
+    CachesDirectoryPath: `${container}/Caches`,
+    appendFile: (path, text, encoding) => store(text, encoding, bytes => disk.write(inside(path), bytes)),
+    writeFile: (path, text, encoding) => store(text, encoding, bytes => disk.replace(inside(path), bytes)),
+    write: (path, text, position, encoding) => store(text, encoding, bytes => {
+      disk.write(inside(path), bytes, isIos && !disk.exists(inside(path)) ? 0 : position)
+    }),
+    read: (path, length, position) => enqueue(() => read(path, length, position), { byteCount: length }),
+    hash: path => enqueue(() => hash(path), { byteCount: sizeOf(path) }),
+    exists: path => enqueue(() => path.startsWith(`${container}/`) && disk.exists(inside(path))),
+    stat: path => enqueue(() => ({ size: disk.file(existing(path))?.size() ?? 0 })),
+    readdir: path => enqueue(() => disk.list(existing(path)).reverse()), // No system promises an order.
+    mkdir: path => enqueue(() => disk.makeFolder(inside(path))),
+    unlink: path => enqueue(() => disk.remove(existing(path))),
+    moveFile: (from, to) => enqueue(() => moveFile(from, to)),
+    getFSInfo: () => enqueue(() => ({ freeSpace: disk.freeBytes() }))
+  }
+}

@@ -1,0 +1,143 @@
+import { Events } from './events.js'
+
+const SYSTEM_CONNECT_TIMEOUT_MS = 127000
+
+/** react-native-tcp-socket with this project's patch, in base64 only. */
+export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, isGranted }) {
+  const isIos = os === 'ios'
+  const ends = new Set()
+  const listeners = new Set()
+
+  /** The system resets a dead app's connections and frees its ports. */
+  function dropAll (reset) {
+    for (const end of [...ends]) reset(end)
+    for (const listener of listeners) listener.close()
+    listeners.clear()
+  }
+
+  process.onExit(() => dropAll(end => end.reset()))
+  process.onExit(radio.onSocketsReclaimed(() => dropAll(end => end.abort())))
+
+  class Socket extends Events {
+    destroyed = false
+    #end = null
+    #encoding
+    #isOver = false
+
+    attach (end) {
+      this.#end = end
+      this.remoteAddress = end.remoteAddress
+      ends.add(end)
+      end.onData = bytes => process.deliver(() => {
+        if (!this.#isOver) this.emit('data', this.#encoding === 'base64' ? btoa(bytes) : bytes)
+      })
+      end.onEnd = () => this.finish(isIos ? [] : [['end']])
+      end.onReset = () => this.fail('Connection reset')
+    }
+
+    fail (text) {
+      this.finish([['error', text]])
+    }
+
+    finish (events) {
+      this.#end?.close({ flush: false })
+      ends.delete(this.#end)
+      process.deliver(() => {
+        if (this.#isOver) return
+        this.#isOver = true
+        for (const [name, value] of events) this.emit(name, value)
+        this.emit('close')
+      })
+    }
+
+    setEncoding (encoding) {
+      this.#encoding = encoding
+    }
+
+    setNoDelay (isOn = true) {
+      if (this.#end) this.#end.hasNoDelay = isOn
+    }
+
+    write (text, encoding, onWritten) {
+      if (!this.#end || this.destroyed) throw new Error('Socket is closed.')
+      if (encoding !== 'base64') throw new Error('The stand-in for tcp-socket takes only base64')
+      if (text !== '' || !isIos) this.#end.send(atob(text), onWritten && (() => process.post(onWritten)))
+    }
+
+    end () {
+      this.#end?.close({ flush: isIos })
+      this.finish([])
+    }
+
+    destroy () {
+      if (!this.destroyed) this.finish([])
+      this.destroyed = true
+    }
+  }
+
+  function timeoutOf ({ connectTimeout }) {
+    if (connectTimeout === undefined) return SYSTEM_CONNECT_TIMEOUT_MS
+    return isIos ? Math.floor(connectTimeout / 1000) * 1000 : connectTimeout || SYSTEM_CONNECT_TIMEOUT_MS
+  }
+
+  function createConnection (options, onConnect) {
+    const socket = new Socket()
+    const namesWifi = options.interface === 'wifi'
+    if (!process.isAlive()) return socket
+    if (!radio.isUp() || !isGranted('localNetwork') || (namesWifi && radio.ownsHotspot())) {
+      socket.fail('Network is unreachable')
+      return socket
+    }
+
+    const goesByMobileData = !isIos && !namesWifi && !radio.ownsHotspot() && !radio.network().internet
+    const stopDialling = goesByMobileData
+      ? null
+      : air.dial(radio, options.host, options.port, end => {
+        stopWaiting()
+        if (!end) return socket.fail('Connection refused')
+        if (socket.destroyed || !process.isAlive()) return end.reset()
+        process.deliver(onConnect)
+        socket.attach(end)
+      })
+    const stopWaiting = scheduler.after(timeoutOf(options), () => {
+      stopDialling?.()
+      socket.fail('Connection timed out')
+    })
+    return socket
+  }
+
+  class Server extends Events {
+    listening = false
+    #listener = null
+
+    listen ({ port }, onListening) {
+      if (!process.isAlive()) return
+      this.#listener = radio.listen(port, end => {
+        // iOS lets a refused app accept connections; Android does not.
+        if (!isIos && !isGranted('localNetwork')) return end.reset()
+        const socket = new Socket()
+        process.deliver(() => this.emit('connection', socket))
+        socket.attach(end)
+      })
+      if (!this.#listener) return process.deliver(() => this.emit('error', 'Address already in use'))
+      listeners.add(this.#listener)
+      process.deliver(() => {
+        this.listening = true
+        onListening()
+      })
+    }
+
+    address () {
+      return { port: this.#listener?.port }
+    }
+
+    close () {
+      if (!this.listening && !isIos) process.reportError(new Error('A server was closed twice, which can crash Android'))
+      this.listening = false
+      this.#listener?.close()
+      listeners.delete(this.#listener)
+    }
+  }
+
+  return { createConnection, createServer: onConnection => new Server().on('connection', onConnection) }
+}
