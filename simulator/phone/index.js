@@ -90,6 +90,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     setFreeBytes: disk.setFreeBytes,
     setPermission (kind, isGranted) { granted[kind] = isGranted },
     call: (ms = CALL_MS) => sound.call(ms),
+    ring: sound.ring,
     dropAudio: ms => sound.dropAudio(ms),
     connectHeadset: () => sound.connectHeadset(),
     setHears: samples => sound.setHears(samples)

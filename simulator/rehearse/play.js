@@ -1,7 +1,8 @@
 import { getRoom } from '#core/room'
-import { COUNTDOWN_MS, gatherBand, gatherTake, startTake, stopTake } from '../band.js'
+import { gatherBand, gatherTake, startTake, stopTake } from '../band.js'
 import { createEventScheduler } from '../events.js'
 
+const COUNTDOWN_MS = 1500
 const STEP_MS = 1000
 const LATE_MS = 50
 const GATHERING_PATIENCE_MS = 10 * 60 * 1000
