@@ -55,7 +55,7 @@ for (const [form, text] of Object.entries({
 }
 
 test('a bad trace is refused by its line', () => {
-  for (const line of ['3', '3,', '3,-1', '3,lost', '1,5,2,5']) assert.throws(() => parseTrace(`1,2\n${line}`), /^Error: line 2 /)
+  for (const line of ['3', '3,', '3,-1', '3,lost', '#N/A,3', '1,5,2,5']) assert.throws(() => parseTrace(`1,2\n${line}`), /^Error: line 2 /)
   assert.throws(() => parseTrace('3,lost\n1,2'), /^Error: line 1 /)
   assert.throws(() => parseTrace('upMs,downMs\n'), /no "upMs,downMs" lines/)
 })

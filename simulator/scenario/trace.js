@@ -1,10 +1,13 @@
 const DELAY = /^\+?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i
+// A spreadsheet's #N/A or #DIV/0! is a bad cell, not a comment.
+const COMMENT = /#(?!N\/A|[A-Z/0]+[!?]).*/
+const COMMA_OUTSIDE_QUOTES = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/
+const SEPARATORS = [/[;\t|]/, COMMA_OUTSIDE_QUOTES]
 const COLUMNS = ['up', 'down']
 
 /** Where commas do not part the cells, a spreadsheet may use them as decimal marks. */
 function cellsOf (line) {
-  const separator = [/[;\t|]/, /,/, /\s+/].find(candidate => candidate.test(line.trim())) ?? /,/
-  const cells = line.trim().split(separator.source === ',' ? /,(?=(?:[^"]*"[^"]*")*[^"]*$)/ : separator)
+  const cells = line.split(SEPARATORS.find(separator => separator.test(line.trim())) ?? /\s+/)
   return cells.map(cell => cell.trim().replace(/^"(.*)"$/, '$1').trim().replace(',', '.')).filter(Boolean)
 }
 
@@ -23,7 +26,7 @@ export function parseTrace (text) {
   let columns = { places: [0, 1], count: 2 }
 
   for (const [at, line] of text.split(/\r\n|\r|\n/).entries()) {
-    const cells = cellsOf(line.replace(/#.*/, ''))
+    const cells = cellsOf(line.replace(COMMENT, ''))
     if (cells.length === 0) continue
     const header = namedColumns(cells)
     const pair = columns.places.map(place => cells[place])
