@@ -1,2 +1,4 @@
-export const exportReducer = (state = {}) => state
-export const exportSagas = []
+export { exportActions, exportReducer } from './slice.js'
+export { getExportJob } from './selectors.js'
+export { exportSagas } from './sagas.js'
+export { estimateExportBytes, formatMegabytes } from './formats.js'

@@ -1,0 +1,1 @@
+export const getExportJob = state => state.export.job

@@ -1,0 +1,66 @@
+import { openAlignedReader } from '#core/mixer'
+import { msToFrames } from '#core/utils'
+import { FORMATS } from './formats.js'
+import { LOOK_AHEAD_FRAMES, STEP_FRAMES, createLimiter } from './limiter.js'
+import { renderBlock } from './render-block.js'
+
+// JS works on 2 s at a time, so that the screen and Cancel stay alive.
+const SLICE_FRAMES = 750 * STEP_FRAMES
+// An offline context is costly to make, so blocks are as long as memory allows: 10 s of eight tracks, 30 s of two.
+const TRACK_SLICES_PER_BLOCK = 40
+const MAX_SLICES_PER_BLOCK = 15
+
+/** Opens the tracks that can be heard. One that cannot be read is silent, and is added to `unreadable`. */
+async function openTracks (device, take, audible, unreadable) {
+  const tracks = await Promise.all(audible.map(async strip => {
+    const fail = () => { unreadable.add(strip.trackId) }
+    const reader = await openAlignedReader(device, take.tracks.find(track => track.id === strip.trackId)).catch(fail)
+    return reader && { ...strip, hasSound: false, read (...span) { return reader.read(...span).then(() => { this.hasSound = true }, fail) } }
+  }))
+  return tracks.filter(Boolean)
+}
+
+/**
+ * Renders a take's mix to a file, in memory that does not depend on its length. It stops early, leaving the file for
+ * the caller to remove, once `isCancelled()`. Resolves to the ids of the tracks that could not be read in full.
+ */
+export async function writeMix (device, { take, mix, format, path, onProgress, isCancelled }) {
+  const totalFrames = Math.max(1, Math.round(msToFrames(take.durationMs)))
+  const audible = mix.filter(strip => strip.gain > 0)
+  const unreadable = new Set()
+  const tracks = await openTracks(device, take, audible, unreadable)
+  const blockFrames = SLICE_FRAMES * Math.min(MAX_SLICES_PER_BLOCK, Math.ceil(TRACK_SLICES_PER_BLOCK / tracks.length))
+  const gainsFor = createLimiter()
+  const writer = await FORMATS[format].openWriter(device, path, totalFrames)
+
+  // Decoding and summing run off the JS thread, so the next block is under way while this one is written.
+  function startBlock (fromFrame) {
+    if (fromFrame >= totalFrames) return null
+    const rendering = renderBlock(device.audio, tracks, fromFrame, Math.min(blockFrames, totalFrames - fromFrame) + LOOK_AHEAD_FRAMES)
+    rendering.catch(() => {}) // awaited below, unless the export has ended by then
+    return rendering
+  }
+
+  async function writeBlock (block, fromFrame) {
+    const channels = [block.getChannelData(0), block.getChannelData(1)]
+    const blockEnd = block.length - LOOK_AHEAD_FRAMES
+    for (let at = 0; at < blockEnd && !isCancelled(); at += SLICE_FRAMES) {
+      const frames = Math.min(SLICE_FRAMES, blockEnd - at)
+      const [left, right] = channels.map(samples => samples.subarray(at, at + frames + LOOK_AHEAD_FRAMES))
+      await writer.write({ left, right, frames, gains: gainsFor(left, right, frames) })
+      onProgress((fromFrame + at + frames) / totalFrames)
+    }
+  }
+
+  try {
+    let next = startBlock(0)
+    for (let fromFrame = 0; next && !isCancelled(); fromFrame += blockFrames) {
+      const block = await next
+      next = isCancelled() ? null : startBlock(fromFrame + blockFrames)
+      await writeBlock(block, fromFrame)
+    }
+  } finally {
+    await writer.close()
+  }
+  return { unreadable: [...unreadable], isEmpty: audible.length > 0 && !tracks.some(track => track.hasSound) }
+}
