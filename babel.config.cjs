@@ -1,4 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin']
+  // The preset cannot compile `export * as`. The worklets plugin must come last.
+  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin']
 }
