@@ -46,12 +46,13 @@ function * join (text) {
   const { room } = yield getServices()
   const { code } = checkCode(text)
   if (!code) return 'bad_code'
+  const wasRefused = (yield select(getRoom)).problem?.code === 'local_network_denied'
   yield put(roomActions.attemptBegan('joining'))
-  const problem = yield call(checkPhone)
+  const problem = (yield call(checkPhone)) ?? (wasRefused ? yield askLocalNetwork(device) : null)
   if (problem) return problem
   // A member that cannot listen can still dial.
   yield room.listen()
-  // iOS takes a second to answer about the local network, so that question runs beside the join.
+  // iOS takes a second to answer about the local network, so unless it has said no before, the question runs beside the join.
   const refusal = askLocalNetwork(device)
   const outcome = room.join(code)
   const failure = yield Promise.race([outcome, refusal.then(problem => problem ?? outcome)])

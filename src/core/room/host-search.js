@@ -78,5 +78,12 @@ export function searchForHost ({ device, station }, { wants, ask, onJoined, onRe
   }
 
   dialler.update()
-  return { meet, follow, hurry: dialler.hurry, stop }
+  return {
+    meet,
+    follow,
+    stop,
+    hurry: dialler.hurry,
+    /** Reaches the host that is being asked just now, which may have seated this phone already. */
+    tell: command => asked?.channel.send('command', command)
+  }
 }

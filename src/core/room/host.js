@@ -5,6 +5,8 @@ import { FAILED_AFTER_MS, FIRST_REPORT, ROOM_LIFE_MS, changeSeat, expire, moveRo
 
 // Members may have seen later changes than were stored, so a relaunched host counts on from well beyond them.
 const RELAUNCH_SEQ_STEP = 1e6
+// A link that died without a word still looks live for a few seconds.
+const DEAD_LINK_SHOWS_MS = 5000
 
 /** A stored room as it stands at launch: the same take and seats, with nobody in reach yet. */
 export function resumeRoom (room, dateMs) {
@@ -50,10 +52,17 @@ export function createHost (phone, relay, { room, ageMs = 0 }, { onChange, onEnd
     relay.enter('create_room', { deviceId, displayName, ...station.whereabouts(), sessionId: room.sessionId, token: tokenOf(room, deviceId), room, ageMs: getAgeMs() })
   }
 
+  /** A live link has brought the same command already, and perhaps a later one. */
+  function onForwarded ({ from, command }) {
+    const obeyUnlessLive = () => { if (from !== self.deviceId && !links.isLive(from)) obeyMember(from, command) }
+    obeyUnlessLive()
+    // A report is repeated on the next link, but a farewell is said once.
+    if (command.type === 'leave') clock.after(DEAD_LINK_SHOWS_MS, obeyUnlessLive)
+  }
+
   function onReply (reply) {
     if (reply.type === 'knock') calls.onKnock(reply.lanAddress)
-    // A live link has brought the same command already, and perhaps a later one.
-    else if (reply.type === 'forwarded' && reply.from !== self.deviceId && !links.isLive(reply.from)) obeyMember(reply.from, reply.command)
+    else if (reply.type === 'forwarded') onForwarded(reply)
     else if (reply.type === 'error' && reply.code === 'expired') setRoom(expire(room))
     else if (reply.type === 'error') relay.retryLater()
   }

@@ -1,9 +1,11 @@
+import * as rules from './rules.js'
+
 export { roomActions, roomReducer } from './slice.js'
 export { getNetwork, getRoom } from './selectors.js'
 export { roomSagas } from './sagas.js'
 export { createRoomServices } from './services.js'
 
 // For the relay.
-export * as rules from './rules.js'
+export { rules }
 export { randomCode } from './create-attempt.js'
 export { parseJson, read, requestSchema } from './messages.js'

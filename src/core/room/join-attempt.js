@@ -24,7 +24,8 @@ export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed })
   const askRelay = () => relay.enter('join_room', request())
 
   function likeliestProblem () {
-    if (localVerdict === 'unsupported_protocol' && relayVerdict !== 'not_found') return localVerdict
+    const wasTurnedAway = localVerdict !== null && localVerdict !== 'not_found'
+    if (wasTurnedAway && relayVerdict !== 'not_found') return localVerdict
     return relayVerdict ?? localVerdict ?? (config.relayUrl ? 'relay_down_joining' : 'not_found')
   }
 
@@ -42,6 +43,7 @@ export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed })
   function stop () {
     stopDeadline()
     stopAsking()
+    search.tell({ type: 'leave' })
     search.stop()
     station.setRole(null)
   }

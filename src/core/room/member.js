@@ -135,6 +135,7 @@ export function createMember (phone, relay, { room, meeting, hostAddress = null,
       tell(report)
     },
     leave () {
+      search?.tell({ type: 'leave' })
       tell({ type: 'leave' })
       end('left')
     },

@@ -30,7 +30,7 @@ const PROBLEMS = {
   recording_in_progress: { message: 'A recording is already in progress', detail: 'Stay on this screen and you will be let in when it ends.', only: [stopWaiting] },
   host_unreachable: {
     message: 'The room is there, but this phone can’t reach the host',
-    detail: 'Guest and public Wi-Fi often hide phones from each other. Turn on one phone’s hotspot and connect the others to it.'
+    detail: 'Check that the host’s app is open. If it is, this Wi-Fi hides phones from each other, as guest networks do: turn on one phone’s hotspot and connect the others to it.'
   },
   seat_taken: { message: 'Another phone is in this room as you', detail: 'Ask the host to open a new room.' },
   rate_limited: { message: 'Too many wrong codes', detail: 'Wait a minute, and check the code on the host’s screen.' },
