@@ -5,10 +5,13 @@ import { Icon } from '#views/components/icon'
 import { Text } from '#views/components/text'
 import { useAnnouncement } from '#views/hooks'
 
-/** A full-width strip that stays while something is amiss. `tone` is 'bad' or 'quiet'; `steps` is `[{ label, onPress }]`. */
-export function Banner ({ text, detail, tone = 'bad', icon = tone === 'bad' ? 'error-outline' : 'info-outline', steps = [] }) {
+/**
+ * A full-width strip that stays while something is amiss. `tone` is 'bad' or 'quiet'; `steps` is `[{ label, onPress }]`.
+ * A screen reader says it at once, unless `isSilent`: its voice would be recorded into a take.
+ */
+export function Banner ({ text, detail, tone = 'bad', icon = tone === 'bad' ? 'error-outline' : 'info-outline', steps = [], isSilent = false }) {
   const styles = useStyles()
-  useAnnouncement(text)
+  useAnnouncement(!isSilent && text)
   return (
     <View role='alert' style={[styles.banner, styles[tone], steps.length > 0 && styles.withSteps]}>
       <Icon name={icon} size={22} tone={tone === 'bad' ? 'badInk' : 'quiet'} />

@@ -6,7 +6,7 @@ import { Text } from '#views/components/text'
 const TONES = { main: 'onInk', danger: 'onInk', plain: 'text', link: 'accentInk' }
 
 /** `kind`: 'main' and 'danger' are filled, 'plain' is outlined, and 'link' is bare. */
-export function Button ({ label, icon, kind = 'plain', disabled = false, style, ...props }) {
+export function Button ({ label, icon, kind = 'plain', disabled = false, maxFontSizeMultiplier, style, ...props }) {
   const styles = useStyles()
   const tone = disabled ? 'quiet' : TONES[kind]
   const isFilled = TONES[kind] === 'onInk'
@@ -24,7 +24,7 @@ export function Button ({ label, icon, kind = 'plain', disabled = false, style, 
       {...props}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text kind='strong' tone={tone} style={styles.label}>{label}</Text>
+      <Text kind='strong' tone={tone} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.label}>{label}</Text>
     </Pressable>
   )
 }

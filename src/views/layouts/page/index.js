@@ -1,1 +1,1 @@
-export { Page } from './page.js'
+export { HEAD_HEIGHT, Page } from './page.js'

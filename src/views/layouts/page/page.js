@@ -4,6 +4,8 @@ import { makeStyles, space } from '#styles'
 import { IconButton } from '#views/components/icon-button'
 import { Text } from '#views/components/text'
 
+export const HEAD_HEIGHT = 52
+
 /**
  * A head, a body and an optional foot, clear of the status and home bars. Body and foot bring their own padding.
  * `title` is a text or an element, and `action` sits at the head's far end. `overlay` is a sheet over all of it.
@@ -38,7 +40,7 @@ const useStyles = makeStyles(theme => ({
   page: { flex: 1, backgroundColor: theme.ground },
   fill: { flex: 1 },
   head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: theme.hairline, backgroundColor: theme.head },
-  title: { flex: 1, minHeight: 52, justifyContent: 'center', paddingHorizontal: space.xs },
+  title: { flex: 1, minHeight: HEAD_HEIGHT, justifyContent: 'center', paddingHorizontal: space.xs },
   titleAtEdge: { paddingLeft: space.m },
   scrolled: { flexGrow: 1 },
   foot: { borderTopWidth: 1, borderColor: theme.hairline, backgroundColor: theme.panel }

@@ -1,0 +1,1 @@
+export { NameSheet } from './name-sheet.js'

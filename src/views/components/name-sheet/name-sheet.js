@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native'
+import { space } from '#styles'
+import { Button } from '#views/components/button'
+import { NameField } from '#views/components/name-field'
+import { Sheet } from '#views/components/sheet'
+import { useNameDraft } from '#views/hooks'
+
+/** Edits a name. Once something is typed, a stray tap outside no longer throws it away. */
+export function NameSheet ({ title, label, name, check, onSave, onClose }) {
+  const draft = useNameDraft({ initial: name, check, onAccept: accepted => { onSave(accepted); onClose() } })
+  return (
+    <Sheet title={title} onDismiss={draft.isEdited ? undefined : onClose}>
+      <NameField label={label} draft={draft} autoFocus selectTextOnFocus />
+      <View style={styles.buttons}>
+        <Button label='Cancel' onPress={onClose} style={styles.button} />
+        <Button label='Save' kind='main' onPress={draft.handleSubmit} style={styles.button} />
+      </View>
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.m },
+  button: { flex: 1 }
+})

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native'
+import { space } from '#styles'
+import { Button } from '#views/components/button'
+import { PersonRow } from '#views/components/person-row'
+import { Progress } from '#views/components/progress'
+import { Text } from '#views/components/text'
+
+const STATUSES = {
+  waiting: { label: 'Waiting', tone: 'quiet' },
+  sending: { label: 'Sending', tone: 'accent' },
+  done: { label: 'Done', tone: 'good' },
+  failed: { label: 'Failed', tone: 'bad' },
+  skipped: { label: 'Skipped', tone: 'quiet' }
+}
+
+const NOTES = {
+  failed: 'Out of reach. Unlock it, and check that it is on this Wi-Fi.',
+  skipped: 'The track stays on that phone, and joins this take when it is next in your room.'
+}
+
+export function TrackRow ({ deviceId, displayName, status, progress, isOwn, onRetry, onSkip }) {
+  const isDone = status === 'done'
+  return (
+    // Not read as one, or a screen reader could not reach the buttons inside.
+    <PersonRow accessible={false} deviceId={deviceId} displayName={displayName} aside={isOwn && 'You'} status={STATUSES[status]}>
+      <View style={styles.progress}>
+        <View style={styles.bar}><Progress value={progress} tone={isDone ? 'good' : 'accent'} label={`Track from ${displayName}`} /></View>
+        <Text kind='mono' tone='quiet' aria-hidden maxFontSizeMultiplier={1.4} style={styles.percent}>{Math.floor(progress * 100)}%</Text>
+      </View>
+      {NOTES[status] && <Text kind='small' tone='quiet'>{NOTES[status]}</Text>}
+      {!isDone && !isOwn && (
+        <View style={styles.buttons}>
+          <Button kind='link' label='Retry' aria-label={`Retry ${displayName}`} onPress={onRetry} />
+          {status !== 'skipped' && <Button kind='link' label='Skip' aria-label={`Skip ${displayName}`} onPress={onSkip} />}
+        </View>
+      )}
+    </PersonRow>
+  )
+}
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  bar: { flex: 1 },
+  percent: { minWidth: 36, textAlign: 'right' },
+  buttons: { flexDirection: 'row', gap: space.s, marginLeft: -space.m - 1, marginVertical: -space.s }
+})

@@ -1,0 +1,41 @@
+import { View } from 'react-native'
+import { makeStyles, space } from '#styles'
+import { Banner } from '#views/components/banner'
+import { Figures } from '#views/components/figures'
+import { RoundButton } from '#views/components/round-button'
+import { Text } from '#views/components/text'
+import { Page } from '#views/layouts/page'
+import { MicrophoneNote } from './microphone-note.js'
+
+export function HostLobby ({ room, input, noWifi, actions, band, recordButton: { enabled, hint }, onRecord }) {
+  const styles = useStyles()
+  const recordBar = (
+    <View style={styles.bar}>
+      <View style={styles.words} aria-hidden>
+        <Text kind='title' tone={enabled ? 'text' : 'quiet'} maxFontSizeMultiplier={1.3}>Record</Text>
+        <Text kind='small' tone='quiet' numberOfLines={4} maxFontSizeMultiplier={1.3}>{hint ?? 'Starts every phone at once'}</Text>
+      </View>
+      <RoundButton sign='record' label='Record' accessibilityHint={hint ?? undefined} disabled={!enabled} onPress={onRecord} />
+    </View>
+  )
+  return (
+    <Page title='Your room' action={actions} foot={recordBar} scroll>
+      {noWifi && <Banner icon='wifi-off' text={noWifi} />}
+      <View style={styles.code}>
+        <Figures selectable text={room.code} tone={room.expired ? 'outline' : 'text'} aria-label={`Room code: ${[...room.code].join(' ')}`} />
+        <Text kind='small' tone='quiet' style={styles.caption}>
+          {room.expired ? 'This code has expired' : 'The others tap Join room and enter this code'}
+        </Text>
+      </View>
+      {band}
+      <MicrophoneNote input={input} />
+    </Page>
+  )
+}
+
+const useStyles = makeStyles(theme => ({
+  code: { paddingTop: space.xs, paddingBottom: space.m, borderBottomWidth: 1, borderColor: theme.hairline },
+  caption: { textAlign: 'center', paddingHorizontal: space.l },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.l, paddingHorizontal: space.l, paddingTop: space.m, paddingBottom: space.xs },
+  words: { flex: 1 }
+}))

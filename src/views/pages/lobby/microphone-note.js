@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native'
+import { space } from '#styles'
+import { Icon } from '#views/components/icon'
+import { Text } from '#views/components/text'
+
+function describe ({ isOpen, failed }) {
+  if (isOpen) return { icon: 'mic', tone: 'quiet', text: 'The microphone is on. Nothing is saved outside a take.' }
+  if (failed) return { icon: 'mic-off', tone: 'badInk', text: 'The microphone won’t open. End any call or other recording.' }
+  return { icon: 'mic-none', tone: 'quiet', text: 'Opening the microphone…' }
+}
+
+export function MicrophoneNote ({ input }) {
+  const { icon, tone, text } = describe(input)
+  return (
+    <View style={styles.note}>
+      <Icon name={icon} size={16} tone={tone} />
+      <Text kind='tag' tone={tone} style={styles.text}>{text}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.l, paddingVertical: space.m, marginTop: 'auto' },
+  text: { flex: 1, fontWeight: '400' }
+})

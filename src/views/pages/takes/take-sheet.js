@@ -1,0 +1,19 @@
+import { useState } from 'react'
+import { checkTakeName } from '#core/profile'
+import { Button } from '#views/components/button'
+import { NameSheet } from '#views/components/name-sheet'
+import { Sheet } from '#views/components/sheet'
+import { Text } from '#views/components/text'
+
+export function TakeSheet ({ take, onRename, onDelete, onClose }) {
+  const [isRenaming, setIsRenaming] = useState(false)
+  if (isRenaming) return <NameSheet title='Rename take' label='Take name' name={take.name} check={checkTakeName} onSave={onRename} onClose={onClose} />
+  return (
+    <Sheet title={take.name} onDismiss={onClose}>
+      {take.unsent && <Text kind='small' tone='quiet'>The host does not have this track yet. It is sent when you are next in their room.</Text>}
+      <Button icon='edit' label='Rename' onPress={() => setIsRenaming(true)} />
+      <Button icon='delete-outline' label='Delete' onPress={() => { onClose(); onDelete() }} />
+      <Button kind='link' label='Cancel' onPress={onClose} />
+    </Sheet>
+  )
+}
