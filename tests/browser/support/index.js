@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict'
+import { readFile } from 'node:fs/promises'
+import { after } from 'node:test'
+import { servePage } from '#simulator/page/build.js'
+import { PHONES } from '#simulator/page/settings.js'
+import { builtPage } from './built-page.js'
+import { launchChromium } from './chromium.js'
+import { findPhone } from './phone.js'
+
+const NAMES = ['Ana', 'Bo', 'Cy', 'Dee', 'Eli', 'Fay', 'Gus', 'Hal', 'Ivy']
+// Long, since only a failing test ever waits this out, and the computer may be busy.
+const PATIENCE_MS = 60000
+
+let shared = null
+
+async function startShared () {
+  const server = await servePage(await builtPage())
+  try {
+    return { server, browser: await launchChromium() }
+  } catch (error) {
+    await server.close()
+    throw error
+  }
+}
+
+after(() => shared?.then(({ server, browser }) => Promise.all([server.close(), browser.close()]), () => {}))
+
+/**
+ * Opens the simulator's page for one test, which fails on any error in the page or its console.
+ *
+ * @param {object} [wanted] these, and any of the page's own settings (simulator/page/settings.js)
+ * @param {number | object[]} [wanted.phones] how many, or each one's part of the scenario; named Ana, Bo, Cy and so on
+ * @param {object} [wanted.context] options for the browser's context, such as `colorScheme`
+ */
+export async function openSimulator (t, { phones = 1, scenario, options, context: contextOptions, ...rest } = {}) {
+  const { server, browser } = await (shared ??= startShared())
+  const specs = (Array.isArray(phones) ? phones : Array(phones).fill({})).map((spec, index) => ({ ...PHONES[index], name: NAMES[index], ...spec }))
+  const settings = { shown: specs.length, band: null, scenario: { ...scenario, phones: specs }, options: { named: true, ...options }, ...rest }
+
+  const context = await browser.newContext({ viewport: { width: 1280, height: 900 }, locale: 'en-GB', timezoneId: 'UTC', ...contextOptions })
+  context.setDefaultTimeout(PATIENCE_MS)
+  const page = await context.newPage()
+  const errors = []
+  page.on('console', message => message.type() === 'error' && errors.push(message.text()))
+  page.on('pageerror', error => errors.push(error.stack))
+  t.after(async () => {
+    const unshown = await page.evaluate(() => window.simulator?.then(({ world }) => world.errors.map(error => error.stack), () => []))
+    await context.close()
+    assert.deepEqual([...errors, ...unshown ?? []], [])
+  })
+
+  await page.route('**/settings.json', route => route.fulfill({ json: settings }))
+  await page.goto(server.url)
+  await page.evaluate(async () => { await window.simulator })
+  const found = specs.map((_, index) => findPhone(page, index))
+  for (const phone of found.slice(0, settings.shown)) await phone.screen.getByRole('button').first().waitFor()
+
+  /**
+   * Runs `job({ world, core, band, seedTake, setSpeed }, argument)` inside the page. The pace of room time is held
+   * meanwhile, so the job may run the world itself, as fast as it goes.
+   */
+  const run = (job, argument) => page.evaluate(`Promise.all([window.simulator, import('/kit.js')])
+    .then(([simulator, { kit }]) => simulator.aside(() => (${job})({ ...simulator, ...kit }, ${JSON.stringify(argument)})))`)
+
+  /** The file that `tap` makes a phone share. */
+  async function sharedFile (tap) {
+    const [download] = await Promise.all([page.waitForEvent('download'), tap()])
+    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) }
+  }
+
+  return { page, phones: found, run, sharedFile }
+}
