@@ -5,9 +5,7 @@ const RELAY_WAIT_MS = 4000
 /** Any of the 10,000 codes, evenly to within a few parts in a million. */
 export const randomCode = random => toCode(random.bytes(4).reduce((number, byte) => number * 256 + byte, 0))
 
-function hostOf ({ station, self }, sessionId) {
-  return { deviceId: self.deviceId, displayName: self.displayName, token: self.tokenFor(sessionId), ...station.whereabouts() }
-}
+const hostOf = ({ self }, sessionId) => ({ ...self.introduce(), token: self.tokenFor(sessionId) })
 
 function roomOf (phone, sessionId, code) {
   return openRoom({ code, sessionId, createdAt: new Date(phone.device.clock.dateMs()).toISOString() }, hostOf(phone, sessionId))

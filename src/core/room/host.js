@@ -48,8 +48,7 @@ export function createHost (phone, relay, { room, ageMs = 0 }, { onChange, onEnd
   const obeyMember = (deviceId, message) => setRoom(obey(room, deviceId, message).room ?? room)
 
   function register () {
-    const { deviceId, displayName } = self
-    relay.enter('create_room', { deviceId, displayName, ...station.whereabouts(), sessionId: room.sessionId, token: tokenOf(room, deviceId), room, ageMs: getAgeMs() })
+    relay.enter('create_room', { ...self.introduce(), sessionId: room.sessionId, token: tokenOf(room, self.deviceId), room, ageMs: getAgeMs() })
   }
 
   /** A live link has brought the same command already, and perhaps a later one. */

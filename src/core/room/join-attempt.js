@@ -20,7 +20,7 @@ export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed })
   let stopDeadline = () => {}
   let stopAsking = () => {}
 
-  const request = () => ({ code, deviceId: self.deviceId, displayName: self.displayName, ...station.whereabouts() })
+  const request = () => ({ code, ...self.introduce() })
   const askRelay = () => relay.enter('join_room', request())
 
   function likeliestProblem () {

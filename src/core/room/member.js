@@ -28,6 +28,7 @@ export function createMember (phone, relay, { room, meeting, hostAddress = null,
   let isOver = false
 
   const getSilentMs = () => search ? clock.nowMs() - heardAtMs : 0
+  const joinRequest = () => ({ code, sessionId, token, ...self.introduce() })
 
   function tell (command) {
     links.peers.send(hostDeviceId, 'command', command)
@@ -60,31 +61,34 @@ export function createMember (phone, relay, { room, meeting, hostAddress = null,
     if (report !== reportInHandshake) links.peers.send(hostDeviceId, 'command', report)
   }
 
+  /** Short of a proof: it knows the host's id, and answers where the host always was. */
+  const seemsHost = ({ channel, isDevice }) => channel.remoteAddress === addressOf(hostAddress) && isDevice(hostDeviceId)
+
   function startSearch () {
+    // A host that could not store this seat comes back from a relaunch without it.
+    let isForgotten = false
     search = searchForHost(phone, {
       wants: id => id === sessionId,
       ask (meeting) {
-        reportInHandshake = report
+        const joinsAfresh = isForgotten && seemsHost(meeting)
+        reportInHandshake = joinsAfresh ? null : report
+        if (joinsAfresh) return ['join_room', joinRequest()]
         return ['rejoin', { deviceId: self.deviceId, lanAddress: station.whereabouts().lanAddress, proof: proofFor('rejoin', token, meeting), report }]
       },
       onJoined (meeting, { room, proof }) {
         if (isProofOf(proof, 'joined', token, meeting)) link(meeting, room)
         else meeting.channel.close()
       },
-      onRefused (meeting, { proof }) {
+      onRefused (meeting, { code, proof }) {
         if (isProofOf(proof, 'removed', token, meeting)) end('removed')
+        else isForgotten = code === 'not_found'
       },
-      // The host's own phone answers where it always was, and no longer has this room.
-      onOther ({ channel, isDevice }) {
-        if (channel.remoteAddress === addressOf(hostAddress) && isDevice(hostDeviceId)) end('closed')
+      onOther (meeting) {
+        if (seemsHost(meeting)) end('closed')
       }
     })
     search.follow(hostAddress)
     search.follow(room.members[0].lanAddress)
-  }
-
-  function rejoinRelay () {
-    relay.enter('join_room', { code, sessionId, token, deviceId: self.deviceId, displayName: self.displayName, ...station.whereabouts() })
   }
 
   function onReply (reply) {
@@ -121,7 +125,7 @@ export function createMember (phone, relay, { room, meeting, hostAddress = null,
   return {
     begin () {
       station.setRole({ hostAddress: () => hostAddress, onMeeting: meeting => search ? search.meet(meeting) : meeting.channel.close() })
-      relay.follow({ onOpen: rejoinRelay, onReply })
+      relay.follow({ onOpen: () => relay.enter('join_room', joinRequest()), onReply })
       if (meeting) return link(meeting, room)
       startSearch()
       onChange()

@@ -37,8 +37,13 @@ export function createRoomServices ({ device, store }) {
 
   function describePhone () {
     const { deviceId, deviceKey, displayName } = profile()
-    // A token that can be made again needs no storing, and is the same however often a join is repeated.
-    return { device, links, station, self: { deviceId, displayName, tokenFor: sessionId => sign(deviceKey, sessionId) } }
+    const self = {
+      deviceId,
+      introduce: () => ({ deviceId, displayName, ...station.whereabouts() }),
+      // A token that can be made again needs no storing, and is the same however often a join is repeated.
+      tokenFor: sessionId => sign(deviceKey, sessionId)
+    }
+    return { device, links, station, self }
   }
 
   const saveSeat = () => seats.save({ ...stay.record(), isHotspot: getIsHotspot(store.getState()) })
