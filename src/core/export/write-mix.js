@@ -15,7 +15,8 @@ async function openTracks (device, take, audible, unreadable) {
   const tracks = await Promise.all(audible.map(async strip => {
     const fail = () => { unreadable.add(strip.trackId) }
     const reader = await openAlignedReader(device, take.tracks.find(track => track.id === strip.trackId)).catch(fail)
-    return reader && { ...strip, hasSound: false, read (...span) { return reader.read(...span).then(() => { this.hasSound = true }, fail) } }
+    const track = { ...strip, wasRead: false, read: (...span) => reader.read(...span).then(() => { track.wasRead = true }, fail) }
+    return reader && track
   }))
   return tracks.filter(Boolean)
 }
@@ -62,5 +63,5 @@ export async function writeMix (device, { take, mix, format, path, onProgress, i
   } finally {
     await writer.close()
   }
-  return { unreadable: [...unreadable], isEmpty: audible.length > 0 && !tracks.some(track => track.hasSound) }
+  return { unreadable: [...unreadable], isEmpty: audible.length > 0 && !tracks.some(track => track.wasRead) }
 }

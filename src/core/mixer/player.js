@@ -2,8 +2,9 @@ import { createEmitter, createQueue, framesToMs, msToFrames } from '#core/utils'
 import { startPlayback } from './playback.js'
 import { connectSoftClipper } from './soft-clipper.js'
 
-// Long enough for the fade-out to be heard to its end.
-const RELEASE_MS = 300
+// A context is costly to make, so it outlasts a short pause. On leaving, it stays only for the fade-out.
+const KEEP_AFTER_PAUSE_MS = 10000
+const KEEP_AFTER_CLOSE_MS = 100
 
 const toFrame = ms => Math.round(msToFrames(ms))
 
@@ -57,7 +58,12 @@ export function createPlayer ({ audio, clock, crashReports }) {
     if (!wish) return
     wish = null
     halt()
-    cancelRelease = clock.after(RELEASE_MS, () => inTurn(releaseEngine).catch(crashReports.report))
+    releaseAfter(KEEP_AFTER_PAUSE_MS)
+  }
+
+  function releaseAfter (ms) {
+    cancelRelease()
+    cancelRelease = clock.after(ms, () => inTurn(releaseEngine).catch(crashReports.report))
   }
 
   // Closing frees the sources that were stopped before their start, and lets the phone's audio hardware rest.
@@ -86,6 +92,13 @@ export function createPlayer ({ audio, clock, crashReports }) {
 
     /** A track's peak at the playhead, after its fader; 1 is full scale. */
     level: trackId => playback ? playback.level(trackId) * (session.mix.find(strip => strip.trackId === trackId)?.gain ?? 0) : 0,
+
+    close () {
+      pause()
+      releaseAfter(KEEP_AFTER_CLOSE_MS)
+      Object.assign(session, { readers: [], loop: null })
+      restFrame = 0
+    },
 
     setTracks (readers, durationMs) {
       Object.assign(session, { readers, endFrame: toFrame(durationMs) })

@@ -78,9 +78,7 @@ function * runDesk (takeId) {
     yield watch(state => getMix(state, takeId), function * (mix) { yield call(player.setMix, mix) })
     yield call(supplyTracks, onReady)
   } finally {
-    player.pause()
-    player.setTracks([], 0)
-    player.seek(0)
+    player.close()
   }
 }
 

@@ -14,7 +14,7 @@ export const getSaveState = (state, takeId) => state.mixer.mixes[takeId]?.save ?
 export const getIsPlaying = state => state.mixer.isPlaying
 export const getLoop = state => state.mixer.loop
 export const getLastChange = state => state.mixer.undo[state.mixer.undo.length - 1] ?? null
-export const getWaveform = (state, trackId) => state.mixer.waveforms[trackId] ?? null
+export const getWaveforms = state => state.mixer.waveforms
 export const getUnreadable = state => state.mixer.unreadable
 
 /** While the band records, this phone must make no sound and no buzz. */

@@ -1,0 +1,1 @@
+export { FormatPicker } from './format-picker.js'

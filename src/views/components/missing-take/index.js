@@ -1,0 +1,1 @@
+export { MissingTake } from './missing-take.js'

@@ -1,0 +1,2 @@
+export { Slider } from './slider.js'
+export { adjustableProps } from './adjustable.js'

@@ -1,0 +1,2 @@
+export { Strip } from './strip.js'
+export { describeSilence, panLabel } from './words.js'

@@ -1,0 +1,25 @@
+import { Pressable, View } from 'react-native'
+import { makeStyles, space, useTheme } from '#styles'
+import { Text } from '#views/components/text'
+
+/** A desk's latching key: outlined when off, and filled with the theme's colour `tone` when on. */
+export function Toggle ({ text, label, tone, isOn, onChange }) {
+  const styles = useStyles()
+  const theme = useTheme()
+  return (
+    <Pressable role='switch' aria-label={label} aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.target}>
+      {({ pressed }) => (
+        <View style={[styles.key, pressed && styles.pressed, isOn && { backgroundColor: theme[tone], borderColor: theme[tone] }]}>
+          <Text kind='small' tone={isOn ? 'onInk' : 'text'} maxFontSizeMultiplier={1.4} style={styles.text}>{text}</Text>
+        </View>
+      )}
+    </Pressable>
+  )
+}
+
+const useStyles = makeStyles(theme => ({
+  target: { minHeight: space.target, justifyContent: 'center' },
+  key: { minWidth: 52, minHeight: 36, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.s, borderWidth: 1, borderRadius: space.corner, borderColor: theme.outline },
+  pressed: { opacity: 0.7, backgroundColor: theme.pressed },
+  text: { fontWeight: '500' }
+}))

@@ -1,0 +1,33 @@
+import { memo, useState } from 'react'
+import { View } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { makeStyles } from '#styles'
+
+const HEIGHT = 32
+
+// The bars are drawn once, and only the playhead moves.
+const Bars = memo(function Bars ({ bars }) {
+  const styles = useStyles()
+  return bars.map((level, index) => <View key={index} style={[styles.bar, { height: Math.max(1, level * HEIGHT) }]} />)
+})
+
+/** `bars` are levels from 0 to 1, or null while they load. `played` is a shared value, 0 to 1 across the take. */
+export function Waveform ({ bars, played, isDimmed }) {
+  const styles = useStyles()
+  const [width, setWidth] = useState(0)
+  const playhead = useAnimatedStyle(() => ({ transform: [{ translateX: played.value * (width - 2) }] }))
+  return (
+    <View aria-hidden style={styles.waveform} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={[styles.bars, isDimmed && styles.dimmed]}>{bars && <Bars bars={bars} />}</View>
+      <Animated.View style={[styles.playhead, playhead]} />
+    </View>
+  )
+}
+
+const useStyles = makeStyles(theme => ({
+  waveform: { height: HEIGHT },
+  bars: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 1 },
+  dimmed: { opacity: 0.3 },
+  bar: { flex: 1, backgroundColor: theme.outline },
+  playhead: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 2, backgroundColor: theme.accent }
+}))

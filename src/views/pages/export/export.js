@@ -1,0 +1,61 @@
+import { View } from 'react-native'
+import { estimateExportBytes, formatMegabytes } from '#core/export'
+import { makeStyles, space } from '#styles'
+import { Banner } from '#views/components/banner'
+import { FormatPicker } from '#views/components/format-picker'
+import { Heading } from '#views/components/heading'
+import { Mark } from '#views/components/mark'
+import { describeSilence, panLabel } from '#views/components/strip'
+import { Text } from '#views/components/text'
+import { formatTime } from '#views/components/time'
+import { Page } from '#views/layouts/page'
+import { JobFoot } from './job-foot.js'
+
+function silenceWarning (rows) {
+  const silent = rows.filter(row => row.silentBecause)
+  const soloed = rows.filter(row => row.solo).map(row => row.track.memberName)
+  if (silent.length === 0) return null
+  return {
+    text: silent.length === rows.length ? 'Every track is silent' : `${silent.length} of ${rows.length} tracks ${silent.length === 1 ? 'is' : 'are'} silent`,
+    detail: soloed.length > 0 ? `Solo is on for ${soloed.join(', ')}.` : null
+  }
+}
+
+function TrackRow ({ track, volume, pan, silentBecause }) {
+  const styles = useStyles()
+  return (
+    <View accessible style={styles.row}>
+      <Mark id={track.deviceId} size={28} />
+      <View style={styles.words}>
+        <Text tone={silentBecause ? 'quiet' : 'text'}>{track.memberName}</Text>
+        {silentBecause && <Text kind='tag' tone='badInk'>{describeSilence(silentBecause)}</Text>}
+      </View>
+      <Text kind='mono' tone='quiet' maxFontSizeMultiplier={1.4}>{silentBecause ? 'Silent' : `${Math.round(volume * 100)}% ${panLabel(Math.round(pan * 100))}`}</Text>
+    </View>
+  )
+}
+
+export function Export ({ take, rows, format, job, onBack, onFormat, ...actions }) {
+  const styles = useStyles()
+  const warning = silenceWarning(rows)
+  const isRendering = job?.state === 'rendering'
+  return (
+    <Page scroll title='Export' onBack={onBack} foot={<JobFoot job={job} canExport={rows.some(row => row.gain > 0)} {...actions} />}>
+      {warning && <Banner icon='volume-off' {...warning} steps={isRendering ? [] : [{ label: 'Back to the Mixer', onPress: onBack }]} />}
+      <View style={styles.take}>
+        <Text kind='title'>{take.name}</Text>
+        <Text kind='small' tone='quiet'>{formatTime(take.durationMs)} · about {formatMegabytes(estimateExportBytes(take.durationMs, format))}</Text>
+      </View>
+      <Heading>Format</Heading>
+      <FormatPicker label='Format' value={format} disabled={isRendering} onChange={onFormat} />
+      <Heading>Tracks</Heading>
+      {rows.map(row => <TrackRow key={row.track.id} {...row} />)}
+    </Page>
+  )
+}
+
+const useStyles = makeStyles(theme => ({
+  take: { gap: 2, paddingHorizontal: space.l, paddingTop: space.l },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: space.target, paddingHorizontal: space.l, paddingVertical: space.xs, borderTopWidth: 1, borderColor: theme.hairline },
+  words: { flex: 1 }
+}))
