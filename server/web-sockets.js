@@ -6,10 +6,20 @@ const CLOSE_WAIT_MS = 1000
 const MAX_UNSENT_BYTES = 1024 * 1024
 const GOING_AWAY = 1001
 
+/** Each socket has its own timer: pinging ten thousand at once would hold up every join for a quarter of a second. */
+function dropWhenDead (socket, clock) {
+  let hasAnswered = true
+  socket.on('pong', () => { hasAnswered = true })
+  socket.on('close', clock.every(PING_MS, () => {
+    if (hasAnswered) socket.ping()
+    else socket.terminate()
+    hasAnswered = false
+  }))
+}
+
 /** Carries the relay's messages as text frames on an HTTP server. Returns the function that stops. */
 export function serveWebSockets (server, { relay, clock, limits, sourceOf, log }) {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: limits.maxMessageBytes, closeTimeout: CLOSE_WAIT_MS })
-  const unanswered = new WeakSet()
 
   function serve (socket, request) {
     const { receive, hangUp } = relay.accept(sourceOf(request), {
@@ -19,7 +29,7 @@ export function serveWebSockets (server, { relay, clock, limits, sourceOf, log }
     socket.on('close', hangUp)
     // ws has already closed the socket with the reason: a broken or oversized frame.
     socket.on('error', hangUp)
-    socket.on('pong', () => unanswered.delete(socket))
+    dropWhenDead(socket, clock)
     socket.on('message', (data, isBinary) => {
       try {
         receive(isBinary ? '' : data.toString())
@@ -32,17 +42,5 @@ export function serveWebSockets (server, { relay, clock, limits, sourceOf, log }
   }
 
   server.on('upgrade', (request, stream, head) => sockets.handleUpgrade(request, stream, head, serve))
-
-  const stopPinging = clock.every(PING_MS, () => {
-    for (const socket of sockets.clients) {
-      if (unanswered.has(socket)) socket.terminate()
-      else socket.ping()
-      unanswered.add(socket)
-    }
-  })
-
-  return () => {
-    stopPinging()
-    sockets.close()
-  }
+  return () => sockets.close()
 }
