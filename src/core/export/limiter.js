@@ -52,3 +52,14 @@ export function createLimiter () {
     return edges
   }
 }
+
+/** One channel of a slice at its final level. */
+export function withGains (samples, { frames, gains }) {
+  const output = new Float32Array(frames)
+  for (let step = 0, at = 0; at < frames; step++) {
+    const end = Math.min(frames, at + STEP_FRAMES)
+    const slope = (gains[step + 1] - gains[step]) / STEP_FRAMES
+    for (let gain = gains[step]; at < end; at++, gain += slope) output[at] = samples[at] * gain
+  }
+  return output
+}

@@ -1,6 +1,6 @@
 // The audio thread may render a little more while a change is on its way to it.
-const LEAD_SECONDS = 0.005
-const RAMP_SECONDS = 0.015
+const LEAD_SECONDS = 0.003
+const RAMP_SECONDS = 0.01
 
 export const GLIDE_MS = (LEAD_SECONDS + RAMP_SECONDS) * 1000
 

@@ -1,0 +1,53 @@
+import { exportActions, getExportJob } from '#core/export'
+import { getWaveforms, mixerActions } from '#core/mixer'
+import { getTakesLoaded } from '#core/takes'
+import { readWav } from '#simulator/audio/wav.js'
+import { openWorld } from './phones.js'
+import { seedTake } from './seed-take.js'
+
+/** One phone, off the network, with a stored take open in the Mixer. Tracks are as `seedTake` takes them, less the name. */
+export async function openDesk (t, { name = 'Jam', seconds, tracks, os = 'ios', codec = 'aac', beforeOpening }) {
+  const world = await openWorld(t, [os], { relay: 'down' }, { codec })
+  const [phone] = world.phones
+  phone.setWifi(false)
+  const named = tracks.map((track, index) => ({ memberName: `Player ${index + 1}`, ...track }))
+  const take = await world.finish(seedTake(phone.device, { name, durationMs: seconds * 1000, tracks: named }))
+  const job = () => getExportJob(phone.state())
+
+  async function relaunch () {
+    phone.launch()
+    await world.runUntil(() => getTakesLoaded(phone.state()))
+    phone.dispatch(mixerActions.opened(take.id))
+    await world.runUntil(() => Object.keys(getWaveforms(phone.state())).length > 0)
+    await world.run(100)
+  }
+
+  async function exportAs (format) {
+    phone.dispatch(exportActions.exportTapped({ takeId: take.id, format }))
+    await world.runUntil(() => job().state !== 'rendering')
+    return job()
+  }
+
+  async function exportWav () {
+    const [left, right] = readWav(phone.disk.read((await exportAs('wav')).outputPath)).channels
+    return { left, right }
+  }
+
+  /** What the phone plays while `act` runs. */
+  async function listen (act) {
+    const tap = phone.truth.tapOutput()
+    await act()
+    return tap.stop()
+  }
+
+  function play (ms) {
+    phone.dispatch(mixerActions.playTapped())
+    return world.run(ms)
+  }
+
+  const set = (index, settings) => phone.dispatch(mixerActions.stripChanged({ trackId: take.tracks[index].id, ...settings }))
+
+  beforeOpening?.(phone, take)
+  await relaunch()
+  return { world, phone, take, job, relaunch, exportAs, exportWav, listen, play, set, positionMs: () => phone.app.services.player.positionMs() }
+}
