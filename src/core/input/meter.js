@@ -8,9 +8,14 @@ const SILENT_AFTER_MS = 2000
 const LEVEL_HALF_LIFE_MS = 100
 
 export function peakOf (samples) {
-  // The engine's own loops, several times faster than one in JS where there is no JIT.
-  const peak = Math.max(Math.max.apply(null, samples), -Math.min.apply(null, samples))
-  return peak > 0 ? Math.min(peak, 1) : 0
+  let high = 0
+  let low = 0
+  for (let frame = 0, { length } = samples; frame < length; frame++) {
+    const sample = samples[frame]
+    if (sample > high) high = sample
+    else if (sample < low) low = sample
+  }
+  return Math.min(1, Math.max(high, -low))
 }
 
 /** Follows the level and the health of a stream of buffers. It counts time in frames, so a stall changes nothing. */
