@@ -1,5 +1,6 @@
 // usage: node scripts/bundle.js ios|android [FOLDER]
-// Builds the release bundle and compiles it to Hermes bytecode, as Xcode and Gradle do. It needs neither.
+// Checks, without Xcode or Gradle, that the release bundle builds and that Hermes can compile it.
+// They make their own, optimised, which takes six times as long to compile.
 import { execFileSync } from 'node:child_process'
 import { mkdirSync, statSync } from 'node:fs'
 import { join, resolve } from 'node:path'
@@ -22,5 +23,5 @@ run(process.execPath, [
   'node_modules/react-native/cli.js', 'bundle', '--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false',
   '--bundle-output', output('jsbundle'), '--sourcemap-output', output('jsbundle.map')
 ])
-run(join(root, 'node_modules/hermes-compiler/hermesc', HERMESC), ['-emit-binary', '-O', '-w', '-out', output('hbc'), output('jsbundle')])
+run(join(root, 'node_modules/hermes-compiler/hermesc', HERMESC), ['-emit-binary', '-O0', '-w', '-out', output('hbc'), output('jsbundle')])
 console.log(`${output('hbc')}: ${(statSync(output('hbc')).size / 1e6).toFixed(1)} MB`)

@@ -48,6 +48,17 @@ describe('the release bundles', () => {
     })
   }
 
+  test('the screens import only names that the core exports, which neither Metro nor Vite checks', async () => {
+    const missing = []
+    for (const path of pathsOf('ios').filter(path => /^src\/views\/.*\.js$/.test(path))) {
+      for (const [, names, feature] of readText(path).matchAll(/import \{([^}]+)\} from '(#core\/[^']+)'/g)) {
+        const exported = await import(feature)
+        missing.push(...names.split(',').map(name => name.trim().split(' ')[0]).filter(name => !(name in exported)).map(name => `${path}: ${name}`))
+      }
+    }
+    assert.deepEqual(missing, [])
+  })
+
   test('the licence notices in Settings are those of what is bundled', () => {
     const [shown, bundled] = [readJson('src/views/pages/settings/licences.json'), collectLicences(PLATFORMS.flatMap(sourcesOf))]
     const names = notices => notices.map(({ name }) => name)
