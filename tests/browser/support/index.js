@@ -25,18 +25,9 @@ async function startShared () {
 
 after(() => shared?.then(({ server, browser }) => Promise.all([server.close(), browser.close()]), () => {}))
 
-/**
- * Opens the simulator's page for one test, which fails on any error in the page or its console.
- *
- * @param {object} [wanted] these, and any of the page's own settings (simulator/page/settings.js)
- * @param {number | object[]} [wanted.phones] how many, or each one's part of the scenario; named Ana, Bo, Cy and so on
- * @param {object} [wanted.context] options for the browser's context, such as `colorScheme`
- */
-export async function openSimulator (t, { phones = 1, scenario, options, context: contextOptions, ...rest } = {}) {
+/** Opens a page of phones for one test, which fails on any error in the page or its console. */
+export async function visit (t, { url, settings, contextOptions }) {
   const { server, browser } = await (shared ??= startShared())
-  const specs = (Array.isArray(phones) ? phones : Array(phones).fill({})).map((spec, index) => ({ ...PHONES[index], name: NAMES[index], ...spec }))
-  const settings = { shown: specs.length, band: null, scenario: { ...scenario, phones: specs }, options: { named: true, ...options }, ...rest }
-
   const context = await browser.newContext({ viewport: { width: 1280, height: 900 }, locale: 'en-GB', timezoneId: 'UTC', ...contextOptions })
   context.setDefaultTimeout(PATIENCE_MS)
   const page = await context.newPage()
@@ -46,14 +37,17 @@ export async function openSimulator (t, { phones = 1, scenario, options, context
   t.after(async () => {
     const unshown = await page.evaluate(() => window.simulator?.then(({ world }) => world.errors.map(error => error.stack), () => []))
     await context.close()
-    assert.deepEqual([...errors, ...unshown ?? []], [])
+    errors.push(...unshown ?? [])
+    // Printed too, since a test that has already failed hides this assertion.
+    for (const error of errors) t.diagnostic(error)
+    assert.deepEqual(errors, [])
   })
 
-  await page.route('**/settings.json', route => route.fulfill({ json: settings }))
-  await page.goto(server.url)
-  await page.evaluate(async () => { await window.simulator })
-  const found = specs.map((_, index) => findPhone(page, index))
-  for (const phone of found.slice(0, settings.shown)) await phone.screen.getByRole('button').first().waitFor()
+  if (settings) await page.route('**/settings.json', route => route.fulfill({ json: settings }))
+  await page.goto(url ?? server.url)
+  const phoneCount = await page.evaluate(async () => (await window.simulator).world.phones.length)
+  const phones = Array.from({ length: phoneCount }, (_, index) => findPhone(page, index))
+  for (const phone of phones.slice(0, await page.locator('iframe').count())) await phone.screen.getByRole('button').first().waitFor()
 
   /**
    * Runs `job({ world, core, band, seedTake, setSpeed }, argument)` inside the page. The pace of room time is held
@@ -68,5 +62,18 @@ export async function openSimulator (t, { phones = 1, scenario, options, context
     return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) }
   }
 
-  return { page, phones: found, run, sharedFile }
+  return { page, phones, run, sharedFile }
+}
+
+/**
+ * Opens the page with the phones that a test wants, named and on the in-process relay.
+ *
+ * @param {object} [wanted] these, and any of the page's own settings (simulator/page/settings.js)
+ * @param {number | object[]} [wanted.phones] how many, or each one's part of the scenario; named Ana, Bo, Cy and so on
+ * @param {object} [wanted.context] options for the browser's context, such as `colorScheme`
+ */
+export function openSimulator (t, { phones = 1, scenario, options, context, ...rest } = {}) {
+  const specs = (Array.isArray(phones) ? phones : Array(phones).fill({})).map((spec, index) => ({ ...PHONES[index], name: NAMES[index], ...spec }))
+  const settings = { shown: specs.length, band: null, scenario: { ...scenario, phones: specs }, options: { named: true, ...options }, ...rest }
+  return visit(t, { settings, contextOptions: context })
 }

@@ -6,8 +6,8 @@ export async function enterName (phone, name) {
 }
 
 /** Returns the code that the host's screen shows. */
-export async function createRoom (host) {
-  await host.tap('Create room')
+export async function createRoom (host, button = 'Create room') {
+  await host.tap(button)
   return host.screen.getByText(/^\d{4}$/).textContent()
 }
 
@@ -24,3 +24,10 @@ export async function joinRoom (phone, code) {
 export const rowOf = (phone, name) => phone.screen.getByTestId(`row of ${name}`)
 
 export const seesInRow = (phone, name, text) => rowOf(phone, name).getByText(text, { exact: true }).waitFor()
+
+/** From the Mixer. */
+export async function exportWav (phone) {
+  await phone.tap('Export')
+  await phone.screen.getByRole('radio', { name: 'WAV' }).click()
+  await phone.tap('Export and share')
+}

@@ -3,28 +3,29 @@ import { makeStyles, space } from '#styles'
 import { Icon } from '#views/components/icon'
 import { Text } from '#views/components/text'
 
-const TONES = { main: 'onInk', danger: 'onInk', plain: 'text', link: 'accentInk' }
+const TONES = { main: 'onInk', danger: 'onInk', plain: 'text', link: 'accentInk', quiet: 'quiet' }
 
-/** `kind`: 'main' and 'danger' are filled, 'plain' is outlined, and 'link' is bare. */
+/** `kind`: 'main' and 'danger' are filled, 'plain' is outlined, and 'link' and 'quiet' are bare. */
 export function Button ({ label, icon, kind = 'plain', disabled = false, maxFontSizeMultiplier, style, ...props }) {
   const styles = useStyles()
   const tone = disabled ? 'quiet' : TONES[kind]
   const isFilled = TONES[kind] === 'onInk'
+  const isBare = kind === 'link' || kind === 'quiet'
   return (
     <Pressable
       role='button'
       disabled={disabled}
       style={({ pressed }) => [
         styles.button,
-        styles[kind],
-        disabled && kind !== 'link' && styles.disabled,
+        isBare ? styles.bare : styles[kind],
+        disabled && !isBare && styles.disabled,
         pressed && (isFilled ? styles.faded : styles.shaded),
         style
       ]}
       {...props}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text kind='strong' tone={tone} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.label}>{label}</Text>
+      <Text kind='strong' tone={tone} maxFontSizeMultiplier={maxFontSizeMultiplier} style={[styles.label, !isBare && styles.centred]}>{label}</Text>
     </Pressable>
   )
 }
@@ -46,9 +47,10 @@ const useStyles = makeStyles(theme => ({
   main: { backgroundColor: theme.accentInk },
   danger: { backgroundColor: theme.badInk },
   plain: { borderColor: theme.outline },
-  link: { paddingHorizontal: space.m },
+  bare: { paddingHorizontal: space.m },
   disabled: { backgroundColor: theme.hairline, borderColor: 'transparent' },
   faded: { opacity: 0.75 },
   shaded: { backgroundColor: theme.pressed },
-  label: { flexShrink: 1, textAlign: 'center' }
+  label: { flexShrink: 1 },
+  centred: { textAlign: 'center' }
 }))

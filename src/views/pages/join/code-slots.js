@@ -18,7 +18,7 @@ export function CodeSlots ({ digits }) {
 }
 
 const useStyles = makeStyles(theme => ({
-  slots: { flexDirection: 'row', justifyContent: 'center', gap: space.m, padding: space.l },
+  slots: { flexDirection: 'row', justifyContent: 'center', gap: space.m, paddingTop: space.xxl, paddingBottom: space.xl },
   slot: { width: 64, height: 76, alignItems: 'center', justifyContent: 'center', borderBottomWidth: 2, borderColor: theme.outline },
   next: { borderColor: theme.accent, backgroundColor: theme.active },
   digit: { fontSize: 56, lineHeight: 66 }

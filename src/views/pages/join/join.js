@@ -28,21 +28,15 @@ function Prompt ({ isJoining, isWhole, onSubmit, onCancel }) {
 export function Join ({ digits, problem, isJoining, onDigit, onErase, onPaste, onSubmit, onCancel, onStep, onBack }) {
   return (
     <Page title='Join room' onBack={onBack} foot={<Pad onDigit={onDigit} onErase={onErase} onPaste={onPaste} />} scroll>
-      <View style={styles.above} />
       <CodeSlots digits={digits} />
-      <View style={styles.below}>
-        {problem
-          ? <Problem problem={problem} onStep={onStep} />
-          : <View style={styles.prompt}><Prompt isJoining={isJoining} isWhole={digits.length === CODE_LENGTH} onSubmit={onSubmit} onCancel={onCancel} /></View>}
-      </View>
+      {problem
+        ? <Problem problem={problem} onStep={onStep} />
+        : <View style={styles.prompt}><Prompt isJoining={isJoining} isWhole={digits.length === CODE_LENGTH} onSubmit={onSubmit} onCancel={onCancel} /></View>}
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
-  above: { flexGrow: 1 },
-  // Tall enough for most problems, so that the digits stay put when one appears.
-  below: { flexGrow: 1, minHeight: 136 },
   prompt: { alignItems: 'center', gap: space.xs, paddingHorizontal: space.l, paddingVertical: space.s },
   looking: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   words: { flexShrink: 1, textAlign: 'center' }

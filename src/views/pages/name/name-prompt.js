@@ -19,7 +19,7 @@ export function NamePrompt ({ draft }) {
     <KeyboardAvoidingView behavior='padding' style={styles.screen}>
       <Page title='Synced Band' foot={form} scroll>
         <View style={styles.welcome}>
-          <Text kind='display' role='heading' maxFontSizeMultiplier={1.4}>What does your band call you?</Text>
+          <Text kind='display' role='heading' maxFontSizeMultiplier={1.4}>What does your band call&nbsp;you?</Text>
           <Text tone='quiet'>Your name labels your track. There is no account to make.</Text>
           <Lanes />
         </View>

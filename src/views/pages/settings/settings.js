@@ -2,19 +2,14 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { checkDisplayName } from '#core/profile'
 import { space } from '#styles'
+import { FormatPicker } from '#views/components/format-picker'
 import { Heading } from '#views/components/heading'
 import { Icon } from '#views/components/icon'
 import { Mark } from '#views/components/mark'
 import { NameSheet } from '#views/components/name-sheet'
 import { Row } from '#views/components/row'
-import { Segments } from '#views/components/segments'
 import { Text } from '#views/components/text'
 import { Page } from '#views/layouts/page'
-
-const FORMATS = [
-  { value: 'm4a', label: 'M4A', detail: 'AAC at 256 kbps. Small, for sending to the band.' },
-  { value: 'wav', label: 'WAV', detail: '16-bit. Large, for editing elsewhere.' }
-]
 
 export function Settings ({ profile: { displayName, deviceId, defaultFormat }, version, onName, onFormat, onLicences, onBack }) {
   const [isNaming, setIsNaming] = useState(false)
@@ -31,10 +26,7 @@ export function Settings ({ profile: { displayName, deviceId, defaultFormat }, v
       </Row>
 
       <Heading>Default export format</Heading>
-      <View style={styles.block}>
-        <Segments label='Default export format' options={FORMATS} value={defaultFormat} onChange={onFormat} />
-        <Text kind='small' tone='quiet'>{FORMATS.find(format => format.value === defaultFormat).detail}</Text>
-      </View>
+      <FormatPicker label='Default export format' value={defaultFormat} onChange={onFormat} />
 
       <Heading aside={`Version ${version}`}>About</Heading>
       <View style={styles.block}>
@@ -56,5 +48,5 @@ export function Settings ({ profile: { displayName, deviceId, defaultFormat }, v
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  block: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s }
+  block: { paddingHorizontal: space.l, paddingBottom: space.s }
 })

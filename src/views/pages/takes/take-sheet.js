@@ -13,7 +13,7 @@ export function TakeSheet ({ take, onRename, onDelete, onClose }) {
       {take.unsent && <Text kind='small' tone='quiet'>The host does not have this track yet. It is sent when you are next in their room.</Text>}
       <Button icon='edit' label='Rename' onPress={() => setIsRenaming(true)} />
       <Button icon='delete-outline' label='Delete' onPress={() => { onClose(); onDelete() }} />
-      <Button kind='link' label='Cancel' onPress={onClose} />
+      <Button kind='quiet' label='Cancel' onPress={onClose} />
     </Sheet>
   )
 }

@@ -1,0 +1,38 @@
+import FFT from 'fft.js'
+import { createRandom } from '#simulator/random.js'
+
+const LOOP_FRAMES = 2 ** 16
+const SAMPLE_RATE = 48000
+
+/** A loop of dull noise that no other seed's resembles, so it can be found again in a mix. */
+export function makePart (seed) {
+  const random = createRandom(`part ${seed}`)
+  let level = 0
+  return new Float32Array(LOOP_FRAMES).map(() => (level = 0.9 * level + 0.02 * random.normal()))
+}
+
+/** As mono, 32-bit float. */
+export function partAsWav (samples) {
+  const header = Buffer.alloc(44)
+  header.write('RIFF....WAVEfmt ')
+  header.write('data', 36)
+  for (const [at, value] of [[4, 36 + samples.byteLength], [16, 16], [24, SAMPLE_RATE], [28, SAMPLE_RATE * 4], [40, samples.byteLength]]) header.writeUInt32LE(value, at)
+  for (const [at, value] of [[20, 3], [22, 1], [32, 4], [34, 32]]) header.writeUInt16LE(value, at)
+  return Buffer.concat([header, Buffer.from(samples.buffer)])
+}
+
+/** Where in its loop a part is at the start of `mix`, and how loud, by circular correlation. */
+export function findPart (part, mix) {
+  const fft = new FFT(LOOP_FRAMES)
+  const [a, b, product, correlation] = Array.from({ length: 4 }, () => fft.createComplexArray())
+  fft.transform(a, fft.toComplexArray(part))
+  fft.transform(b, fft.toComplexArray(mix.subarray(0, LOOP_FRAMES)))
+  for (let at = 0; at < product.length; at += 2) {
+    product[at] = a[at] * b[at] + a[at + 1] * b[at + 1]
+    product[at + 1] = a[at + 1] * b[at] - a[at] * b[at + 1]
+  }
+  fft.inverseTransform(correlation, product)
+  const scores = fft.fromComplexArray(correlation)
+  const best = scores.reduce((most, score) => Math.max(most, score))
+  return { offsetFrames: scores.indexOf(best), gain: best / part.reduce((energy, sample) => energy + sample * sample, 0) }
+}
