@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { exportActions } from '#core/export'
+import { findPackets } from '#core/takes/adts.js'
+import { toByteString } from '#core/utils'
 import { makeSound, makeTone, worstDifference } from './support/audio-rig.js'
 import { openDesk } from './support/desk.js'
 import { between, peakOf, toDb, toneLevel } from './support/sound.js'
@@ -83,6 +85,24 @@ test('a damaged track is named and left out; with nothing else to hear, the expo
   set(1, { solo: true })
   assert.match((await exportAs('wav')).problem, /could not be read/)
   assert.deepEqual(phone.disk.paths('cache/'), [])
+})
+
+test('a bad patch in a file costs the seconds around it, and what follows stays in place', async t => {
+  const { phone, take, job, exportWav } = await openDesk(t, { seconds: 8, tracks: [{ samples: makeSound(8, time => 0.2 * Math.sin(900 * time + 50 * time * time)) }] })
+  const whole = await exportWav()
+  const { id, filePath } = take.tracks[0]
+  // From a packet's edge, since the simulator's decoder crashes on half a packet.
+  phone.disk.write(filePath, new Uint8Array(2000), findPackets(toByteString(phone.disk.read(filePath)))[160])
+  const { left } = await exportWav()
+  assert.deepEqual(job().unreadable, [id])
+  assert.equal(peakOf(between(left, 3.2, 3.8)), 0)
+  for (const span of [[0, 2], [5, 8]]) assert.deepEqual(between(left, ...span), between(whole.left, ...span))
+})
+
+test('a track of a few milliseconds is too short to decode, and is no fault', async t => {
+  const { exportAs } = await openDesk(t, { seconds: 0.02, tracks: [{ samples: makeTone(300, 0.02) }] })
+  const { state, unreadable } = await exportAs('m4a')
+  assert.deepEqual([state, unreadable], ['ready', []])
 })
 
 test('too little space is refused before any work, with how much is missing', async t => {

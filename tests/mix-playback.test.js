@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { getIsPlaying, getUnreadable, mixerActions } from '#core/mixer'
 import { getNotice } from '#core/notices'
+import { takesActions } from '#core/takes'
 import { framesToMs, msToFrames } from '#core/utils'
 import { makeSound, makeTone, worstDifference } from './support/audio-rig.js'
 import { openDesk } from './support/desk.js'
@@ -170,6 +171,19 @@ test('a missing or damaged track is marked, and the others play', async t => {
   const { left } = await listen(() => play(1500))
   assert.ok(toneLevel(between(left, 0.5, 1.4), 2300) > 0.13)
   assert.deepEqual(Object.keys(getUnreadable(phone.state())), [take.tracks[0].id, take.tracks[1].id])
+})
+
+test('a late track joins while the take plays, in its place', async t => {
+  const { world, phone, take, listen, play } = await openTwins(t, 8)
+  phone.dispatch(takesActions.created({ ...take, tracks: take.tracks.slice(0, 1) }))
+  await world.run(100)
+  const { left, right } = await listen(async () => {
+    await play(1500)
+    phone.dispatch(takesActions.trackAdded({ takeId: take.id, track: take.tracks[1], hearings: {} }))
+    await world.run(6000)
+  })
+  assert.ok(peakOf(between(right, 0, 1.5)) === 0 && peakOf(between(right, 4, 7)) > 0.3)
+  assertTogether({ left: between(left, 4, 7), right: between(right, 4, 7) })
 })
 
 test('a meter follows its track after the fader, and rests when nothing plays', async t => {

@@ -40,9 +40,9 @@ async function makeFile (device, options) {
   await checkSpace(files, take.durationMs, format)
   await files.makeFolder(FOLDER)
   const path = `${FOLDER}/unfinished.part`
-  const { unreadable, isEmpty } = await writeMix(device, { ...options, path })
+  const { unreadable, hasAudio } = await writeMix(device, { ...options, path })
   if (isCancelled()) return null
-  if (isEmpty) throw new Refusal(NO_AUDIO)
+  if (unreadable.length > 0 && !hasAudio) throw new Refusal(NO_AUDIO)
   const outputPath = `${FOLDER}/${safeFileName(take.name)}.${format}`
   await files.move(path, outputPath)
   return { outputPath, unreadable }

@@ -10,26 +10,31 @@ const SLICE_FRAMES = 750 * STEP_FRAMES
 const TRACK_SLICES_PER_BLOCK = 40
 const MAX_SLICES_PER_BLOCK = 15
 
-/** Opens the tracks that can be heard. One that cannot be read is silent, and is added to `unreadable`. */
-async function openTracks (device, take, audible, unreadable) {
-  const tracks = await Promise.all(audible.map(async strip => {
-    const fail = () => { unreadable.add(strip.trackId) }
-    const reader = await openAlignedReader(device, take.tracks.find(track => track.id === strip.trackId)).catch(fail)
-    const track = { ...strip, wasRead: false, read: (...span) => reader.read(...span).then(() => { track.wasRead = true }, fail) }
-    return reader && track
+/** Opens the tracks that can be heard, and keeps `findings` up to date as they are read. */
+async function openTracks (device, take, mix, findings) {
+  const tracks = await Promise.all(mix.filter(strip => strip.gain > 0).map(async strip => {
+    const noteDamage = () => { findings.unreadable.add(strip.trackId) }
+    const reader = await openAlignedReader(device, take.tracks.find(track => track.id === strip.trackId)).catch(noteDamage)
+
+    async function read (fromFrame, samples) {
+      const { hasAudio, isDamaged } = await reader.read(fromFrame, samples)
+      if (hasAudio) findings.hasAudio = true
+      if (isDamaged) noteDamage()
+    }
+
+    return reader && { ...strip, read }
   }))
   return tracks.filter(Boolean)
 }
 
 /**
  * Renders a take's mix to a file, in memory that does not depend on its length. It stops early, leaving the file for
- * the caller to remove, once `isCancelled()`. Resolves to the ids of the tracks that could not be read in full.
+ * the caller to remove, once `isCancelled()`. `unreadable` lists the tracks that could not be read in full.
  */
 export async function writeMix (device, { take, mix, format, path, onProgress, isCancelled }) {
   const totalFrames = Math.max(1, Math.round(msToFrames(take.durationMs)))
-  const audible = mix.filter(strip => strip.gain > 0)
-  const unreadable = new Set()
-  const tracks = await openTracks(device, take, audible, unreadable)
+  const findings = { unreadable: new Set(), hasAudio: false }
+  const tracks = await openTracks(device, take, mix, findings)
   const blockFrames = SLICE_FRAMES * Math.min(MAX_SLICES_PER_BLOCK, Math.ceil(TRACK_SLICES_PER_BLOCK / tracks.length))
   const gainsFor = createLimiter()
   const writer = await FORMATS[format].openWriter(device, path, totalFrames)
@@ -63,5 +68,5 @@ export async function writeMix (device, { take, mix, format, path, onProgress, i
   } finally {
     await writer.close()
   }
-  return { unreadable: [...unreadable], isEmpty: audible.length > 0 && !tracks.some(track => track.wasRead) }
+  return { ...findings, unreadable: [...findings.unreadable] }
 }

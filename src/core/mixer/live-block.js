@@ -4,6 +4,8 @@ import { fadeInAt, fadeOutAt } from './fades.js'
 const METER_FRAMES = 1024
 // A meter need not see every sample. An odd step does not lock on to round frequencies.
 const METER_STEP = 7
+// It jumps up and falls back at about 40 dB a second, so that the eye can follow.
+const METER_FALL = 0.9
 
 function measureLevels (samples) {
   const levels = new Float32Array(Math.ceil(samples.length / METER_FRAMES))
@@ -16,7 +18,7 @@ function measureLevels (samples) {
       if (sample > high) high = sample
       else if (sample < low) low = sample
     }
-    levels[index] = Math.max(high, -low)
+    levels[index] = Math.max(high, -low, METER_FALL * (levels[index - 1] ?? 0))
   }
   return levels
 }
@@ -33,8 +35,7 @@ export function loadLiveBlock (context, readers, { fromFrame, frames, fadesIn, f
     await read(fromFrame, samples)
     if (fadesIn) fadeInAt(samples, 0)
     if (fadesOut) fadeOutAt(samples, frames)
-    const levels = measureLevels(samples)
-    return { trackId, buffer, levels }
+    return { trackId, buffer, levels: measureLevels(samples) }
   }))
 }
 

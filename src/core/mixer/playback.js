@@ -35,7 +35,7 @@ export function startPlayback ({ context, clock, output, session, fromFrame, onE
     const limit = from < loop?.toFrame ? loop.toFrame : endFrame
     const longest = Math.min(LONGEST_BLOCK_FRAMES, last ? 2 * last.longest : FIRST_BLOCK_FRAMES)
     const frames = Math.min(longest, limit - from)
-    return { fromFrame: from, frames, longest, fadesIn: !last || from !== takeEndOf(last), fadesOut: from + frames === limit }
+    return { fromFrame: from, frames, longest, fadesIn: !last || last.fadesOut, fadesOut: from + frames === limit }
   }
 
   function schedule (span, tracks) {

@@ -39,7 +39,7 @@ function * supplyTracks (onReady) {
     const usable = tracks.map((track, index) => ({ track, reader: readers[index] })).filter(({ reader }) => reader)
     player.setTracks(usable.map(({ track, reader }) => ({
       trackId: track.id,
-      read: (...span) => reader.read(...span).catch(() => failures.put(track.id))
+      read: (...span) => reader.read(...span).then(({ isDamaged }) => isDamaged && failures.put(track.id))
     })), durationMs)
     onReady()
     yield all(usable.map(({ track, reader }) => call(loadWaveform, track, reader.stretches, durationMs)))

@@ -1,4 +1,4 @@
-const SILENCES = { unreadable: 'Audio can’t be read', muted: 'Muted', solo: 'Another track is soloed', zero: 'Volume at 0%' }
+const SILENCES = { unreadable: 'Audio missing or damaged', muted: 'Muted', solo: 'Another track is soloed', zero: 'Volume at 0%' }
 
 /** `reason` is a strip's `silentBecause`, or 'unreadable'. */
 export const describeSilence = reason => SILENCES[reason]
