@@ -11,6 +11,7 @@ const HALVINGS = 22
 // How far the lowest few points lie apart says how sharp the floor is. Points further up than this many spreads have no say.
 const SPREAD_RANK = 6
 const SPREADS_HEARD = 4
+const UNEQUAL_SPREADS = 4
 const MIN_SPREAD_MS = 0.002
 // What the points are worth against the prior, per spread: found by Monte-Carlo runs over several kinds of Wi-Fi.
 const EVIDENCE_PER_SPREAD = 12
@@ -55,33 +56,38 @@ const lowest = heights => Math.min.apply(null, heights)
 /** The floor under one side at time `atX`, for a given slope. */
 export const floorAt = (side, slope, atX) => lowest(heightsOf(side, slope, atX))
 
-/** How fast the sum of the floors at `middleX` rises with the slope, when each floor is a minimum made soft by `spread`. */
-function gradientOf (sides, slope, middleX, spread) {
-  let gradient = 0
-  for (const side of sides) {
-    const heights = heightsOf(side, slope, middleX)
-    const floor = lowest(heights)
-    let weights = 0
-    let moment = 0
-    for (let i = 0; i < heights.length; i++) {
-      const weight = Math.exp((floor - heights[i]) / spread)
-      weights += weight
-      moment += weight * (side.xs[i] - middleX)
-    }
-    gradient -= side.sign * moment / weights
+/** How fast one side's floor at `middleX` rises with the slope, when the floor is a minimum made soft by `spread`. */
+function gradientOf (side, slope, middleX, spread) {
+  const heights = heightsOf(side, slope, middleX)
+  const floor = lowest(heights)
+  let weights = 0
+  let moment = 0
+  for (let i = 0; i < heights.length; i++) {
+    const weight = Math.exp((floor - heights[i]) / spread)
+    weights += weight
+    moment += weight * (side.xs[i] - middleX)
   }
-  return gradient
+  return -side.sign * moment / weights
 }
 
 function spreadOf (heights) {
   const sorted = heights.slice().sort()
-  return sorted[Math.min(SPREAD_RANK, sorted.length - 1)] - sorted[0]
+  return Math.max(MIN_SPREAD_MS, sorted[Math.min(SPREAD_RANK, sorted.length - 1)] - sorted[0])
 }
 
-function pointsUnder (side, heights, limit) {
+/** Floors of much the same sharpness are taken as equal, which is steadier than trusting each one's own figure. */
+function shareSpreads (spreads) {
+  if (Math.max(...spreads) > UNEQUAL_SPREADS * Math.min(...spreads)) return spreads
+  return spreads.map(() => spreads.reduce((sum, spread) => sum + spread) / spreads.length)
+}
+
+/** The points near the floor, and the hull, which keeps the floor under all the rest at any slope. */
+function pointsNear (side, hull, heights, spread) {
+  const limit = lowest(heights) + SPREADS_HEARD * spread
   const kept = { xs: [], ys: [], sign: side.sign }
-  for (let i = 0; i < heights.length; i++) {
-    if (heights[i] > limit) continue
+  for (let i = 0, corner = 0; i < heights.length; i++) {
+    if (side.xs[i] === hull.xs[corner]) corner++
+    else if (heights[i] > limit) continue
     kept.xs.push(side.xs[i])
     kept.ys.push(side.ys[i])
   }
@@ -90,7 +96,7 @@ function pointsUnder (side, heights, limit) {
 
 /**
  * The one slope that lifts all the floors highest. The exact answer rests on just three points, so it is only the
- * first guess: letting every point near the floor have a say cuts the error by a third.
+ * first guess: letting every point near the floor have a say cuts the error by a third, and the sharper floor counts for more.
  *
  * @param {Side[]} sides
  * @param {number} usualSlope how steep such slopes tend to be, which steadies the fit while the points span little time
@@ -98,13 +104,16 @@ function pointsUnder (side, heights, limit) {
 export function fitSlope (sides, usualSlope) {
   const [{ xs }] = sides
   const middleX = xs.reduce((sum, x) => sum + x, 0) / xs.length
-  const search = (points, spread) => findSlope(slope =>
-    gradientOf(points, slope, middleX, spread) - slope / usualSlope ** 2 * spread / EVIDENCE_PER_SPREAD)
+  const search = (points, spreads) => findSlope(slope => points.reduce(
+    (sum, side, i) => sum + gradientOf(side, slope, middleX, spreads[i]) * EVIDENCE_PER_SPREAD / spreads[i],
+    -slope / usualSlope ** 2
+  ))
+  const hulls = sides.map(lowerHull)
+  const guess = search(hulls, hulls.map(() => MIN_SPREAD_MS))
 
-  const guess = search(sides.map(lowerHull), MIN_SPREAD_MS)
-  const heights = sides.map(side => heightsOf(side, guess, middleX))
-  const spread = Math.max(MIN_SPREAD_MS, heights.reduce((sum, each) => sum + spreadOf(each), 0) / sides.length)
-  return search(sides.map((side, i) => pointsUnder(side, heights[i], lowest(heights[i]) + SPREADS_HEARD * spread)), spread)
+  // Each floor's sharpness is judged at its own best slope, since any other would blunt it.
+  const spreads = shareSpreads(sides.map((side, i) => spreadOf(heightsOf(side, search([hulls[i]], [MIN_SPREAD_MS]), middleX))))
+  return search(sides.map((side, i) => pointsNear(side, hulls[i], heightsOf(side, guess, middleX), spreads[i])), spreads)
 }
 
 export const sliceSide = ({ xs, ys, sign }, from, to) => ({ xs: xs.slice(from, to), ys: ys.slice(from, to), sign })

@@ -82,5 +82,5 @@ export function findGaps (points, slope) {
   // A small step just ahead of another is a rare long run of slow buffers, and belongs to the one that follows.
   const isReal = ({ lastBefore, ms }, index) =>
     ms >= (xs[found[index + 1]?.lastBefore] - xs[lastBefore] < 3 * DOUBT_MS ? SURE_GAP_MS : MIN_GAP_MS / 2)
-  return sizeSteps(points, slope, found.filter(isReal).map(gap => gap.lastBefore)).filter(gap => gap.ms > 0)
+  return sizeSteps(points, slope, found.filter(isReal).map(gap => gap.lastBefore)).filter(gap => gap.ms >= MIN_GAP_MS / 2)
 }

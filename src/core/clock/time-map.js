@@ -7,8 +7,8 @@ import { KNOT_MS } from './curve.js'
  *   fall and times always rise; two points at one frame are a gap, which plays as silence.
  */
 
-// Room for a block lost every second of an hour.
-const MAX_POINTS = 8000
+// Room for a block lost twice a second for an hour.
+const MAX_POINTS = 20000
 const KNOT_FRAMES = msToFrames(KNOT_MS)
 
 const isInOrder = points => points.every(([frame, ms], i) => i === 0 ? frame === 0 : frame >= points[i - 1][0] && ms > points[i - 1][1])
