@@ -13,7 +13,7 @@ const AFTER_BULK_MS = 200
 // After a long silence the fit has a loose end, which a burst of pings ties down.
 const LONG_SILENCE_MS = 5000
 const CATCH_UP_PINGS = 100
-const CATCH_UP_MS = 2000
+const CATCH_UP_MS = 3000
 
 /** A member's pings, from now until `stop()`. `onPing` gets the four timestamps of each. */
 export function startPinging ({ clock, peers, levels, hostId, onPing }) {
@@ -54,10 +54,11 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
     else if (unanswered === 0) ping()
   }
 
-  /** Resolves at once, unless the host has just come back after a silence: then after the burst, or at a deadline. */
+  /** Resolves at once, unless the host has been silent of late: then after the burst on its return, or at a deadline. */
   function catchUp () {
     const isBehind = owedPings > 0 || clock.nowMs() - heardAtMs > LONG_SILENCE_MS
-    if (!isBehind || !peers.isConnected(hostId)) return Promise.resolve()
+    if (!isBehind) return Promise.resolve()
+    peers.redial(hostId)
     return new Promise(resolve => {
       const undo = [caughtUp.on(finish), clock.after(CATCH_UP_MS, finish)]
       function finish () {
@@ -78,6 +79,7 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
 
   function stop () {
     cancelTimer()
+    caughtUp.emit()
     for (const unsubscribe of subscriptions) unsubscribe()
   }
 

@@ -4,10 +4,10 @@ import { getRoom } from '#core/room'
 import { getDevice, getServices, listen, sleep, watch } from '#core/utils'
 import { HEARD, RESULT, RETRY } from './messages.js'
 import { conductRound } from './round.js'
+import { getIsRecording, getIsSoundChecking } from './selectors.js'
 import { soundCheckActions } from './slice.js'
 
-const getRoomState = state => getRoom(state).state
-const getSeats = state => getRoom(state).members.map(member => member.deviceId).join()
+const getSeatsAndState = state => [getRoom(state).state, ...getRoom(state).members.map(member => member.deviceId)].join()
 
 function * readRoom () {
   const { soundCheck: { post } } = yield getServices()
@@ -32,13 +32,13 @@ function * runRounds (roster, news) {
     const room = yield call(readRoom)
     const plan = roster.plan(room)
     dueSinceMs = plan ? dueSinceMs ?? clock.nowMs() : null
+    if (Boolean(plan) !== (yield select(getIsSoundChecking))) yield put(soundCheckActions.planChanged(Boolean(plan)))
     if (!plan) {
       yield take(news)
     } else if (clock.nowMs() < dueSinceMs + plan.waitMs) {
       yield race([take(news), sleep(dueSinceMs + plan.waitMs - clock.nowMs())])
     } else {
-      yield call(conductRound, plan.callers)
-      roster.noteTried(plan.due, room.state)
+      roster.noteRound(plan, room.state, yield call(conductRound, plan.callers))
       dueSinceMs = null
       yield put(soundCheckActions.roundFinished())
     }
@@ -60,10 +60,10 @@ export function * conduct () {
     roster.noteRetryAsked()
     yield announce()
   })
-  yield watch(getSeats, function * () { yield announce() })
-  // A change of state cuts a round short, so nobody is asked to play once Record is tapped. What was heard so far still counts.
-  yield watch(getRoomState, function * (state) {
-    if (state === 'recording') roster.noteTakeStarted()
+  yield watch(getSeatsAndState, function * () { yield announce() })
+  // Record cuts a round short, so that nobody more is asked to play. What was heard so far still counts.
+  yield watch(getIsRecording, function * (isRecording) {
+    if (isRecording) roster.noteTakeStarted()
     yield call(runRounds, roster, news)
   })
 }

@@ -1,4 +1,5 @@
 export { soundCheckActions, soundCheckReducer } from './slice.js'
+export { getIsSoundChecking } from './selectors.js'
 export { soundCheckSagas } from './sagas.js'
 export { createSoundCheckServices } from './service.js'
 export { fitTrack, hearingsSchema, mergeHearings } from './hearings.js'

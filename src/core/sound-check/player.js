@@ -1,15 +1,15 @@
 import { call, put, select, takeEvery } from 'redux-saga/effects'
-import { getClockGate } from '#core/clock'
+import { getClockGate, getRoomKey } from '#core/clock'
 import { getInput } from '#core/input'
 import { getRoom, roomActions } from '#core/room'
-import { createQueue, getDevice, getServices, listen, msToFrames, watch } from '#core/utils'
+import { createQueue, getDevice, getServices, listen, msToFrames, until, watch } from '#core/utils'
 import { HEARD, LISTEN, PLAY, PLAYED, REPORT, RESULT, RETRY } from './messages.js'
+import { getIsRecording, getStatus } from './selectors.js'
 import { soundCheckActions } from './slice.js'
 import { callSamples } from './sweep.js'
 
 /** The count of the microphone's opening while this phone can take part, or else null. */
-const getUsableOpening = state => getInput(state).isOpen && getClockGate(state) !== 'waiting' ? getInput(state).opening : null
-const getStatus = state => state.soundCheck.status
+const getUsableOpening = state => getInput(state).isOpen && getClockGate(state) === 'ok' ? getInput(state).opening : null
 
 /** Every phone's part, the host's included, for as long as it is in this room. */
 export function * takePart () {
@@ -17,6 +17,7 @@ export function * takePart () {
   const { hostClock, peers, timing, soundCheck: { post, ear, recentAudio } } = yield getServices()
   const { hostDeviceId } = yield select(getRoom)
   const fromHost = (message, saga) => listen(emit => post.on(message, (body, from) => { if (from === hostDeviceId) emit(body) }), saga)
+  const visitId = random.uuid().slice(0, 4)
   const inTurn = createQueue()
   let opening = null
   let listening = Promise.resolve()
@@ -25,10 +26,9 @@ export function * takePart () {
 
   function * play ({ round, byHostMs }) {
     const playedIn = opening
-    const { state } = yield select(getRoom)
-    const wasLate = state === 'recording' || hostClock.toHostMs(clock.nowMs()) > byHostMs
+    const wasLate = !playedIn || (yield select(getIsRecording)) || hostClock.toHostMs(clock.nowMs()) > byHostMs
     let frame = null
-    if (playedIn && !wasLate) {
+    if (!wasLate) {
       // A speaker that fails is the same as one that nobody hears.
       speaker.play(callSamples()).catch(() => {})
       frame = yield call(ear.findOwn, recentAudio.endFrame())
@@ -59,8 +59,18 @@ export function * takePart () {
   })
   yield watch(getStatus, function * (status) { yield put(roomActions.selfReported({ soundCheck: status })) })
   yield listen(peers.onConnect, deviceId => { if (deviceId === hostDeviceId) report(null) })
+  yield watch(getIsRecording, function * (isRecording) {
+    if (!isRecording) return
+    yield listening
+    report(null) // of a round that Record may have cut short
+  })
   yield watch(getUsableOpening, count => {
-    opening = count === null ? null : random.uuid().slice(0, 8)
+    opening = count === null ? null : `${visitId}-${count}`
     report(null)
   })
+  try {
+    yield until(state => !getRoomKey(state))
+  } finally {
+    opening = null // so that a call still being worked on leaves no mark for the next room
+  }
 }

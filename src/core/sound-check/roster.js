@@ -2,8 +2,10 @@ import { mergeHearings } from './hearings.js'
 import { solveLatencies } from './solve.js'
 
 // The wait before each try. The first lets a band that joins together be checked together; the later ones hope for a lull.
-const LOBBY_WAITS_MS = [600, 0, 3000, 10000]
+const LOBBY_WAITS_MS = [350, 0, 3000, 10000]
 const AFTER_STOP_WAITS_MS = [100, 0]
+// A phone that twice fails to hear itself is muted or on headphones, or its speaker is too slow to be safe near a take.
+const MUTE_CALLS = 2
 // Enough for triangles, and few enough that a latecomer's round is short.
 const MIN_CALLERS = 4
 const MIN_PARTNERS = 2
@@ -21,11 +23,13 @@ export function createRoster () {
     return solved.latencies
   }
 
+  const isMute = deviceId => phones.get(deviceId)?.muteCalls >= MUTE_CALLS
+
   /** `opening` is null while the phone cannot take part. */
   function noteHeard (deviceId, heard) {
     const phone = phones.get(deviceId)
     const isSame = phone && (heard.opening === null || heard.opening === phone.triedOpening)
-    const tries = isSame ? phone : { triedOpening: heard.opening, lobbyTries: 0, afterStopTries: 0 }
+    const tries = isSame ? phone : { triedOpening: heard.opening, lobbyTries: 0, afterStopTries: 0, muteCalls: 0 }
     phones.set(deviceId, { ...tries, opening: heard.opening })
     hearings = mergeHearings(hearings, { [deviceId]: heard.hearings })
     solved = { key: null }
@@ -44,7 +48,7 @@ export function createRoster () {
    * @returns {null | { waitMs: number, due: string[], callers: string[] }}
    */
   function plan (room) {
-    const able = room.reachableIds.filter(deviceId => phones.get(deviceId)?.opening)
+    const able = room.reachableIds.filter(deviceId => phones.get(deviceId)?.opening && !isMute(deviceId))
     const due = able.filter(deviceId => waitOf(deviceId, room) !== undefined)
     if (able.length < 2 || due.length === 0) return null
 
@@ -58,14 +62,20 @@ export function createRoster () {
     return { waitMs: Math.min(...due.map(deviceId => waitOf(deviceId, room))), due, callers: [...partners, ...due] }
   }
 
-  function noteTried (deviceIds, state) {
+  function noteRound ({ due, callers }, state, muteIds) {
     rounds++
-    for (const deviceId of deviceIds) phones.get(deviceId)[state === 'open' ? 'lobbyTries' : 'afterStopTries']++
+    for (const deviceId of callers) {
+      const phone = phones.get(deviceId)
+      phone.muteCalls = muteIds.includes(deviceId) ? phone.muteCalls + 1 : 0
+    }
+    for (const deviceId of due) phones.get(deviceId)[state === 'open' ? 'lobbyTries' : 'afterStopTries']++
   }
 
   function statusOf (deviceId, room) {
     if (latenciesOf(room.deviceIds)[deviceId].checked) return 'checked'
-    return waitOf(deviceId, room) === undefined ? 'clock_only' : 'checking'
+    const others = room.deviceIds.filter(other => other !== deviceId)
+    const isHopeless = isMute(deviceId) || (others.length > 0 && others.every(isMute))
+    return isHopeless || waitOf(deviceId, room) === undefined ? 'clock_only' : 'checking'
   }
 
   function renewTries (...kinds) {
@@ -74,11 +84,11 @@ export function createRoster () {
 
   return {
     noteHeard,
-    noteTried,
+    noteRound,
     plan,
     statusOf,
     hearings: () => hearings,
-    noteRetryAsked: () => renewTries('lobbyTries', 'afterStopTries'),
+    noteRetryAsked: () => renewTries('lobbyTries', 'afterStopTries', 'muteCalls'),
     noteTakeStarted: () => renewTries('afterStopTries')
   }
 }

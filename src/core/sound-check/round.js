@@ -24,28 +24,35 @@ function ask ({ clock, post }, deviceId, [message, reply], body, withinMs) {
   })
 }
 
-/** Resolves to the host time at which the caller heard itself, or null. */
+/** Returns the caller's answer, or null if it gave none in time. */
 function * askToPlay (link, deviceId, round) {
   for (let asking = 0; asking < ASKINGS; asking++) {
     const body = { round, byHostMs: link.clock.nowMs() + PLAY_WITHIN_MS }
     const played = yield call(ask, link, deviceId, [PLAY, PLAYED], body, PLAY_WITHIN_MS + OWN_LISTEN_MS + REPLY_MS)
-    if (!played?.wasLate) return played?.atHostMs ?? null
+    if (!played?.wasLate) return played
   }
   return null
 }
 
-/** On the host: each caller plays in turn while the others listen, and then all report what they heard. */
+/** On the host: each caller plays in turn while the others listen, and then all report. Returns who did not hear themselves. */
 export function * conductRound (callers) {
   const { clock, random } = yield getDevice()
   const { soundCheck: { post } } = yield getServices()
   const link = { clock, post }
   const round = random.uuid().slice(0, 8)
+  const mute = []
 
   for (const from of callers) {
-    const atHostMs = yield call(askToPlay, link, from, round)
-    if (atHostMs === null) continue
+    const played = yield call(askToPlay, link, from, round)
+    if (!played) continue
+    const { atHostMs } = played
+    if (atHostMs === null) {
+      mute.push(from)
+      continue
+    }
     for (const deviceId of callers) post.send(deviceId, LISTEN, { round, from, atHostMs })
     yield sleep(Math.min(LISTEN_MS, atHostMs + LISTEN_MS - clock.nowMs()))
   }
   yield all(callers.map(deviceId => call(ask, link, deviceId, [REPORT, HEARD], { round }, REPLY_MS)))
+  return mute
 }
