@@ -59,10 +59,10 @@ export function * takePart () {
   })
   yield watch(getStatus, function * (status) { yield put(roomActions.selfReported({ soundCheck: status })) })
   yield listen(peers.onConnect, deviceId => { if (deviceId === hostDeviceId) report(null) })
-  yield watch(getIsRecording, function * (isRecording) {
-    if (!isRecording) return
+  // Record may have cut a round short, and by Stop the clocks are known better.
+  yield watch(getIsRecording, function * () {
     yield listening
-    report(null) // of a round that Record may have cut short
+    report(null)
   })
   yield watch(getUsableOpening, count => {
     opening = count === null ? null : `${visitId}-${count}`
