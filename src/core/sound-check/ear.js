@@ -17,10 +17,12 @@ export const OWN_LISTEN_MS = framesToMs((OWN_WINDOWS - 1) * OWN_STEP_FRAMES + WI
 export function createEar (recentAudio) {
   let filter = null
 
+  /** Builds the filter's tables, which is best done in a turn of its own. */
+  const prepare = () => (filter ??= createMatchedFilter())
+
   async function respond (fromFrame, direction) {
     const samples = await recentAudio.read(fromFrame, WINDOW_FRAMES)
-    filter ??= createMatchedFilter()
-    return samples && filter(samples, direction)
+    return samples && prepare()(samples, direction)
   }
 
   /** The rough frame of the call that this phone has just been told to play, whose speaker's latency is unknown; or null. */
@@ -44,5 +46,5 @@ export function createEar (recentAudio) {
     return arrival && { ...arrival, frame: fromFrame + arrival.frame }
   }
 
-  return { findOwn, hear }
+  return { prepare, findOwn, hear }
 }

@@ -2,11 +2,14 @@ import { call, put, select, takeEvery } from 'redux-saga/effects'
 import { getClockGate, getRoomKey } from '#core/clock'
 import { getInput } from '#core/input'
 import { getRoom, roomActions } from '#core/room'
-import { createQueue, getDevice, getServices, listen, msToFrames, until, watch } from '#core/utils'
+import { createQueue, getDevice, getServices, listen, msToFrames, sleep, until, watch } from '#core/utils'
 import { HEARD, LISTEN, PLAY, PLAYED, REPORT, RESULT, RETRY } from './messages.js'
 import { getIsRecording, getStatus } from './selectors.js'
 import { soundCheckActions } from './slice.js'
 import { callSamples } from './sweep.js'
+
+// After Ready has gone out, and before the first call.
+const PREPARE_AFTER_MS = 100
 
 /** The count of the microphone's opening while this phone can take part, or else null. */
 const getUsableOpening = state => getInput(state).isOpen && getClockGate(state) === 'ok' ? getInput(state).opening : null
@@ -64,9 +67,12 @@ export function * takePart () {
     yield listening
     report(null)
   })
-  yield watch(getUsableOpening, count => {
+  yield watch(getUsableOpening, function * (count) {
     opening = count === null ? null : `${visitId}-${count}`
     report(null)
+    if (!opening) return
+    yield sleep(PREPARE_AFTER_MS)
+    ear.prepare()
   })
   try {
     yield until(state => !getRoomKey(state))
