@@ -1,10 +1,13 @@
 import { getDialog, noticeActions } from '#core/notices'
 import { getRecordButton, recordingActions } from '#core/recording'
 import { getStage } from '#core/session'
+import { getIsSoundChecking } from '#core/sound-check'
 import { getTake } from '#core/takes'
 import { getGathering, transferActions } from '#core/transfer'
 import { attend, canBeTapped, pickUp } from './attend.js'
 import { roomOf } from './joining.js'
+
+const NAMING_MS = 8000
 
 /** Answers an open question with the choice that goes on. */
 function goOn (phone) {
@@ -59,6 +62,10 @@ export async function gatherTake (world, { host = world.phones[0], name, withinM
     }
   })
   const { takeId } = gathering()
+  // A check that the lobby was too short for runs now, in the seconds that a person takes to type a name.
+  await world.scheduler.runTo(world.scheduler.nowMs() + NAMING_MS, () => !getIsSoundChecking(host.state()))
+  await pickUp(world, host)
+  await attend(world, { isDone: gathering, whyNot: () => 'The host is no longer gathering' })
   host.dispatch(transferActions.takeNamed({ takeId, name: name ?? getTake(host.state(), takeId).name }))
   await attend(world, { isDone: () => !gathering(), whyNot: () => 'Gathering did not end' })
   return takeId
