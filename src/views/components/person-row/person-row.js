@@ -11,11 +11,11 @@ export function PersonRow ({ deviceId, displayName, aside, status, children, ...
   const isStacked = useLargeText()
   return (
     <Row role='group' testID={`row of ${displayName}`} {...props}>
-      <Mark id={deviceId} size={36} />
+      <View style={styles.mark}><Mark id={deviceId} size={36} /></View>
       <View style={styles.lines}>
         <View style={isStacked ? styles.stacked : styles.line}>
           <View style={[styles.line, styles.who]}>
-            <Text kind='strong' numberOfLines={2} style={styles.name}>{displayName}</Text>
+            <Text kind='strong' style={styles.name}>{displayName}</Text>
             {aside && <Text kind='tag' tone='quiet' maxFontSizeMultiplier={1.6}>{aside}</Text>}
           </View>
           <Pill {...status} />
@@ -27,6 +27,7 @@ export function PersonRow ({ deviceId, displayName, aside, status, children, ...
 }
 
 const styles = StyleSheet.create({
+  mark: { alignSelf: 'flex-start', paddingTop: space.xs },
   lines: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   stacked: { alignItems: 'flex-start', gap: space.xs },

@@ -7,7 +7,7 @@ import { Text } from '#views/components/text'
 
 const STATUSES = {
   waiting: { label: 'Waiting', tone: 'quiet' },
-  sending: { label: 'Sending', tone: 'accent' },
+  sending: { label: 'Sending', tone: 'quiet' },
   done: { label: 'Done', tone: 'good' },
   failed: { label: 'Failed', tone: 'bad' },
   skipped: { label: 'Skipped', tone: 'quiet' }

@@ -19,7 +19,7 @@ export function HostLobby ({ room, input, noWifi, actions, band, recordButton: {
     </View>
   )
   return (
-    <Page title='Your room' action={actions} foot={recordBar} scroll>
+    <Page title='Your room' action={actions} foot={<><MicrophoneNote input={input} />{recordBar}</>} scroll>
       {noWifi && <Banner icon='wifi-off' text={noWifi} />}
       <View style={styles.code}>
         <Figures selectable text={room.code} tone={room.expired ? 'outline' : 'text'} aria-label={`Room code: ${[...room.code].join(' ')}`} />
@@ -28,7 +28,6 @@ export function HostLobby ({ room, input, noWifi, actions, band, recordButton: {
         </Text>
       </View>
       {band}
-      <MicrophoneNote input={input} />
     </Page>
   )
 }
@@ -36,6 +35,6 @@ export function HostLobby ({ room, input, noWifi, actions, band, recordButton: {
 const useStyles = makeStyles(theme => ({
   code: { paddingTop: space.xs, paddingBottom: space.m, borderBottomWidth: 1, borderColor: theme.hairline },
   caption: { textAlign: 'center', paddingHorizontal: space.l },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.l, paddingHorizontal: space.l, paddingTop: space.m, paddingBottom: space.xs },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.l, paddingHorizontal: space.l, paddingVertical: space.xs },
   words: { flex: 1 }
 }))

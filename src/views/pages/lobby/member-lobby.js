@@ -16,16 +16,16 @@ function RoomBanner ({ room, noWifi }) {
 export function MemberLobby ({ room, input, noWifi, actions, band, keepTrack, onKeepTrack }) {
   const styles = useStyles()
   const [host] = room.members
+  const foot = <><MicrophoneNote input={input} /><KeepTrackSwitch value={keepTrack} onChange={onKeepTrack} /></>
   return (
-    <Page title={`Room ${room.code}`} action={actions} foot={<KeepTrackSwitch value={keepTrack} onChange={onKeepTrack} />} scroll>
+    <Page title={`Room ${room.code}`} action={actions} foot={foot} scroll>
       <RoomBanner room={room} noWifi={noWifi} />
       <View style={styles.waiting}>
         <Mark id={host.deviceId} size={56} />
         <Text kind='display' role='heading' maxFontSizeMultiplier={1.4} style={styles.centred}>waiting for host</Text>
-        <Text kind='small' tone='quiet' style={styles.centred}>{host.displayName} starts the take on every phone</Text>
+        <Text kind='small' tone='quiet' style={styles.centred}>{host.displayName} starts the take</Text>
       </View>
       {band}
-      <MicrophoneNote input={input} />
     </Page>
   )
 }

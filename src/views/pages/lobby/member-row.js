@@ -10,7 +10,7 @@ const STATUSES = {
   joined: { label: 'Joined', tone: 'quiet' },
   ready: { label: 'Ready', tone: 'good' },
   recording: { label: 'Recording', tone: 'accent' },
-  sending: { label: 'Sending', tone: 'accent' },
+  sending: { label: 'Sending', tone: 'quiet' },
   done: { label: 'Done', tone: 'good' },
   failed: { label: 'Failed', tone: 'bad' }
 }
@@ -18,7 +18,7 @@ const OUT_OF_REACH = { label: 'Out of reach', tone: 'bad' }
 
 const WAITS = {
   clock: 'Syncing its clock…',
-  slow_network: 'Its Wi-Fi is too slow. Move it nearer the router.',
+  slow_network: 'Slow Wi-Fi. Move it nearer the router.',
   microphone: 'Waiting for its microphone',
   storage: 'Its storage is full. Delete a take to make room.',
   mixing: 'Listening to a take'

@@ -14,12 +14,12 @@ export function MicrophoneNote ({ input }) {
   return (
     <View style={styles.note}>
       <Icon name={icon} size={16} tone={tone} />
-      <Text kind='tag' tone={tone} style={styles.text}>{text}</Text>
+      <Text kind='tag' tone={tone} maxFontSizeMultiplier={1.3} style={styles.text}>{text}</Text>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.l, paddingVertical: space.m, marginTop: 'auto' },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.l, paddingTop: space.s },
   text: { flex: 1, fontWeight: '400' }
 })
