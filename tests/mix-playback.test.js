@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { getIsPlaying, getUnreadable, mixerActions } from '#core/mixer'
 import { getNotice } from '#core/notices'
+import { getRoom, roomActions } from '#core/room'
 import { takesActions } from '#core/takes'
 import { framesToMs, msToFrames } from '#core/utils'
 import { makeSound, makeTone, worstDifference } from './support/audio-rig.js'
@@ -212,4 +213,25 @@ test('a call pauses playback, and Play during it says what is wrong', async t =>
   await world.run(3000)
   await play(500)
   assert.equal(getIsPlaying(phone.state()), true)
+})
+
+test('a take that starts stops playback, and nothing plays or buzzes while it runs', async t => {
+  const { world, phone, take, listen, play, set } = await openDesk(t, { seconds: 5, tracks: [{ samples: makeTone(300, 5, 0.2) }] })
+  phone.dispatch(mixerActions.closed())
+  phone.setWifi(true)
+  await world.run(5000)
+  phone.dispatch(roomActions.localRoomChosen())
+  await world.runUntil(() => getRoom(phone.state()).phase === 'inside')
+  phone.dispatch(mixerActions.opened(take.id))
+  set(0, { solo: true })
+  assert.ok(peakOf((await listen(() => play(1000))).left) > 0.1)
+  assert.equal(phone.haptics.length, 1)
+
+  const { random, clock } = phone.device
+  phone.dispatch(roomActions.takeStarted({ id: random.uuid(), startAtHostMs: clock.nowMs() + 1500, memberIds: [] }))
+  await world.run(100)
+  const buzzes = phone.haptics.length
+  set(0, { solo: false })
+  assert.equal(peakOf((await listen(() => play(1000))).left), 0)
+  assert.equal(phone.haptics.length, buzzes)
 })

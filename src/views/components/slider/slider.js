@@ -14,6 +14,7 @@ const SCREEN_READER_STEP = 5
 /**
  * A desk's slider, in whole steps, with a detent that a double tap returns to. `onDrag` follows the finger, and
  * `onChange` gets each finished change. `kind` is 'fader', filled from its low end, or 'pan', filled from the detent.
+ * `children` lie under the groove, and are as wide.
  */
 export function Slider ({ kind, label, text, scale, value, isDimmed, onDrag, onChange, style, children }) {
   const styles = useStyles()

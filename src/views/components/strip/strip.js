@@ -41,7 +41,7 @@ export const Strip = memo(function Strip ({ track, volume, pan, muted, solo, sil
       <View style={styles.line}>
         {!isLarge && <Mark id={track.deviceId} size={28} />}
         <View style={styles.words}>
-          <Text kind='strong' numberOfLines={2}>{memberName}</Text>
+          <Text kind='strong'>{memberName}</Text>
           <Text kind='tag' tone='quiet'>{track.soundChecked ? 'Sound-checked' : 'Clock only'}</Text>
           {track.interrupted && <Text kind='tag' tone='badInk'>Interrupted at {formatTime(track.trimOffsetMs + track.durationMs)}</Text>}
         </View>
@@ -53,15 +53,17 @@ export const Strip = memo(function Strip ({ track, volume, pan, muted, solo, sil
           <Waveform bars={bars} played={played} isDimmed={Boolean(silence)} />
           {silence && <View style={styles.over}><View style={styles.backing}><Pill label={silence} tone={isUnreadable ? 'bad' : 'quiet'} /></View></View>}
         </View>
-        <Slider kind='pan' label={`${memberName} pan`} text={panSpoken(percents.pan)} style={styles.pan} {...slider('pan')} />
+        <Slider kind='pan' label={`${memberName} pan`} text={panSpoken(percents.pan)} style={styles.pan} {...slider('pan')}>
+          <View aria-hidden style={styles.sides}>
+            {['L', 'R'].map(side => <Text key={side} kind='tag' tone='quiet' selectable={false} maxFontSizeMultiplier={1}>{side}</Text>)}
+          </View>
+        </Slider>
         <Text aria-hidden kind='mono' tone='quiet' maxFontSizeMultiplier={FIGURE_SCALE} style={figure}>{panLabel(percents.pan)}</Text>
       </View>
       <View style={styles.line}>
-        <View style={styles.fader}>
-          <Slider kind='fader' label={`${memberName} volume`} text={`${percents.volume}%`} {...slider('volume')}>
-            <Meter height={3} read={() => readLevel(trackId)} />
-          </Slider>
-        </View>
+        <Slider kind='fader' label={`${memberName} volume`} text={`${percents.volume}%`} style={styles.fader} {...slider('volume')}>
+          <Meter height={3} read={() => readLevel(trackId)} />
+        </Slider>
         <Text aria-hidden kind='mono' maxFontSizeMultiplier={FIGURE_SCALE} style={figure}>{percents.volume}%</Text>
       </View>
     </View>
@@ -77,6 +79,7 @@ const useStyles = makeStyles(theme => ({
   over: { position: 'absolute', left: 0, right: 0, top: -space.s, bottom: -space.s, alignItems: 'center', justifyContent: 'center' },
   backing: { maxWidth: '100%', borderRadius: 999, backgroundColor: theme.ground },
   pan: { width: 96 },
+  sides: { flexDirection: 'row', justifyContent: 'space-between' },
   fader: { flex: 1 },
   figure: { width: 36, textAlign: 'right' },
   largeFigure: { width: 50 }
