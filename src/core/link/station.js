@@ -39,6 +39,7 @@ export function createStation ({ clock, random, sockets }, getDeviceId) {
   let role = BYSTANDER
   let opening = null
   let port = null
+  let callingHost = null
 
   function greet (connection, endpoint) {
     const channel = createChannel(connection, clock)
@@ -52,6 +53,7 @@ export function createStation ({ clock, random, sockets }, getDeviceId) {
         const { success, output: hello } = v.safeParse(helloSchema, body)
         if (type !== 'hello' || !success) return channel.refuse('bad_message')
         const { hosting, hostAddress, nonce: theirNonce, tag } = hello
+        if (hosting && !endpoint) callingHost = toEndpoint(channel.remoteAddress)
         channel.handle({})
         role.onMeeting({ channel, endpoint, hosting, hostAddress, ownNonce, theirNonce, isDevice: deviceId => tag === sign(deviceId, theirNonce) })
       }
@@ -109,6 +111,8 @@ export function createStation ({ clock, random, sockets }, getDeviceId) {
     /** @param {Role | null} next */
     setRole (next) { role = next ?? BYSTANDER },
     port: () => port,
+    /** The last host to have dialled this phone, which is all that a hotspot's owner may know of one. */
+    callingHost: () => callingHost,
     gatewayEndpoint: () => toEndpoint(network.gateway),
     whereabouts: () => ({ lanAddress: lanAddress(), networkFingerprint: fingerprintOf(network) })
   }

@@ -24,8 +24,11 @@ function * checkPhone () {
   return yield askMicrophone(device)
 }
 
-function * askPermissions () {
+/** Uses the time that the typing takes. A host may already call, and so tell a hotspot's owner where it is. */
+function * prepareToJoin () {
   const device = yield getDevice()
+  const { room } = yield getServices()
+  yield room.listen()
   return (yield askMicrophone(device)) ?? (yield askLocalNetwork(device))
 }
 
@@ -63,7 +66,7 @@ function * join (text) {
 const STEPS = {
   [roomActions.createTapped.type]: () => call(create, { isLocal: false }),
   [roomActions.localRoomChosen.type]: () => call(create, { isLocal: true }),
-  [roomActions.joinTapped.type]: () => call(askPermissions),
+  [roomActions.joinTapped.type]: () => call(prepareToJoin),
   [roomActions.codeEntered.type]: text => call(join, text),
   [roomActions.attemptCancelled.type]: () => null
 }

@@ -77,6 +77,7 @@ export function searchForHost ({ device, station }, { wants, ask, onJoined, onRe
     for (const { channel } of [...waiting.splice(0), asked].filter(Boolean)) channel.close()
   }
 
+  follow(station.callingHost())
   dialler.update()
   return {
     meet,
