@@ -27,8 +27,10 @@ function figureOf ({ aHearsA, aHearsB, bHearsA, bHearsB }) {
   const callOfBMs = bHearsB.atHostMs - aHearsB.atHostMs
   const flightMs = (callOfAMs - callOfBMs) / 2
   if (flightMs < MIN_FLIGHT_MS || flightMs > MAX_FLIGHT_MS) return null
+  // Nothing reaches a microphone ahead of its own phone's speaker, so an earlier arrival there was noise.
+  if (Math.max(aHearsA.leadMs, bHearsB.leadMs) > LEAD_TOLERANCE_MS) return null
   if (Math.abs(aHearsB.leadMs - bHearsA.leadMs) > LEAD_TOLERANCE_MS) return null
-  return { ms: (callOfAMs + callOfBMs) / 2, isClear: aHearsB.isClear && bHearsA.isClear }
+  return { ms: (callOfAMs + callOfBMs) / 2, isClear: [aHearsA, aHearsB, bHearsA, bHearsB].every(hearing => hearing.isClear) }
 }
 
 function figuresByPair (hearingsByDevice) {

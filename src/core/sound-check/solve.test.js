@@ -58,6 +58,10 @@ test('an impossible distance is refused, and so is a path that echoes differentl
   }
 })
 
+test('a caller that took noise for the start of its own call is refused', () => {
+  assert.deepEqual(solve([A, B], roundOf('r', [A, B], { spoil: { 'a>a': { lateMs: -40, leadMs: 40 } } })), [[0], [0]])
+})
+
 test('a phone that nobody hears takes the median', () => {
   const spoil = { 'b>a': null, 'b>c': null, 'b>d': null }
   assert.deepEqual(solve(BAND, roundOf('r', BAND, { spoil })), [0, [5], 13, 5])
