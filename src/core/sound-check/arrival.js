@@ -7,10 +7,11 @@ const SURELY_HEARD = 20
 const CLEARLY_HEARD = 60
 // An arrival this far under the strongest is taken for a ripple of the filter.
 const FAINTEST_SHARE = 1 / 25
+// An arrival this strong in a clear call is too far above every threshold to be missed the other way round.
+const CLEAR_SHARE = 1 / 3
 // A phone's own sweep stands this far above the mean of the whole response. Nothing else is so sharp.
 const OWN_SHARPNESS = 100
 const PEAK_POINTS = 4
-const DIRECT_MS = 0.5
 const NOISE_STRIDE = 8
 
 function strongestOf (powers, from = 0, to = powers.length) {
@@ -49,11 +50,10 @@ export function findArrival (rising, falling) {
   const threshold = Math.max(HEARD, both[strongest] * FAINTEST_SHARE)
   const onset = both.findIndex(power => power >= threshold)
   const first = strongestOf(both, onset, Math.min(onset + PEAK_POINTS + 1, both.length))
-  const leadMs = framesToMs((strongest - first) * FRAMES_PER_POINT)
   return {
     frame: (centreOf(rising, first) + centreOf(falling, first)) / 2 * FRAMES_PER_POINT,
-    leadMs,
-    isClear: leadMs <= DIRECT_MS && both[strongest] >= CLEARLY_HEARD
+    leadMs: framesToMs((strongest - first) * FRAMES_PER_POINT),
+    isClear: both[strongest] >= CLEARLY_HEARD && both[first] >= both[strongest] * CLEAR_SHARE
   }
 }
 

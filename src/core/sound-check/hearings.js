@@ -8,7 +8,7 @@ import { MAX_MARKS, fitTrackTiming } from '#core/clock'
  * @property {string} opening the listener's opening of its microphone, since each has its own latency
  * @property {number} atHostMs the first arrival
  * @property {number} leadMs how long before the strongest arrival that was
- * @property {boolean} isClear the first arrival was the strongest, and well above the noise
+ * @property {boolean} isClear the first arrival was near the strongest in level, and well above the noise
  */
 
 export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/))

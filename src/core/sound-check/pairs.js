@@ -9,7 +9,7 @@ import { callOf } from './hearings.js'
 const MIN_FLIGHT_MS = -0.8
 const MAX_FLIGHT_MS = 75
 // A room echoes alike in both directions. If the strongest arrival lags the first by more one way than the other,
-// one of the phones missed the first.
+// one of the phones may have missed a faint first arrival.
 const LEAD_TOLERANCE_MS = 1
 const AGREEMENT_MS = 0.6
 
@@ -29,8 +29,9 @@ function figureOf ({ aHearsA, aHearsB, bHearsA, bHearsB }) {
   if (flightMs < MIN_FLIGHT_MS || flightMs > MAX_FLIGHT_MS) return null
   // Nothing reaches a microphone ahead of its own phone's speaker, so an earlier arrival there was noise.
   if (Math.max(aHearsA.leadMs, bHearsB.leadMs) > LEAD_TOLERANCE_MS) return null
-  if (Math.abs(aHearsB.leadMs - bHearsA.leadMs) > LEAD_TOLERANCE_MS) return null
-  return { ms: (callOfAMs + callOfBMs) / 2, isClear: [aHearsA, aHearsB, bHearsA, bHearsB].every(hearing => hearing.isClear) }
+  const isClear = [aHearsA, aHearsB, bHearsA, bHearsB].every(hearing => hearing.isClear)
+  if (!isClear && Math.abs(aHearsB.leadMs - bHearsA.leadMs) > LEAD_TOLERANCE_MS) return null
+  return { ms: (callOfAMs + callOfBMs) / 2, isClear }
 }
 
 function figuresByPair (hearingsByDevice) {

@@ -52,10 +52,14 @@ test('two phones that hear each other only faintly must agree twice', () => {
   assert.deepEqual(solve([A, B], faint('r1'), faint('r2', { 'a>b': { lateMs: 3 } })), [[0], [0]])
 })
 
-test('an impossible distance is refused, and so is a path that echoes differently each way', () => {
-  for (const spoilt of [{ lateMs: -25 }, { lateMs: 200 }, { leadMs: 7 }]) {
-    assert.deepEqual(solve([A, B], roundOf('r', [A, B], { spoil: { 'a>b': spoilt } })), [[0], [0]])
-  }
+test('an impossible distance is refused', () => {
+  for (const lateMs of [-25, 200]) assert.deepEqual(solve([A, B], roundOf('r', [A, B], { spoil: { 'a>b': { lateMs } } })), [[0], [0]])
+})
+
+test('a path that echoes differently each way is refused, unless its first arrival is clear', () => {
+  const twice = isClear => ['r1', 'r2'].map(round => roundOf(round, [A, B], { isClear, spoil: { 'a>b': { leadMs: 7 } } }))
+  assert.deepEqual(solve([A, B], ...twice(false)), [[0], [0]])
+  assert.deepEqual(solve([A, B], ...twice(true)), [0, 34])
 })
 
 test('a caller that took noise for the start of its own call is refused', () => {
