@@ -1,0 +1,106 @@
+// Alignment of whole takes, from the tap on Record to the host's stored tracks and their export.
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { getTake } from '#core/takes'
+import { SAMPLE_RATE, framesToMs, msToFrames } from '#core/utils'
+import { readWav } from '#simulator/audio/wav.js'
+import { exportTake, gatherBand, gatherTake, recordTake, startTake, stopTake } from '#simulator/band.js'
+import { createEventScheduler } from '#simulator/events.js'
+import { randomBand } from '../bench/sync/bands.js'
+import { idOf, spreadOf, takeMsAt } from '../bench/sync/scoring.js'
+import { openWorld } from './support/phones.js'
+
+const LOBBY_MS = 20000
+
+const MIXED_PHONES = [
+  { os: 'ios', at: [0, 0], clockPpm: 9, micPpm: 14, micLatencyMs: 3, speakerLatencyMs: 15 },
+  { os: 'android', at: [1, 0], clockPpm: -27, micPpm: -180, micLatencyMs: 44, speakerLatencyMs: 150 },
+  { os: 'android', at: [0, 2], clockPpm: 21, micPpm: 70, micLatencyMs: 19, speakerLatencyMs: 70 }
+]
+
+/** The first frame of each click that passes a third of the loudest sample. */
+function onsetsOf (samples) {
+  const threshold = samples.reduce((peak, sample) => Math.max(peak, sample), 0) / 3
+  const onsets = []
+  samples.forEach((sample, frame) => {
+    if (sample > threshold && !(frame - onsets.at(-1) < msToFrames(200))) onsets.push(frame)
+  })
+  return onsets
+}
+
+test('acceptance 6: three phones record a common click for 30 s, and its onsets differ by under 1 ms in the exported tracks', async t => {
+  const click = Float32Array.from({ length: SAMPLE_RATE }, (_, frame) => 0.5 * Math.sin(frame / 3) * Math.exp(-frame / 80))
+  const world = await openWorld(t, MIXED_PHONES.map(phone => ({ ...phone, hears: click })), { musicFromSeconds: LOBBY_MS / 1000 }, { codec: 'aac' })
+  const [host] = world.phones
+  await gatherBand(world)
+  await world.scheduler.runTo(LOBBY_MS)
+  await recordTake(world, 30)
+  const takeId = await gatherTake(world)
+  const { tracks } = getTake(host.state(), takeId)
+  assert.deepEqual(tracks.map(track => track.soundChecked), [true, true, true])
+
+  const onsets = []
+  for (const { id } of tracks) {
+    const strips = tracks.map(track => ({ trackId: track.id, solo: track.id === id }))
+    onsets.push(onsetsOf(readWav(host.disk.read(await exportTake(world, takeId, 'wav', { strips }))).channels[0]))
+  }
+  assert.deepEqual(onsets.map(each => each.length), [30, 30, 30])
+  const worstMs = Math.max(...onsets[0].map((_, index) => framesToMs(spreadOf(onsets.map(each => each[index])))))
+  assert.ok(worstMs < 1, `${worstMs} ms`)
+})
+
+/** Records a take through these events, and gives the worst distance between the host's stored tracks by the simulator's truth. */
+async function worstPairAfter (t, { seconds, events = [], lobbyMs = LOBBY_MS }) {
+  const band = randomBand(11, 3)
+  const world = await openWorld(t, band.phones, band)
+  const [host] = world.phones
+  await gatherBand(world)
+  await world.scheduler.runTo(lobbyMs)
+  const { startMs } = await startTake(world)
+  const openings = world.phones.map(phone => phone.truth.openings.at(-1))
+  const firstFrames = world.phones.map(phone => noteFirstFrame(phone))
+  const schedule = createEventScheduler(world)
+  for (const event of events) schedule(event, startMs + event.atSeconds * 1000)
+  await world.scheduler.runTo(startMs + seconds * 1000)
+  await stopTake(world)
+  const { tracks } = getTake(host.state(), await gatherTake(world, { withinMs: 600000 }))
+
+  const errorsMs = world.phones.map((phone, index) => {
+    const { timeMap, frameCount, latencyMs } = tracks.find(track => track.deviceId === idOf(phone))
+    return Array.from({ length: seconds }, (_, second) => {
+      const frame = msToFrames(second * 1000 + 500)
+      if (frame >= frameCount) return NaN
+      return takeMsAt(timeMap, frame) - latencyMs - openings[index].roomMsOfFrame(firstFrames[index]() + frame)
+    })
+  })
+  return Math.max(...errorsMs[0].map((_, second) => spreadOf(errorsMs.map(each => each[second]).filter(Number.isFinite))))
+}
+
+/** Which frame of the microphone's became the track's first. */
+function noteFirstFrame ({ app: { services: { timing } } }) {
+  const { follow } = timing
+  let firstFrame
+  timing.follow = track => {
+    firstFrame = track.firstFrame
+    return follow(track)
+  }
+  return () => firstFrame
+}
+
+const at = (atSeconds, phone, what, ms) => ({ atSeconds, phone, do: what, ms })
+
+for (const [name, take] of Object.entries({
+  'lost blocks, a stall and a change of date': { seconds: 40, events: [at(5, 0, 'drop-audio', 4), at(12, 1, 'drop-audio', 120), at(20, 2, 'stall', 3000), at(30, 1, 'set-date', -7200000)] },
+  'a member off the Wi-Fi from the start until after Stop': { seconds: 300, events: [at(1, 1, 'wifi-off', 310000)] },
+  'a member killed': { seconds: 40, events: [at(25, 2, 'kill', 3000)] },
+  'the host killed': { seconds: 120, events: [at(8, 0, 'kill', 3000)] },
+  'every screen locked': { seconds: 60, events: [0, 1, 2].map(phone => at(2, phone, 'lock', 50000)) },
+  'a lobby of ten minutes': { seconds: 10, lobbyMs: 600000 },
+  'a take of two seconds': { seconds: 2 }
+})) {
+  test(`tracks stay within 1 ms through ${name}`, async t => {
+    const worstMs = await worstPairAfter(t, take)
+    t.diagnostic(`${worstMs.toFixed(2)} ms`)
+    assert.ok(worstMs < 1, `${worstMs} ms`)
+  })
+}
