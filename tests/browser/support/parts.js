@@ -36,3 +36,6 @@ export function findPart (part, mix) {
   const best = scores.reduce((most, score) => Math.max(most, score))
   return { offsetFrames: scores.indexOf(best), gain: best / part.reduce((energy, sample) => energy + sample * sample, 0) }
 }
+
+/** From one place in the loop to another, the short way round. */
+export const framesApart = (to, from) => (to - from + 1.5 * LOOP_FRAMES) % LOOP_FRAMES - LOOP_FRAMES / 2

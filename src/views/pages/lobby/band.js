@@ -17,7 +17,8 @@ export function Band ({ room, ownId, readLevel, onRemove, onCheckAgain }) {
             aside={member.deviceId === ownId ? 'You' : isHost && 'Host'}
             isAlone={seats.length === 1}
             readLevel={() => readLevel(member.deviceId)}
-            onRemove={onRemove && !isHost ? () => onRemove(member) : undefined}
+            isHost={isHost}
+            onRemove={onRemove && (() => onRemove(member))}
           />
         )
       })}

@@ -35,6 +35,6 @@ export function HostLobby ({ room, input, noWifi, actions, band, recordButton: {
 const useStyles = makeStyles(theme => ({
   code: { paddingTop: space.xs, paddingBottom: space.m, borderBottomWidth: 1, borderColor: theme.hairline },
   caption: { textAlign: 'center', paddingHorizontal: space.l },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.l, paddingHorizontal: space.l, paddingVertical: space.xs },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.l, paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.xs },
   words: { flex: 1 }
 }))

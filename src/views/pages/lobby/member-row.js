@@ -30,18 +30,21 @@ const SOUND_CHECKS = {
   clock_only: { label: 'Clock only', icon: 'schedule', tone: 'quiet' }
 }
 
-export function MemberRow ({ member, aside, isAlone, readLevel, onRemove }) {
+export function MemberRow ({ member, aside, isHost, isAlone, readLevel, onRemove }) {
   const { deviceId, displayName, status, reachable, waitingFor, soundCheck } = member
   const whyNotReady = reachable ? WAITS[waitingFor] : 'Unlock it, and check that it is on this Wi-Fi.'
   // A phone on its own has nothing to check its sound against.
   const check = reachable && !isAlone && SOUND_CHECKS[soundCheck]
+  const removeButton = isHost
+    ? !isAlone && <View style={styles.inLineWithOthers} />
+    : <IconButton icon='close' size={20} tone='quiet' label={`Remove ${displayName}`} onPress={onRemove} />
   return (
     <PersonRow
       deviceId={deviceId}
       displayName={displayName}
       aside={aside}
       status={reachable || status === 'failed' ? STATUSES[status] : OUT_OF_REACH}
-      end={onRemove && <IconButton icon='close' size={20} tone='quiet' label={`Remove ${displayName}`} onPress={onRemove} />}
+      end={onRemove && removeButton}
     >
       {reachable && (
         <View style={styles.sound}>
@@ -61,6 +64,7 @@ export function MemberRow ({ member, aside, isAlone, readLevel, onRemove }) {
 
 const styles = StyleSheet.create({
   sound: { minHeight: 16, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  inLineWithOthers: { width: space.target },
   meter: { flex: 1 },
   check: { flexDirection: 'row', alignItems: 'center', gap: space.xs }
 })
