@@ -17,7 +17,7 @@ function * followChoices () {
   while (true) {
     const { choices } = yield until(getDialog)
     const { payload: index } = yield take(noticeActions.dialogAnswered)
-    if (choices[index]?.action) yield put(choices[index].action)
+    if (choices[index]?.action) yield put({ ...choices[index].action }) // put() marks its action, and the store's is frozen
   }
 }
 
