@@ -6,12 +6,14 @@ import { createMixerServices } from '#core/mixer'
 import { createRoomServices } from '#core/room'
 import { createSoundCheckServices } from '#core/sound-check'
 import { createTakesServices } from '#core/takes'
+import { createTransferServices } from '#core/transfer'
 import { reducers } from './reducers.js'
 import { rootSaga } from './sagas.js'
 
 // Services hold what is too fast or too large for Redux: sockets, audio, pings and meters. Each may use those before it.
 const serviceMakers = [
-  createTakesServices, createRoomServices, createInputServices, createClockServices, createSoundCheckServices, createMixerServices
+  createRoomServices, createInputServices, createClockServices, createSoundCheckServices,
+  createTakesServices, createTransferServices, createMixerServices
 ]
 
 /** One phone's whole app, less its screens. `device` is described in docs/architecture.md. */

@@ -1,1 +1,3 @@
-export const sessionSagas = []
+export { sessionActions } from './actions.js'
+export { sessionSagas } from './sagas.js'
+export { getStage } from './selectors.js'

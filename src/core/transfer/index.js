@@ -1,2 +1,20 @@
-export const transferReducer = (state = {}) => state
-export const transferSagas = []
+import { gatherTracks } from './host-sagas.js'
+import { startIntake } from './intake.js'
+import { sendTracks } from './member-sagas.js'
+import { createRequests } from './requests.js'
+import { transferActions } from './slice.js'
+
+export { getGatheredTake, getGathering, getSending } from './selectors.js'
+export { transferActions, transferReducer } from './slice.js'
+
+export const transferSagas = [gatherTracks, sendTracks]
+
+export function createTransferServices ({ device, services, store }) {
+  startIntake(device, services, store)
+  return {
+    transfers: {
+      request: createRequests(device, services.peers),
+      report: progress => store.dispatch(transferActions.progressed(progress))
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import { call, put, select } from 'redux-saga/effects'
+import { noticeActions } from '#core/notices'
+import { getRoom } from '#core/room'
+import { getDevice, sleep, watch } from '#core/utils'
+import { TRACK_BYTES_PER_MINUTE } from './limits.js'
+import { getFreeBytes, getIsStorageLow } from './selectors.js'
+import { recordingActions } from './slice.js'
+
+const MEASURE_EVERY_MS = 5000
+
+export function * measureStorage () {
+  const { files } = yield getDevice()
+  yield put(recordingActions.storageMeasured(yield call(files.freeBytes)))
+}
+
+export function * describeStorage (trackCount) {
+  const minutes = Math.floor((yield select(getFreeBytes)) / TRACK_BYTES_PER_MINUTE / trackCount)
+  return {
+    title: 'Storage is low',
+    detail: `This phone has under 200 MB free, enough for about ${minutes} min of recording. Delete old takes or other files to make room.`
+  }
+}
+
+function getIsInLobby (state) {
+  const room = getRoom(state)
+  return room.phase === 'inside' && room.state === 'open'
+}
+
+/** The host is warned on Record. A member has no such moment, so it is warned once, in the lobby. */
+export function * watchStorage () {
+  let warnedIn = null
+  yield watch(getIsInLobby, function * (isInLobby) {
+    if (!isInLobby) return
+    while (true) {
+      yield call(measureStorage)
+      const { isHost, sessionId } = yield select(getRoom)
+      if (!isHost && warnedIn !== sessionId && (yield select(getIsStorageLow))) {
+        warnedIn = sessionId
+        yield put(noticeActions.dialogRaised({ ...(yield call(describeStorage, 1)), choices: [{ label: 'OK' }] }))
+      }
+      yield sleep(MEASURE_EVERY_MS)
+    }
+  })
+}
