@@ -63,7 +63,8 @@ async function worstPairAfter (t, { seconds, events = [], lobbyMs = LOBBY_MS }) 
   for (const event of events) schedule(event, startMs + event.atSeconds * 1000)
   await world.scheduler.runTo(startMs + seconds * 1000)
   await stopTake(world)
-  const { tracks } = getTake(host.state(), await gatherTake(world, { withinMs: 600000 }))
+  const takeId = await gatherTake(world, { withinMs: 600000 })
+  const { tracks } = getTake(host.state(), takeId)
 
   const errorsMs = world.phones.map((phone, index) => {
     const { timeMap, frameCount, latencyMs } = tracks.find(track => track.deviceId === idOf(phone))

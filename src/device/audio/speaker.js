@@ -2,6 +2,8 @@ import { SAMPLE_RATE, framesToMs } from '#core/utils'
 
 // An interrupted output never reports the end of its sound.
 const END_OVERDUE_MS = 1000
+// The caller chose its moment to stay clear of a take, so a sound held up for longer is dropped.
+const START_OVERDUE_MS = 150
 
 /** Plays short sounds through one output, which runs for as long as anyone needs it. */
 export function createSpeaker ({ audio, clock }) {
@@ -47,9 +49,10 @@ export function createSpeaker ({ audio, clock }) {
   }
 
   async function play (samples) {
+    const askedAtMs = clock.nowMs()
     const { context, release } = await keepRunning()
     try {
-      await playOn(context, samples)
+      if (clock.nowMs() - askedAtMs <= START_OVERDUE_MS) await playOn(context, samples)
     } finally {
       await release()
     }
