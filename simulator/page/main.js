@@ -19,7 +19,7 @@ function showError (error) {
 async function openSimulator () {
   const { relayUrl, shown, speed, band, fontScale, scenario, options } = await loadSettings()
   const realRelay = relayUrl && { relayUrl, WebSocket: window.WebSocket }
-  const world = await createWorld(scenario, { startDateMs: Date.now(), ...realRelay, ...options })
+  const world = await createWorld({ musicFromSeconds: 0, ...scenario }, { startDateMs: Date.now(), ...realRelay, ...options })
   for (const spare of world.phones.slice(shown)) spare.kill()
   const musicians = band && createMusicians(world, band)
   const handsets = []
