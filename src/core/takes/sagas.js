@@ -1,4 +1,4 @@
-import { call, put, select, takeEvery } from 'redux-saga/effects'
+import { all, call, cancelled, put, select, takeEvery } from 'redux-saga/effects'
 import { noticeActions } from '#core/notices'
 import { checkTakeName } from '#core/profile'
 import { getDevice, getServices, watch } from '#core/utils'
@@ -18,8 +18,13 @@ export function * deleteTake (takeId) {
   const { files } = yield getDevice()
   const take = yield select(getTake, takeId)
   if (!take) return
-  for (const trackId of trackIdsOf(take)) yield call(files.remove, trackPaths(trackId).folder)
-  yield put(takesActions.deleted(takeId))
+  try {
+    yield all(trackIdsOf(take).map(trackId => call(files.remove, trackPaths(trackId).folder)))
+    yield put(takesActions.deleted(takeId))
+  } finally {
+    // The files go even if the caller is cancelled, as by the next take's start, so the record must follow.
+    if (yield cancelled()) yield put(takesActions.deleted(takeId))
+  }
 }
 
 function * keepStored () {

@@ -36,7 +36,9 @@ function * sendAudio (ask, takeId, path) {
 function * deliver (take, ask) {
   const { files } = yield getDevice()
   const answer = yield call(ask, 'track_query', {}, ['wanted', 'receipt', 'declined'])
-  if (answer.outcome === 'declined' || (yield call(files.size, take.tracks[0].filePath)) === null) return false
+  if (answer.outcome === 'declined') return false
+  // A kill may have come between removing a received file and removing its record.
+  if ((yield call(files.size, take.tracks[0].filePath)) === null) return answer.outcome === 'receipt'
   if (answer.outcome === 'receipt') return answer.hash === (yield call(files.hash, take.tracks[0].filePath))
   if (answer.durationMs !== null) yield put(takesActions.stopped({ takeId: take.id, durationMs: answer.durationMs }))
 
