@@ -16,7 +16,7 @@ export function createEventScheduler ({ scheduler, phones, relay }) {
     'drop-audio': (phone, ms) => phone.dropAudio(ms),
     stall: (phone, ms) => phone.stall(ms),
     'set-date': (phone, ms) => phone.setDate(ms),
-    call: (phone, ms) => phone.call(ms),
+    call: phone => phone.call(),
     'relay-down': () => relay.stop(),
     'wifi-off' (phone, ms) {
       phone.setWifi(false)
