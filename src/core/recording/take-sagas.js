@@ -21,9 +21,15 @@ function getRunningTakeId (state) {
 const untilOver = takeId => until(state => getRunningTakeId(state) !== takeId)
 
 function * recoverCaptures () {
+  const { crashReports } = yield getDevice()
   for (const { id, capture } of yield select(getAllTakes)) {
     if (!capture) continue
-    yield call(shelveCapture, id, { interrupted: true })
+    try {
+      yield call(shelveCapture, id, { interrupted: true })
+    } catch (error) {
+      // Its files wait for the next launch. One unreadable take must not stop this phone from recording.
+      crashReports.report(error)
+    }
     const take = yield select(getTake, id)
     if (take?.tracks.length > 0) yield put(noticeActions.noticeRaised({ text: `Recovered “${take.name}”`, tone: 'good' }))
   }

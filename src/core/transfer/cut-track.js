@@ -7,7 +7,7 @@ import { getDevice } from '#core/utils'
 const LATE_MS = 1000
 
 /** The map up to `endMs`, which it must reach. It keeps at least a frame, so a track never vanishes. */
-export function cutTimeMap (timeMap, endMs) {
+function cutTimeMap (timeMap, endMs) {
   const past = Math.max(1, timeMap.findIndex(([, ms]) => ms >= endMs))
   const [fromFrame, fromMs] = timeMap[past - 1]
   const [toFrame, toMs] = timeMap[past]
