@@ -6,7 +6,7 @@ import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 import { readWav } from '#simulator/audio/wav.js'
 import { visit } from './support/index.js'
-import { findPart, framesApart, makePart, partAsWav } from './support/parts.js'
+import { findParts, framesApart, makePart, partAsWav } from './support/parts.js'
 import { createRoom, enterName, exportWav, joinRoom, seesInRow } from './support/steps.js'
 
 const NAMES = ['Ana', 'Bo', 'Cy']
@@ -57,8 +57,8 @@ test('on the page of `npm start`, three phones go from first launch to a WAV tha
   const { channels, sampleRate } = readWav(bytes)
   assert.deepEqual([sampleRate, channels.length], [48000, 2])
   for (const channel of channels) {
-    const found = parts.map(part => findPart(part, channel.subarray(sampleRate)))
-    // Centred at 100%, each is 3 dB down. A fraction of a sample's offset costs a little more.
+    const found = findParts(parts, channel.subarray(sampleRate))
+    // Centred at 100%, each is 3 dB down.
     for (const { gain } of found) assert.ok(gain > 0.6 && gain < 0.75, `a part at a gain of ${gain}`)
     const offsetsMs = found.map(({ offsetFrames }) => framesApart(offsetFrames, found[0].offsetFrames) * 1000 / sampleRate)
     assert.ok(Math.max(...offsetsMs) - Math.min(...offsetsMs) < 1, `parts at ${offsetsMs} ms`)

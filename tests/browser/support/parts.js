@@ -3,6 +3,8 @@ import { createRandom } from '#simulator/random.js'
 
 const LOOP_FRAMES = 2 ** 16
 const SAMPLE_RATE = 48000
+// A track may wander a few frames within one loop. Above 1.5 kHz that would read as a loss of level.
+const TOP_BIN = LOOP_FRAMES * 1500 / SAMPLE_RATE
 
 /** A loop of dull noise that no other seed's resembles, so it can be found again in a mix. */
 export function makePart (seed) {
@@ -22,19 +24,33 @@ export function partAsWav (samples) {
 }
 
 /** Where in its loop a part is at the start of `mix`, and how loud, by circular correlation. */
-export function findPart (part, mix) {
+function findPart (part, mix) {
   const fft = new FFT(LOOP_FRAMES)
   const [a, b, product, correlation] = Array.from({ length: 4 }, () => fft.createComplexArray())
   fft.transform(a, fft.toComplexArray(part))
   fft.transform(b, fft.toComplexArray(mix.subarray(0, LOOP_FRAMES)))
-  for (let at = 0; at < product.length; at += 2) {
+  let energy = 0
+  for (let at = 0; at < 2 * TOP_BIN; at += 2) {
+    energy += (a[at] ** 2 + a[at + 1] ** 2) / LOOP_FRAMES
     product[at] = a[at] * b[at] + a[at + 1] * b[at + 1]
     product[at + 1] = a[at + 1] * b[at] - a[at] * b[at + 1]
   }
   fft.inverseTransform(correlation, product)
   const scores = fft.fromComplexArray(correlation)
   const best = scores.reduce((most, score) => Math.max(most, score))
-  return { offsetFrames: scores.indexOf(best), gain: best / part.reduce((energy, sample) => energy + sample * sample, 0) }
+  return { offsetFrames: scores.indexOf(best), gain: best / energy }
+}
+
+/** Each part is measured a second time with the others taken out, since by chance they resemble it by a few percent. */
+export function findParts (parts, mix) {
+  const rough = parts.map(part => findPart(part, mix))
+  return parts.map((part, index) => {
+    const rest = mix.slice(0, LOOP_FRAMES)
+    rough.forEach(({ offsetFrames, gain }, other) => {
+      if (other !== index) rest.forEach((_, frame) => { rest[frame] -= gain * parts[other][(frame + offsetFrames) % LOOP_FRAMES] })
+    })
+    return findPart(part, rest)
+  })
 }
 
 /** From one place in the loop to another, the short way round. */
