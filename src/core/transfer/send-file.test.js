@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { createQueue } from '#core/utils'
+import { createQueue, toByteString } from '#core/utils'
 import { createMemoryFiles } from '../../../tests/support/memory-files.js'
-import { CHUNK_BYTES } from './chunks.js'
+import { CHUNK_BYTES, checksumOf } from './chunks.js'
 import { createFileReceiver } from './receive-file.js'
 import { sendFile } from './send-file.js'
 import { createTrackTransport } from './track-transport.js'
@@ -38,6 +38,16 @@ test('a transfer resumes from any byte, sends no whole chunk twice, and ends wit
     assert.ok(isVerified && received === content)
     assert.ok(indexes.every(index => (index + 1) * CHUNK_BYTES > held))
   }), { seed: 1, numRuns: 30 })
+})
+
+test('changing a byte, or swapping two, changes the checksum', () => {
+  fc.assert(fc.property(fc.uint8Array({ minLength: 2, maxLength: 500, size: 'max' }), fc.nat(), fc.nat(), fc.integer({ min: 1, max: 255 }), (bytes, a, b, flip) => {
+    const [first, second] = [a % bytes.length, b % bytes.length]
+    const checksum = checksumOf(toByteString(bytes))
+    assert.notEqual(checksumOf(toByteString(bytes.with(first, bytes[first] ^ flip))), checksum)
+    const swapped = bytes.with(first, bytes[second]).with(second, bytes[first])
+    assert.equal(checksumOf(toByteString(swapped)) === checksum, bytes[first] === bytes[second])
+  }), { seed: 1, numRuns: 500 })
 })
 
 test('a chunk with a bad checksum is sent again', async () => {
