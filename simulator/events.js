@@ -15,6 +15,7 @@ export function createEventScheduler ({ scheduler, phones, relay }) {
   const effects = {
     'drop-audio': (phone, ms) => phone.dropAudio(ms),
     stall: (phone, ms) => phone.stall(ms),
+    slow: (phone, ms) => phone.slow(ms),
     'set-date': (phone, ms) => phone.setDate(ms),
     call: phone => phone.call(),
     'relay-down': () => relay.stop(),
@@ -28,6 +29,10 @@ export function createEventScheduler ({ scheduler, phones, relay }) {
     },
     kill (phone, ms) {
       phone.kill()
+      reopen(phone, ms, phone.launch)
+    },
+    reboot (phone, ms) {
+      phone.reboot()
       reopen(phone, ms, phone.launch)
     }
   }

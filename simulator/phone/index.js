@@ -23,6 +23,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
   const fileShared = createEmitter()
   let process = null
   let launches = 0
+  let slowMs = 0
 
   const signs = {
     shared: [],
@@ -45,13 +46,19 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     appChanged.emit()
   }
 
+  /** The app stays closed until `launch()`. */
+  function reboot () {
+    kill()
+    systemClock.restart()
+  }
+
   function launch () {
     kill()
     screen.unlock()
     const chance = random.fork(`launch ${++launches}`)
     const isGranted = kind => granted[kind]
     const container = os === 'ios' ? `/var/mobile/Containers/${launches}` : '/data/user/0/app'
-    process = createProcess({ scheduler, random: chance.fork('thread'), reportError })
+    process = createProcess({ scheduler, random: chance.fork('thread'), reportError, getSlowMs: () => slowMs })
     const parts = { scheduler, process, screen, systemClock, radio, sound, air, relay, disk, signs }
     if (os === 'ios') followSuspension(parts)
     phone.libraries = createLibraries({ ...parts, name, os, config, container, isGranted, random: chance })
@@ -68,6 +75,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     name,
     os,
     kill,
+    reboot,
     launch,
     disk: createDiskView(disk),
     truth: Object.assign(sound.truth, { uptimeAt: systemClock.uptimeAt, roomMsAtUptime: systemClock.roomMsAt }),
@@ -86,6 +94,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     unlock: screen.unlock,
     isLocked: screen.isLocked,
     stall: ms => process.stall(ms),
+    slow (ms) { slowMs = ms },
     setDate: systemClock.shiftDate,
     setFreeBytes: disk.setFreeBytes,
     setPermission (kind, isGranted) { granted[kind] = isGranted },

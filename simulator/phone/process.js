@@ -5,7 +5,7 @@ const STALL_RATE = 0.02
 const LONGEST_STALL_MS = 120
 
 /** One launch of the app: its JS thread, which takes native events in order, and its end. */
-export function createProcess ({ scheduler, random, reportError }) {
+export function createProcess ({ scheduler, random, reportError, getSlowMs = () => 0 }) {
   const exited = createEmitter()
   const queue = []
   let isAlive = true
@@ -40,7 +40,7 @@ export function createProcess ({ scheduler, random, reportError }) {
   /** An audio or socket event, with the delay of a JS thread that also draws screens. */
   function deliver (run) {
     const stallMs = random.next() < STALL_RATE ? random.between(0, LONGEST_STALL_MS) : 0
-    post(run, random.exponential(MEAN_DELAY_MS) + stallMs)
+    post(run, random.exponential(MEAN_DELAY_MS) + stallMs + getSlowMs())
   }
 
   /** What a native method promises. Room time waits for real work, and a killed app hears nothing. */

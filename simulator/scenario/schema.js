@@ -47,6 +47,10 @@ const phone = fields({
   micLatencyMs: number(0, 2000, 0),
   speakerLatencyMs: number(0, 2000, 0),
   speakerDb: v.optional(v.nullable(between(-200, 20)), -35),
+  blockFrames: v.optional(v.pipe(between(16, 8192), v.integer('must be a whole number'))),
+  mediaVolume: number(0, 1, 1),
+  reportedLatencyMs: v.nullish(between(-2000, 2000), null),
+  unprocessedInput: flag(true),
   hotspot: flag(false),
   network: v.optional(text, MAIN_NETWORK),
   blocked: v.optional(list(phoneIndex), () => [])
@@ -56,7 +60,8 @@ const network = fields({
   name: text,
   prefix: v.optional(v.pipe(text, v.regex(/^\d{1,3}(\.\d{1,3}){2}$/, 'must be the first three numbers of an address, as in "192.168.1"'))),
   isolated: flag(false),
-  internet: flag(true)
+  internet: flag(true),
+  multicast: flag(true)
 })
 
 const wifi = fields({
@@ -71,7 +76,7 @@ const strip = fields({ volume: number(0, 1.5, 1), pan: number(-1, 1, 0), muted: 
 
 const event = fields({
   atSeconds: between(-DAY_SECONDS, DAY_SECONDS),
-  do: oneOf('drop-audio', 'stall', 'set-date', 'wifi-off', 'lock', 'call', 'kill', 'relay-down'),
+  do: oneOf('drop-audio', 'stall', 'set-date', 'wifi-off', 'lock', 'call', 'kill', 'reboot', 'slow', 'relay-down'),
   phone: v.optional(phoneIndex),
   ms: v.optional(v.pipe(v.number('must be a number'), v.finite('must be a number')))
 })
