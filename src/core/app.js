@@ -7,6 +7,7 @@ import { createRoomServices } from '#core/room'
 import { createSoundCheckServices } from '#core/sound-check'
 import { createTakesServices } from '#core/takes'
 import { createTransferServices } from '#core/transfer'
+import { linkMessages } from './link-messages.js'
 import { reducers } from './reducers.js'
 import { rootSaga } from './sagas.js'
 
@@ -21,7 +22,7 @@ export function createApp (device) {
   const services = {}
   const sagaMiddleware = createSagaMiddleware({ context: { device, services } })
   const store = configureStore({ reducer: reducers, middleware: () => [sagaMiddleware], enhancers: standard => standard({ autoBatch: false }), devTools: false })
-  for (const make of serviceMakers) Object.assign(services, make({ device, services, store }))
+  for (const make of serviceMakers) Object.assign(services, make({ device, services, store, linkMessages }))
   sagaMiddleware.run(rootSaga)
   return { device, services, store }
 }

@@ -11,8 +11,8 @@ async function writeTrack (device, id, { samples, adts }) {
     await appender.addPackets(await encoder.encode(samples))
     await appender.addPackets(await encoder.close())
   }
-  if (samples) await appender.addPeaks(samples)
-  await appender.endPeaks()
+  if (samples) await appender.addLevels(samples)
+  await appender.endLevels()
   return measureAudio(device.files, { id, filePath: paths.audio }, adts ? undefined : samples.length)
 }
 

@@ -7,7 +7,7 @@ import { createRandom } from '#simulator/random.js'
 import { makeArrivals, makePings } from '../../../tests/support/timing.js'
 import { createEvidence } from './evidence.js'
 import { createRounds } from './rounds.js'
-import { timeMapSchema } from './time-map.js'
+import { timeMapSchema } from '#core/time-map'
 import { fitTrackTiming } from './timing-file.js'
 
 const START_MS = 2e8

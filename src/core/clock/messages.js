@@ -4,5 +4,7 @@ const time = v.pipe(v.number(), v.finite())
 const levelCodes = v.pipe(v.string(), v.maxLength(16))
 
 /** Each side's timestamps, and input levels as one character each: the member's own, then the whole room's. */
-export const PING = { type: 'ping', schema: v.strictTuple([time, levelCodes]) }
-export const PONG = { type: 'pong', schema: v.strictTuple([time, time, time, levelCodes]) }
+export const clockMessages = {
+  ping: { body: v.strictTuple([time, levelCodes]) },
+  pong: { body: v.strictTuple([time, time, time, levelCodes]) }
+}

@@ -1,5 +1,4 @@
 import { createEmitter } from '#core/utils'
-import { PING, PONG } from './messages.js'
 import { PINGS_PER_ROUND } from './rounds.js'
 
 // Twice as fast while the rate between the clocks is still little known.
@@ -30,7 +29,7 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
   function ping () {
     const level = levels.encodeOwn()
     sentAtMs = clock.nowMs()
-    if (peers.send(hostId, PING.type, [sentAtMs, level])) unanswered++
+    if (peers.send(hostId, 'ping', [sentAtMs, level])) unanswered++
   }
 
   function tick () {
@@ -69,7 +68,7 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
   }
 
   const subscriptions = [
-    peers.on(PONG.type, PONG.schema, receive),
+    peers.on('pong', receive),
     peers.onConnect(() => {
       unanswered = 0
       ping()
@@ -88,9 +87,9 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
 
 /** The host's side. Returns the function that stops it. */
 export function answerPings ({ clock, peers, levels }) {
-  return peers.on(PING.type, PING.schema, ({ from, body, receivedAtMs }) => {
+  return peers.on('ping', ({ from, body, receivedAtMs }) => {
     levels.heardMember(from, body[1], receivedAtMs)
     const codes = levels.encodeAll(receivedAtMs)
-    peers.send(from, PONG.type, [body[0], receivedAtMs, clock.nowMs(), codes])
+    peers.send(from, 'pong', [body[0], receivedAtMs, clock.nowMs(), codes])
   })
 }

@@ -1,6 +1,6 @@
 import { SAME_CLOCK, fitClock } from './clock-fit.js'
 import { fitMicrophone } from './microphone-fit.js'
-import { drawTimeMap, toMicroseconds } from './time-map.js'
+import { drawTimeMap, toMicroseconds } from '#core/time-map'
 
 // A track's timing file holds the evidence for its time map, one JSON array a line, so that it can be cut anywhere.
 // docs/sync.md describes each kind of line.

@@ -5,8 +5,8 @@ import { getInput } from './selectors.js'
 
 function getHealthToReport (state) {
   if (getRoom(state).phase !== 'inside') return null
-  const { isOpen, failed, health } = getInput(state)
-  if (failed) return 'silent'
+  const { state: inputState, isOpen, health } = getInput(state)
+  if (inputState === 'failed') return 'silent'
   return isOpen ? health : 'ok'
 }
 

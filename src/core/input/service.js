@@ -3,90 +3,111 @@ import { createMeter, peakOf } from './meter.js'
 import { getInput } from './selectors.js'
 import { inputActions } from './slice.js'
 
-const WATCH_MS = 1000
-// Counted in ticks and not in time: a stalled JS thread gives one late tick, and then every buffer that it held.
-const DEAD_AFTER_TICKS = 3
+// Silence is counted in ticks and not in time: a stalled JS thread gives one late tick, then every buffer that it held.
+const TICK_MS = 250
+const TICKS_IN_A_CALL = 2
+const TICKS_TO_RESTART = 5
 
 /**
- * The microphone, shared by the meter, the sync and the recording. Frames count from `open()`. Until `close()`, a
- * microphone that dies is started again and the count goes on, so to its listeners that is only a gap.
+ * The microphone's one owner. While it is wanted, this opens it, notices when a call or a fault takes it, and opens
+ * it again. Each start is an opening, with its own id, whose frames count from 0.
  */
-function createInput ({ microphone, clock }, store) {
+function createInput ({ microphone, clock, random }, store) {
   const buffers = createEmitter()
-  const interruptions = createEmitter()
   const inTurn = createQueue()
-  let use = null
+  let stopWatching = null // null while the microphone is not wanted
+  let opening = null
+  let isStarting = false
+  let isInterrupted = false
+  let quietTicks = 0
 
-  const tell = (forUse, action) => { if (use === forUse) store.dispatch(action) }
+  const getState = () => getInput(store.getState())
 
-  function receive (forUse, samples, arrivedAtMs) {
-    if (use !== forUse) return
-    const firstFrame = use.frames
+  function enter (state, problem = null) {
+    const id = opening?.id ?? null
+    if (state === getState().state && id === getState().opening) return
+    store.dispatch(inputActions.stateChanged({ state, problem, opening: id }))
+  }
+
+  function receive (samples, capturedAtMs) {
+    if (!stopWatching) return
+    opening ??= { id: random.uuid().slice(0, 8), frames: 0, meter: createMeter() }
+    const { meter, frames: firstFrame } = opening
     const peak = peakOf(samples)
-    use.frames += samples.length
-    use.quietTicks = 0
-    use.meter.add(peak, samples.length)
-    buffers.emit(samples, firstFrame, arrivedAtMs, peak)
-
-    if (!forUse.isFlowing) {
-      forUse.isFlowing = true
-      tell(forUse, inputActions.started())
-    }
-    const health = forUse.meter.health()
-    if (health !== getInput(store.getState()).health) tell(forUse, inputActions.healthChanged(health))
+    opening.frames += samples.length
+    quietTicks = 0
+    meter.add(peak, samples.length)
+    // Android goes on giving buffers during a call, all zeros. A ring interrupts too, but leaves the sound.
+    enter(isInterrupted && peak === 0 ? 'call' : 'open')
+    buffers.emit(samples, firstFrame, capturedAtMs)
+    if (meter.health() !== getState().health) store.dispatch(inputActions.healthChanged(meter.health()))
   }
 
-  function fail (forUse) {
-    forUse.isFlowing = false
-    if (!getInput(store.getState()).failed) tell(forUse, inputActions.failed())
+  function onRouteChange () {
+    opening = null
+    if (getState().isOpen) enter('opening')
   }
 
-  function start (forUse) {
-    forUse.isStarting = true
+  function onInterruption (type) {
+    isInterrupted = type === 'began'
+    // iOS leaves the recorder stopped after an interruption.
+    if (!isInterrupted && quietTicks >= TICKS_IN_A_CALL && !isStarting && stopWatching) start()
+  }
+
+  function lose (problem) {
+    if (stopWatching) enter(isInterrupted ? 'call' : 'failed', problem)
+  }
+
+  function start () {
+    isStarting = true
     return inTurn(async () => {
-      if (use !== forUse) return
-      await microphone.open({
-        onBuffer: (samples, arrivedAtMs) => receive(forUse, samples, arrivedAtMs),
-        onRouteChange () { forUse.isFlowing = false },
-        onInterruption: type => { if (use === forUse) interruptions.emit(type) }
-      }).catch(() => fail(forUse))
-      forUse.quietTicks = 0
-      forUse.isStarting = false
+      if (!stopWatching) return
+      try {
+        await microphone.open({ onBuffer: receive, onRouteChange, onInterruption })
+        opening = null
+        if (getState().isOpen) enter('opening')
+      } catch (error) {
+        lose(error.message)
+      }
+      quietTicks = 0
+      isStarting = false
     })
   }
 
-  function watchOver (forUse) {
-    if (forUse.isStarting || ++forUse.quietTicks < DEAD_AFTER_TICKS) return
-    fail(forUse)
-    start(forUse)
+  function watch () {
+    if (isStarting) return
+    quietTicks++
+    if (isInterrupted && quietTicks >= TICKS_IN_A_CALL) enter('call')
+    if (quietTicks < TICKS_TO_RESTART) return
+    lose('The microphone gives no sound')
+    start()
   }
 
-  /** Never rejects: a microphone that will not start shows as `failed`, and is tried again every few seconds. */
+  /** Never rejects: a microphone that will not start shows as `failed`, and is tried again. */
   function open () {
-    if (use) return inTurn(() => {})
-    const forUse = { frames: 0, quietTicks: 0, isFlowing: false, isStarting: false, meter: createMeter() }
-    forUse.stopWatching = clock.every(WATCH_MS, () => watchOver(forUse))
-    use = forUse
-    return start(forUse)
+    if (stopWatching) return inTurn(() => {})
+    stopWatching = clock.every(TICK_MS, watch)
+    isInterrupted = false
+    enter('opening')
+    return start()
   }
 
   function close () {
-    if (!use) return inTurn(() => {})
-    use.stopWatching()
-    use = null
+    if (!stopWatching) return inTurn(() => {})
+    stopWatching()
+    stopWatching = opening = null
     const closing = inTurn(() => microphone.close())
-    store.dispatch(inputActions.closed())
+    enter('closed')
     return closing
   }
 
   return {
     open,
     close,
-    /** The listener gets `(samples, firstFrame, arrivedAtMs, peak)`. */
+    /** The listener gets `(samples, firstFrame, capturedAtMs)`, also during a call. */
     onBuffer: buffers.on,
-    onInterruption: interruptions.on,
     /** The recent peak, as a share of full scale. */
-    level: () => use?.isFlowing ? use.meter.level() : 0
+    level: () => getState().isOpen ? opening.meter.level() : 0
   }
 }
 

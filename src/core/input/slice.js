@@ -1,27 +1,21 @@
 import { createSlice } from '@reduxjs/toolkit'
 
+/**
+ * @typedef {'closed' | 'opening' | 'open' | 'call' | 'failed'} InputState `call` means that the system has given the
+ *   microphone to something else, such as a phone call.
+ */
+
 export const { actions: inputActions, reducer: inputReducer } = createSlice({
   name: 'input',
-  /** `opening` counts the microphone's starts, each of which may have another latency. */
-  initialState: { isOpen: false, failed: false, health: 'ok', opening: 0 },
+  /** `opening` names the latest start of the microphone. Each start may have another latency. */
+  initialState: { state: 'closed', isOpen: false, problem: null, opening: null, health: 'ok' },
   reducers: {
-    /** The first buffer of an opening arrived. */
-    started (state) {
-      state.isOpen = true
-      state.failed = false
-      state.opening++
-    },
-    failed (state) {
-      state.isOpen = false
-      state.failed = true
-    },
-    closed (state) {
-      state.isOpen = false
-      state.failed = false
+    stateChanged (input, { payload: { state, problem, opening } }) {
+      Object.assign(input, { state, problem, opening, isOpen: state === 'open' })
     },
     /** @param {{ payload: 'ok' | 'clipping' | 'silent' }} action */
-    healthChanged (state, { payload }) {
-      state.health = payload
+    healthChanged (input, { payload }) {
+      input.health = payload
     }
   }
 })

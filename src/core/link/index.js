@@ -1,5 +1,6 @@
 export { addressOf, toEndpoint } from './addresses.js'
 export { createDialler } from './dialler.js'
+export { BadMessageError } from './messaging.js'
 export { createLinks } from './peers.js'
 export { sign } from './proofs.js'
 export { createRateLimit } from './rate-limit.js'

@@ -1,34 +1,23 @@
-import * as v from 'valibot'
 import { createEmitter } from '#core/utils'
+import { createMessaging } from './messaging.js'
 
 /**
  * The channels that have passed the handshake, by the deviceId that each proved. `peers` is for every feature;
  * the rest is for the room, which decides who is a peer.
  */
-export function createLinks ({ crashReports }) {
+export function createLinks (device, messageTable, getOwnId) {
   const channels = new Map()
-  const emitters = new Map()
+  const { receive, request, on, abandon, guarded } = createMessaging(device, messageTable, send)
   const connected = createEmitter()
-  const disconnected = createEmitter()
   const changed = createEmitter()
   const redialAsked = createEmitter()
   let lastBulkAtMs = -Infinity
 
-  // One feature's fault must not cost the others their messages.
-  const guarded = listener => value => {
-    try {
-      listener(value)
-    } catch (error) {
-      crashReports.report(error)
-    }
-  }
-
-  function on (type, schema, listener) {
-    if (!emitters.has(type)) emitters.set(type, createEmitter())
-    return emitters.get(type).on(guarded(message => {
-      const { success, output: body } = v.safeParse(schema, message.body)
-      if (success) listener({ ...message, body })
-    }))
+  /** A phone may write to itself, so that the host takes part in a sound check as any member does. */
+  function send (deviceId, type, body, payload) {
+    if (deviceId !== getOwnId()) return channels.get(deviceId)?.send(type, body, payload) ?? false
+    Promise.resolve().then(() => receive(type, { from: deviceId, body, payload, receivedAtMs: device.clock.nowMs() }))
+    return true
   }
 
   /** Closes a peer's channel, and says whether it had one. */
@@ -38,7 +27,7 @@ export function createLinks ({ crashReports }) {
     channels.delete(deviceId)
     channel.handle({})
     channel.close()
-    disconnected.emit(deviceId)
+    abandon(deviceId)
     return true
   }
 
@@ -54,7 +43,7 @@ export function createLinks ({ crashReports }) {
     channels.set(deviceId, channel)
     channel.trust()
     channel.handle({
-      onMessage: (type, body, payload, receivedAtMs) => emitters.get(type)?.emit({ from: deviceId, body, payload, receivedAtMs }),
+      onMessage: (type, body, payload, receivedAtMs) => receive(type, { from: deviceId, body, payload, receivedAtMs }),
       onBulk: atMs => { lastBulkAtMs = atMs },
       onQuietChange: () => changed.emit(deviceId, channel.heardAtMs()),
       onClose: () => drop(deviceId)
@@ -74,11 +63,11 @@ export function createLinks ({ crashReports }) {
     onChange: changed.on,
     onRedial: redialAsked.on,
     peers: {
-      send: (deviceId, type, body, payload) => channels.get(deviceId)?.send(type, body, payload) ?? false,
+      send,
+      request,
       on,
-      isConnected: deviceId => channels.has(deviceId),
+      isConnected: deviceId => deviceId === getOwnId() || channels.has(deviceId),
       onConnect: listener => connected.on(guarded(listener)),
-      onDisconnect: listener => disconnected.on(guarded(listener)),
       redial: redialAsked.emit,
       lastBulkAtMs: () => lastBulkAtMs
     }

@@ -1,5 +1,5 @@
 import { fadeInAt, fadeOutAt } from './fades.js'
-import { stretchesWithin } from './time-map.js'
+import { stretchesWithin } from '#core/time-map'
 
 // A track is copied into the take at a whole-sample offset. When drift changes the offset, one cell crossfades from the
 // old to the new. Cells lie on a fixed grid of take frames, so the result does not depend on where a block begins.
@@ -16,7 +16,7 @@ const offsetAt = (stretch, takeFrame) => Math.round(stretch.trackFrameAt(takeFra
 
 /**
  * The track's frames that `align` needs for a span of the take, or null where the track has no sound.
- * @param {import('./time-map.js').Stretch[]} stretches
+ * @param {import('#core/time-map/stretches.js').Stretch[]} stretches
  */
 export function trackSpanFor (stretches, fromFrame, toFrame) {
   const parts = stretchesWithin(stretches, fromFrame, toFrame)

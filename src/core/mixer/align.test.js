@@ -5,7 +5,7 @@ import { framesToMs } from '#core/utils'
 import { makeSound, makeTone } from '../../../tests/support/audio-rig.js'
 import { between, peakOf, strayLevel, toDb } from '../../../tests/support/sound.js'
 import { align, trackSpanFor } from './align.js'
-import { placeStretches } from './time-map.js'
+import { placeStretches } from '#core/time-map'
 
 /** Gives `align` only the frames that `trackSpanFor` asks for, as the reader does. */
 function read (track, stretches, fromFrame, frames) {

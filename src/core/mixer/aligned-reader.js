@@ -1,7 +1,7 @@
 import { PACKET_FRAMES, PRIMING_FRAMES, openTrack } from '#core/takes'
 import { SAMPLE_RATE } from '#core/utils'
 import { align, trackSpanFor } from './align.js'
-import { placeStretches } from './time-map.js'
+import { placeStretches } from '#core/time-map'
 
 // A packet decodes exactly only after the one before it, and the decoder does not recognise fewer than four.
 const WARM_UP_PACKETS = 1

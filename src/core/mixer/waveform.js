@@ -1,6 +1,6 @@
 import { FRAMES_PER_PEAK } from '#core/takes'
 import { msToFrames } from '#core/utils'
-import { stretchesWithin } from './time-map.js'
+import { stretchesWithin } from '#core/time-map'
 
 const BARS = 72
 

@@ -16,7 +16,7 @@ export function startCapture (device, { input, timing }, { trackId, startAtHostM
   let track = null
   let frameCount = 0
   let soundFrames = 0
-  let isInterrupted = false
+  const isInterrupted = false
   let ticksWithoutSound = 0
   let ticksWithoutBuffers = 0
   let finishAtMs = Infinity
@@ -52,7 +52,6 @@ export function startCapture (device, { input, timing }, { trackId, startAtHostM
 
   const stops = [
     input.onBuffer(onBuffer),
-    input.onInterruption(type => { isInterrupted = type === 'began' }),
     clock.every(TICK_MS, onTick)
   ]
 

@@ -50,7 +50,7 @@ export function createTrackWriter ({ files, encoder }, trackId, timing, onFailur
       // Timing goes first, so that audio on disk can always be placed.
       if (evidence) await files.append(paths.timing, evidence)
       if (samples.length > 0) await appender.addPackets(await aac.encode(samples))
-      await appender.addPeaks(samples)
+      await appender.addLevels(samples)
     })
   }
 
@@ -66,7 +66,7 @@ export function createTrackWriter ({ files, encoder }, trackId, timing, onFailur
       const lastPackets = await enqueue(() => aac?.close()).catch(() => null)
       await attempt(async () => {
         if (lastPackets) await appender.addPackets(lastPackets)
-        await appender.endPeaks()
+        await appender.endLevels()
       })
     }
   }

@@ -1,6 +1,6 @@
 import { createCalls } from './host-calls.js'
 import { createDoor } from './host-door.js'
-import { linkSchemas, reportCommand } from './messages.js'
+import { reportCommand } from './messages.js'
 import { FAILED_AFTER_MS, FIRST_REPORT, ROOM_LIFE_MS, changeSeat, expire, moveRoom, obey, seatOf, seatsOf, snapshotOf, tokenOf } from './rules.js'
 
 // Members may have seen later changes than were stored, so a relaunched host counts on from well beyond them.
@@ -69,7 +69,7 @@ export function createHost (phone, relay, { room, ageMs = 0 }, { onChange, onEnd
   const stops = [
     calls.stop,
     links.onRedial(calls.hurry),
-    links.peers.on('command', linkSchemas.command, ({ from, body }) => obeyMember(from, body)),
+    links.peers.on('command', ({ from, body }) => obeyMember(from, body)),
     links.onChange((deviceId, atMs) => {
       heardAtMs.set(deviceId, atMs)
       setRoom(changeSeat(room, deviceId, { reachable: links.isLive(deviceId) }))

@@ -1,4 +1,3 @@
-import * as v from 'valibot'
 import { addressOf } from '#core/link'
 import { isProofOf, proofFor } from './handshake.js'
 import { searchForHost } from './host-search.js'
@@ -101,8 +100,8 @@ export function createMember (phone, relay, { room, meeting, hostAddress = null,
   const stops = [
     stopSearch,
     links.onRedial(() => search?.hurry()),
-    links.peers.on('members', snapshotSchema, ({ body }) => follow(body)),
-    links.peers.on('removed', v.null(), () => end('removed')),
+    links.peers.on('members', ({ body }) => follow(body)),
+    links.peers.on('removed', () => end('removed')),
     links.onChange((_, atMs) => {
       heardAtMs = atMs
       if (links.isLive(hostDeviceId)) stopSearch()

@@ -36,7 +36,9 @@ const snapshot = {
   seq: number,
   state: v.picklist(['open', 'recording', 'gathering', 'closed']),
   expired: v.boolean(),
-  take: v.nullable(v.object({ id: takeId, startAtHostMs: number, stopAtHostMs: v.nullable(number), memberIds: listOf(uuid, MAX_SEATS) })),
+  take: v.nullable(v.object({
+    id: takeId, clockId: maybeText, startAtHostMs: number, stopAtHostMs: v.nullable(number), memberIds: listOf(uuid, MAX_SEATS)
+  })),
   members: listOf(seat, 2 * MAX_SEATS)
 }
 
@@ -53,7 +55,7 @@ const command = (type, entries) => message(type, { ...entries, room: v.optional(
 const commandSchema = v.variant('type', [
   command('ready', { details: v.optional(v.object(details)) }),
   command('status', { state: v.picklist([...REPORTED, 'open']), details: v.optional(v.object(details)) }),
-  command('start', { startAtHostMs: number, takeId: v.optional(takeId), memberIds: v.optional(listOf(text, MAX_SEATS)) }),
+  command('start', { startAtHostMs: number, clockId: v.optional(text), takeId: v.optional(takeId), memberIds: v.optional(listOf(text, MAX_SEATS)) }),
   command('stop', { stopAtHostMs: number, takeId: v.optional(takeId) }),
   command('remove', { deviceId: text }),
   command('leave'),
@@ -81,13 +83,19 @@ export const replySchema = v.variant('type', [
   message('forwarded', { from: text, command: commandSchema })
 ])
 
-/** From phone to phone. */
+/** From phone to phone, in the handshake. */
 export const linkSchemas = {
   join_room: v.object({ ...entrant, deviceId: uuid, code: codeSchema, token }),
   rejoin: v.object({ deviceId: uuid, lanAddress: maybeText, proof: token, report: commandSchema }),
   joined: v.object({ room: snapshotSchema, proof: token }),
-  error: v.object({ code: text, proof: v.optional(token) }),
-  command: commandSchema
+  error: v.object({ code: text, proof: v.optional(token) })
+}
+
+/** The room's rows in the table of link messages. */
+export const roomMessages = {
+  command: { body: commandSchema },
+  members: { body: snapshotSchema },
+  removed: { body: v.null() }
 }
 
 /** The value as the schema tidies it, or null. */

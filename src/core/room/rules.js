@@ -107,10 +107,10 @@ function report (room, deviceId, status, details) {
   return changeSeat(room, deviceId, { ...details, status: seatOf(room, deviceId).status === 'failed' ? 'failed' : status })
 }
 
-function start (room, { startAtHostMs, takeId = String(startAtHostMs), memberIds }) {
+function start (room, { startAtHostMs, clockId = null, takeId = String(startAtHostMs), memberIds }) {
   if (room.state === 'recording' || room.expired || room.take?.id === takeId) return room
   const members = seatsOf(room)
-  const take = { id: takeId, startAtHostMs, stopAtHostMs: null, memberIds: memberIds ?? members.map(seat => seat.deviceId) }
+  const take = { id: takeId, clockId, startAtHostMs, stopAtHostMs: null, memberIds: memberIds ?? members.map(seat => seat.deviceId) }
   return revise(room, { state: 'recording', take, members })
 }
 

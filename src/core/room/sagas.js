@@ -26,7 +26,7 @@ function * passOnEvents () {
   const { permissions } = yield getDevice()
   const { room } = yield getServices()
   const on = (action, handle) => takeEvery(action, ({ payload }) => { handle(payload) })
-  yield on(roomActions.takeStarted, ({ id, startAtHostMs, memberIds }) => room.command({ type: 'start', takeId: id, startAtHostMs, memberIds }))
+  yield on(roomActions.takeStarted, ({ id, ...take }) => room.command({ type: 'start', takeId: id, ...take }))
   yield on(roomActions.takeStopped, ({ id, stopAtHostMs }) => room.command({ type: 'stop', takeId: id, stopAtHostMs }))
   yield on(roomActions.gatheringEnded, () => room.command({ type: 'status', state: 'open' }))
   yield on(roomActions.memberRemoved, deviceId => room.command({ type: 'remove', deviceId }))

@@ -26,9 +26,9 @@ const TICK_MS = 1000
  */
 
 /** The sockets' side of the room. A phone has one attempt to get in, or one stay, or neither. */
-export function createRoomServices ({ device, store }) {
+export function createRoomServices ({ device, store, linkMessages }) {
   const profile = () => getProfile(store.getState())
-  const links = createLinks(device)
+  const links = createLinks(device, linkMessages, () => profile().deviceId)
   const station = createStation(device, () => profile().deviceId)
   const relay = createRelayClient(device)
   const seats = createSeatStore(device)

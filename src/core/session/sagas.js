@@ -1,30 +1,16 @@
 import { put, select, takeEvery } from 'redux-saga/effects'
-import { getInput } from '#core/input'
 import { mixerActions } from '#core/mixer'
 import { noticeActions } from '#core/notices'
 import { getRoom, roomActions } from '#core/room'
 import { getTake, takesActions } from '#core/takes'
 import { transferActions } from '#core/transfer'
-import { getDevice, getServices, sleep, watch } from '#core/utils'
+import { getDevice, getServices, watch } from '#core/utils'
 import { sessionActions } from './actions.js'
-import { getIsBusy, getIsCapturing, getOwnStatus, getStage, getWaitingFor, getWantsMicrophone } from './selectors.js'
-
-const REOPEN_AFTER_MS = 3000
-
-/** A call or another app can take the microphone, and it does not always come back by itself. */
-const getNeedsReopening = state => getWantsMicrophone(state) && !getInput(state).isOpen && !getIsCapturing(state)
+import { getIsBusy, getOwnStatus, getStage, getWaitingFor, getWantsMicrophone } from './selectors.js'
 
 function * driveMicrophone () {
   const { input } = yield getServices()
   yield watch(getWantsMicrophone, isWanted => isWanted ? input.open() : input.close())
-  yield watch(getNeedsReopening, function * (isNeeded) {
-    if (!isNeeded) return
-    while (true) {
-      yield sleep(REOPEN_AFTER_MS)
-      input.close()
-      input.open()
-    }
-  })
 }
 
 function * reportStatus () {

@@ -30,7 +30,7 @@ export function getWaitingFor (state) {
   if (cutBy !== undefined) return cutBy && (cutBy === 'storage' ? 'storage' : 'microphone')
   if (getOpenTakeId(state)) return 'mixing'
   if (getIsStorageFull(state)) return 'storage'
-  if (!getInput(state).isOpen) return 'microphone'
+  if (!getInput(state).isOpen) return getInput(state).state === 'call' ? 'call' : 'microphone'
   return { waiting: 'clock', slow: 'slow_network', ok: null }[getClockGate(state)]
 }
 

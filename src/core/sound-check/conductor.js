@@ -2,7 +2,6 @@ import { buffers, channel } from 'redux-saga'
 import { call, flush, put, race, select, take } from 'redux-saga/effects'
 import { getRoom } from '#core/room'
 import { getDevice, getServices, listen, sleep, watch } from '#core/utils'
-import { HEARD, RESULT, RETRY } from './messages.js'
 import { conductRound } from './round.js'
 import { getIsRecording, getIsSoundChecking } from './selectors.js'
 import { soundCheckActions } from './slice.js'
@@ -10,16 +9,16 @@ import { soundCheckActions } from './slice.js'
 const getSeatsAndState = state => [getRoom(state).state, ...getRoom(state).members.map(member => member.deviceId)].join()
 
 function * readRoom () {
-  const { soundCheck: { post } } = yield getServices()
+  const { peers } = yield getServices()
   const { state, members } = yield select(getRoom)
   const deviceIds = members.map(member => member.deviceId)
-  return { state, deviceIds, reachableIds: deviceIds.filter(post.canReach) }
+  return { state, deviceIds, reachableIds: deviceIds.filter(peers.isConnected) }
 }
 
 function * tellStatuses (roster) {
-  const { soundCheck: { post } } = yield getServices()
+  const { peers } = yield getServices()
   const room = yield call(readRoom)
-  for (const deviceId of room.reachableIds) post.send(deviceId, RESULT, { status: roster.statusOf(deviceId, room) })
+  for (const deviceId of room.reachableIds) peers.send(deviceId, 'check_result', { status: roster.statusOf(deviceId, room) })
 }
 
 /** Runs rounds while any phone is due one. `news` wakes it. */
@@ -47,16 +46,16 @@ function * runRounds (roster, news) {
 
 /** The host's part, for as long as it has this room. */
 export function * conduct () {
-  const { soundCheck } = yield getServices()
+  const { peers, soundCheck } = yield getServices()
   const roster = soundCheck.startRoster()
   const news = channel(buffers.sliding(1))
   const announce = () => put(news, true)
 
-  yield listen(emit => soundCheck.post.on(HEARD, emit), function * (heard, from) {
-    roster.noteHeard(from, heard)
+  yield listen(emit => peers.on('check_heard', emit), function * ({ from, body }) {
+    roster.noteHeard(from, body)
     yield announce()
   })
-  yield listen(emit => soundCheck.post.on(RETRY, emit), function * () {
+  yield listen(emit => peers.on('check_retry', emit), function * () {
     roster.noteRetryAsked()
     yield announce()
   })

@@ -1,15 +1,19 @@
 import * as v from 'valibot'
 import { hearingsSchema, idSchema, msSchema } from './hearings.js'
 
-const message = (type, entries) => ({ type, schema: v.object(entries) })
+const heard = v.object({ opening: v.nullable(idSchema), hearings: hearingsSchema })
 
-// From the host.
-export const PLAY = message('check_play', { round: idSchema, byHostMs: msSchema })
-export const LISTEN = message('check_listen', { round: idSchema, from: idSchema, atHostMs: msSchema })
-export const REPORT = message('check_report', { round: idSchema })
-export const RESULT = message('check_result', { status: v.picklist(['checking', 'checked', 'clock_only']) })
+export const soundCheckMessages = {
+  // From the host.
+  check_play: {
+    body: v.object({ byHostMs: msSchema }),
+    reply: v.object({ wasLate: v.boolean(), atHostMs: v.nullable(msSchema) })
+  },
+  check_listen: { body: v.object({ round: idSchema, from: idSchema, atHostMs: msSchema }) },
+  check_report: { body: v.null(), reply: v.null() },
+  check_result: { body: v.object({ status: v.picklist(['checking', 'checked', 'clock_only']) }) },
 
-// To the host.
-export const PLAYED = message('check_played', { round: idSchema, wasLate: v.boolean(), atHostMs: v.nullable(msSchema) })
-export const HEARD = message('check_heard', { round: v.nullable(idSchema), opening: v.nullable(idSchema), hearings: hearingsSchema })
-export const RETRY = message('check_retry', {})
+  // To the host.
+  check_heard: { body: heard },
+  check_retry: { body: v.null() }
+}

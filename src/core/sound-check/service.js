@@ -1,10 +1,8 @@
-import { getProfile } from '#core/profile'
 import { createEar } from './ear.js'
-import { createPost } from './post.js'
 import { createRecentAudio } from './recent-audio.js'
 import { createRoster } from './roster.js'
 
-export function createSoundCheckServices ({ device: { clock }, services: { input, peers }, store }) {
+export function createSoundCheckServices ({ device: { clock }, services: { input } }) {
   const recentAudio = createRecentAudio({ input, clock })
   let roster = createRoster()
 
@@ -12,7 +10,6 @@ export function createSoundCheckServices ({ device: { clock }, services: { input
     soundCheck: {
       recentAudio,
       ear: createEar(recentAudio),
-      post: createPost(peers, () => getProfile(store.getState()).deviceId),
       startRoster: () => (roster = createRoster()),
       /** On the host: the latest hearings of every phone, by device id. */
       hearings: () => roster.hearings()

@@ -1,8 +1,7 @@
-import { SAMPLE_RATE, fromByteString } from '#core/utils'
+import { fromByteString } from '#core/utils'
 import { PACKET_FRAMES, PRIMING_FRAMES, findPackets, packetsFor } from './adts.js'
 
 export const PACKETS_PER_ENTRY = 32
-export const FRAMES_PER_PEAK = SAMPLE_RATE * 60 / 200
 const ENTRY_BYTES = 4
 const COPY_BYTES = 1024 * 1024
 
@@ -11,6 +10,7 @@ export function trackPaths (trackId) {
   const folder = `tracks/${trackId}`
   return {
     folder,
+    file: name => `${folder}/${name}`,
     audio: `${folder}/audio.aac`,
     cutAudio: `${folder}/cut.aac`,
     index: `${folder}/index`,
@@ -91,10 +91,4 @@ export async function openTrack (files, track) {
       return fromByteString(from < to ? await packets.read(from, to) : '')
     }
   }
-}
-
-/** One byte for each 0.3 s of the file, on a square-root scale with 255 at full scale. */
-export async function readPeaks (files, track) {
-  const peaks = await readWhole(files, trackPaths(track.id).peaks)
-  return fromByteString(peaks.slice(0, Math.ceil(track.frameCount / FRAMES_PER_PEAK)))
 }

@@ -3,7 +3,8 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { createMemoryFiles } from '../../../tests/support/memory-files.js'
 import { createTrackAppender } from './track-appender.js'
-import { FRAMES_PER_PEAK, measureAudio, openTrack, readPeaks, trackPaths } from './track-files.js'
+import { measureAudio, openTrack, trackPaths } from './track-files.js'
+import { FRAMES_PER_PEAK, readPeaks } from './track-levels.js'
 
 const paths = trackPaths('id')
 const packetOf = (length, fill) => [0xff, 0xf1, 0x4c, 0x40, length >> 3, (length & 7) << 5, 0xfc, ...Array(length - 7).fill(fill & 255)]
@@ -35,7 +36,7 @@ test('peaks are 200 a minute, whatever the size of each write', async () => {
   const samples = new Float32Array(2.5 * FRAMES_PER_PEAK)
   samples[FRAMES_PER_PEAK - 1] = -0.25
   samples[2 * FRAMES_PER_PEAK] = 3
-  for (let at = 0; at < samples.length; at += 1000) await appender.addPeaks(samples.subarray(at, at + 1000))
-  await appender.endPeaks()
+  for (let at = 0; at < samples.length; at += 1000) await appender.addLevels(samples.subarray(at, at + 1000))
+  await appender.endLevels()
   assert.deepEqual([...await readPeaks(files, { id: 'id', frameCount: samples.length })], [128, 0, 255])
 })

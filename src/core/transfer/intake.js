@@ -84,11 +84,11 @@ export function startIntake ({ files, random }, { peers, takeStore }, { dispatch
 
   // One queue a member keeps its chunks in order, and lets members write side by side.
   const queues = new Map()
-  for (const [type, schema] of Object.entries(requestSchemas)) {
-    peers.on(type, schema, async message => {
-      const { from, body: { requestId } } = message
+  for (const type of Object.keys(requestSchemas)) {
+    peers.on(type, async message => {
+      const { from, reply } = message
       if (!queues.has(from)) queues.set(from, createQueue())
-      peers.send(from, 'track_reply', { requestId, ...await queues.get(from)(() => answer(type, message)) })
+      reply(await queues.get(from)(() => answer(type, message)))
     })
   }
 }

@@ -5,7 +5,6 @@ import { getOwnRoomTake } from '#core/recording'
 import { deleteTake, getTake, readWhole, takesActions, trackPaths } from '#core/takes'
 import { getDevice, getServices, listen, sleep, until, watch } from '#core/utils'
 import { cutToStop } from './cut-track.js'
-import { retrySchema } from './messages.js'
 import { getHostToSendTo, getNextUnsent } from './selectors.js'
 import { sendFile } from './send-file.js'
 import { transferActions } from './slice.js'
@@ -108,7 +107,7 @@ export function * sendTracks () {
   const { peers } = yield getServices()
   function * beckon () { yield put(transferActions.hostBeckoned()) }
   yield listen(peers.onConnect, beckon)
-  yield listen(emit => peers.on('track_retry', retrySchema, emit), beckon)
+  yield listen(emit => peers.on('track_retry', emit), beckon)
   yield takeLatest(transferActions.trackSent, function * () {
     yield sleep(SENT_SHOWN_MS)
     yield put(transferActions.sentShown())

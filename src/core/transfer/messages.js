@@ -1,13 +1,13 @@
 import * as v from 'valibot'
-import { timeMapSchema } from '#core/clock'
 import { hearingsSchema } from '#core/sound-check'
+import { timeMapSchema } from '#core/time-map'
 
 /** An hour is 58 MB. */
 const MOST_TRACK_BYTES = 128 * 1024 * 1024
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
 const hash = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/))
-const request = entries => v.object({ requestId: count, takeId: v.pipe(v.string(), v.maxLength(64)), ...entries })
+const request = entries => v.object({ takeId: v.pipe(v.string(), v.maxLength(64)), ...entries })
 
 /** What a member may ask of the host, in the order of a transfer. */
 export const requestSchemas = {
@@ -18,11 +18,14 @@ export const requestSchemas = {
   track_missing: request({})
 }
 
-export const replySchema = v.variant('outcome', [
-  v.object({ requestId: count, outcome: v.literal('wanted'), durationMs: v.nullable(v.pipe(v.number(), v.minValue(0))) }),
-  v.object({ requestId: count, outcome: v.literal('resume'), nextChunk: count }),
-  v.object({ requestId: count, outcome: v.literal('receipt'), hash }),
-  v.object({ requestId: count, outcome: v.picklist(['stored', 'refused', 'declined', 'busy', 'no_space']) })
+const replySchema = v.variant('outcome', [
+  v.object({ outcome: v.literal('wanted'), durationMs: v.nullable(v.pipe(v.number(), v.minValue(0))) }),
+  v.object({ outcome: v.literal('resume'), nextChunk: count }),
+  v.object({ outcome: v.literal('receipt'), hash }),
+  v.object({ outcome: v.picklist(['stored', 'refused', 'declined', 'busy', 'no_space']) })
 ])
 
-export const retrySchema = v.object({})
+export const transferMessages = {
+  ...Object.fromEntries(Object.entries(requestSchemas).map(([type, body]) => [type, { body, reply: replySchema }])),
+  track_retry: { body: v.object({}) }
+}

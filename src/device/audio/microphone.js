@@ -56,13 +56,6 @@ export function createMicrophone (audioApi, { session, keepSpeakerRunning, asHan
     AudioManager.requestNotificationPermissions().catch(() => {})
   }
 
-  function passInterruption (type) {
-    // Once its interruptions are observed, the library leaves iOS's engine stopped after a call.
-    // Should this fail, the caller sees that buffers stay away, and may open again.
-    if (os === 'ios' && type === 'ended') inTurn(() => handlers && restart()).catch(() => {})
-    handlers.onInterruption(type)
-  }
-
   async function start () {
     undoSteps.push(() => session.release('microphone'))
     await session.claim('microphone')
@@ -72,7 +65,7 @@ export function createMicrophone (audioApi, { session, keepSpeakerRunning, asHan
     undoSteps.push((await keepSpeakerRunning()).release)
 
     recorder ??= new AudioRecorder()
-    undoSteps.push(stopRecorder, session.onRouteChange(() => handlers.onRouteChange()), session.onInterruption(passInterruption))
+    undoSteps.push(stopRecorder, session.onRouteChange(() => handlers.onRouteChange()), session.onInterruption(type => handlers.onInterruption(type)))
     await startRecorder()
   }
 
