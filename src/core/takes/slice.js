@@ -48,6 +48,7 @@ export const { actions: takesActions, reducer: takesReducer } = createSlice({
     hearingsGathered: onTake((take, { hearings }) => {
       if (take.tracks.length < take.band.length || take.tracks.some(track => !track.soundChecked)) align(take, hearings)
     }),
+    musicMeasured: onTake((take, { music }) => { take.music = music }),
     trackOffered: onTake((take, { deviceId, incoming }) => { memberOf(take, deviceId).incoming = incoming }),
     skipChanged: onTake((take, { deviceId, skipped }) => { memberOf(take, deviceId).skipped = skipped }),
     /** The member chose to keep its own copy, so a receipt no longer deletes it. */
