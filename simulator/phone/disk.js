@@ -1,6 +1,10 @@
+import { createFault } from './fault.js'
 import { createStoredFile } from './stored-file.js'
 
 const DEFAULT_FREE_BYTES = 32e9
+
+/** How long a confirmed write to a file stays in memory, where a power cut can spoil it. */
+export const UNFLUSHED_MS = 1000
 
 const parentOf = path => path.slice(0, path.lastIndexOf('/'))
 
@@ -9,10 +13,11 @@ export class DiskFullError extends Error {
 }
 
 /** What a phone keeps between launches. Paths start at the app's container, as in '/Documents/takes'. */
-export function createDisk () {
+export function createDisk (scheduler) {
   const files = new Map()
   const folders = new Map([['/Documents', new Set()], ['/Caches', new Set()]])
   const records = new Map()
+  let unflushed = []
   let freeBytes = DEFAULT_FREE_BYTES
 
   function enter (path) {
@@ -41,7 +46,42 @@ export function createDisk () {
     const fitting = bytes.subarray(0, Math.max(0, sizeBefore + freeBytes - start))
     file.write(start, fitting)
     freeBytes -= file.size() - sizeBefore
+    forgetFlushed()
+    unflushed.push({ file, start, end: start + fitting.length, atMs: scheduler.nowMs() })
     if (fitting.length < bytes.length) throw new DiskFullError()
+  }
+
+  function forgetFlushed () {
+    while (unflushed[0]?.atMs < scheduler.nowMs() - UNFLUSHED_MS) unflushed.shift()
+  }
+
+  function truncate (file, length) {
+    freeBytes += Math.max(0, file.size() - length)
+    file.truncate(length)
+  }
+
+  /**
+   * Each file loses its unflushed writes from a point of its own. 'torn' ends the file there, and 'zeroed' keeps
+   * its length over zeros, as when the journal was written and the data was not.
+   */
+  function spoilUnflushed (how, random) {
+    forgetFlushed()
+    for (const file of files.values()) {
+      const writes = unflushed.filter(write => write.file === file)
+      if (writes.length === 0) continue
+      const start = Math.min(...writes.map(write => write.start))
+      const end = Math.max(...writes.map(write => write.end))
+      const from = Math.floor(random.between(start, end))
+      if (how === 'torn' && end === file.size()) {
+        truncate(file, from)
+      } else {
+        for (const write of writes) {
+          const position = Math.max(from, write.start)
+          file.write(position, new Uint8Array(Math.max(0, Math.min(write.end, file.size()) - position)))
+        }
+      }
+    }
+    unflushed = []
   }
 
   function remove (path) {
@@ -73,6 +113,10 @@ export function createDisk () {
 
   return {
     records,
+    readFault: createFault(scheduler, 'Input/output error'),
+    writeFault: createFault(scheduler, 'Input/output error'),
+    spoilUnflushed,
+    truncate,
     makeFolder,
     write,
     replace,

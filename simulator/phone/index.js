@@ -4,6 +4,7 @@ import { createDevice } from '#device/index.js'
 import { createLibraries } from '../stand-ins/index.js'
 import { createDisk } from './disk.js'
 import { createDiskView } from './disk-view.js'
+import { createFault } from './fault.js'
 import { createProcess } from './process.js'
 import { createScreen } from './screen.js'
 import { followSuspension } from './suspension.js'
@@ -15,7 +16,8 @@ const CALL_MS = 10000
 export function createPhone ({ index, spec, scheduler, random, air, relay, sound, config, startDateMs, reportError }) {
   const { name, os } = spec
   const radio = air.radios[index]
-  const disk = createDisk()
+  const disk = createDisk(scheduler)
+  const encoderFault = createFault(scheduler, 'The encoder failed')
   const screen = createScreen(scheduler)
   const systemClock = createSystemClock({ scheduler, random: random.fork('clock'), ppm: spec.clockPpm, startDateMs })
   const granted = { microphone: true, localNetwork: true }
@@ -52,6 +54,12 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     systemClock.restart()
   }
 
+  /** A reboot that also spoils what files were given in the last second: `how` is 'torn' or 'zeroed'. */
+  function cutPower (how = 'torn') {
+    reboot()
+    disk.spoilUnflushed(how, random.fork(`power ${scheduler.nowMs()}`))
+  }
+
   function launch () {
     kill()
     screen.unlock()
@@ -59,6 +67,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     const isGranted = kind => granted[kind]
     const container = os === 'ios' ? `/var/mobile/Containers/${launches}` : '/data/user/0/app'
     process = createProcess({ scheduler, random: chance.fork('thread'), reportError, getSlowMs: () => slowMs })
+    process.encoderFault = encoderFault
     const parts = { scheduler, process, screen, systemClock, radio, sound, air, relay, disk, signs }
     if (os === 'ios') followSuspension(parts)
     phone.libraries = createLibraries({ ...parts, name, os, config, container, isGranted, random: chance })
@@ -76,12 +85,14 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     os,
     kill,
     reboot,
+    cutPower,
     launch,
     disk: createDiskView(disk),
     truth: Object.assign(sound.truth, { uptimeAt: systemClock.uptimeAt, roomMsAtUptime: systemClock.roomMsAt }),
     state: () => phone.app.store.getState(),
     dispatch: action => process.isAlive() && phone.app.store.dispatch(action),
     isRunning: () => process.isAlive(),
+    isSuspended: () => process.isSuspended(),
     isResponsive: () => process.isResponsive(),
     onAppChange: appChanged.on,
     onShare: fileShared.on,
@@ -97,6 +108,9 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     slow (ms) { slowMs = ms },
     setDate: systemClock.shiftDate,
     setFreeBytes: disk.setFreeBytes,
+    failReads: disk.readFault.arm,
+    failWrites: disk.writeFault.arm,
+    breakEncoder: encoderFault.arm,
     setPermission (kind, isGranted) { granted[kind] = isGranted },
     call: (ms = CALL_MS) => sound.call(ms),
     ring: sound.ring,

@@ -34,5 +34,11 @@ export function createStoredFile () {
     return bytes
   }
 
-  return { write, read, size: () => size, chunks: () => Array.from(views(0, size), ([view]) => view) }
+  /** What is cut off reads as zeros if the file grows over it again. */
+  function truncate (length) {
+    for (const [view] of views(length, size - length)) view.fill(0)
+    size = Math.min(size, length)
+  }
+
+  return { write, read, truncate, size: () => size, chunks: () => Array.from(views(0, size), ([view]) => view) }
 }

@@ -8,6 +8,7 @@ export function createAsyncStorageStandIn (launch) {
   const enqueue = createDiskQueue(launch)
 
   function get (key) {
+    disk.readFault.strike(key)
     const value = disk.records.get(key) ?? null
     if (os === 'android' && value?.length > ANDROID_ROW_LIMIT) throw new Error('Row too big to fit into CursorWindow')
     return value
@@ -16,16 +17,23 @@ export function createAsyncStorageStandIn (launch) {
   const setMany = entries => enqueue(() => {
     const values = Object.values(entries)
     if (values.some(value => typeof value !== 'string')) throw new Error('A value must be a string')
+    for (const key of Object.keys(entries)) disk.writeFault.strike(key)
     if (values.join('').length > disk.freeBytes()) throw new Error('database or disk is full')
     for (const [key, value] of Object.entries(entries)) disk.records.set(key, value)
   })
+
+  function getAllKeys () {
+    disk.readFault.strike()
+    return [...disk.records.keys()]
+  }
 
   return () => ({
     setMany,
     setItem: (key, value) => setMany({ [key]: value }),
     getItem: key => enqueue(() => get(key)),
     getMany: keys => enqueue(() => Object.fromEntries(keys.map(key => [key, get(key)]))),
+    removeItem: key => enqueue(() => { disk.records.delete(key) }),
     removeMany: keys => enqueue(() => { for (const key of keys) disk.records.delete(key) }),
-    getAllKeys: () => enqueue(() => [...disk.records.keys()])
+    getAllKeys: () => enqueue(getAllKeys)
   })
 }

@@ -24,21 +24,31 @@ export function createFsStandIn (launch) {
     return file
   }
 
+  function readable (path) {
+    const file = fileAt(path)
+    disk.readFault.strike(inside(path))
+    return file
+  }
+
   function existing (path) {
     if (!disk.exists(inside(path))) throw absent()
     return inside(path)
   }
 
-  function store (text, encoding, put) {
+  function store (path, text, encoding, put) {
     if (encoding !== 'base64') throw new Error('The stand-in for fs takes only base64')
     const bytes = fromBase64(text)
     const cut = fraction => put(bytes.subarray(0, Math.floor(bytes.length * fraction)))
-    return enqueue(() => put(bytes), { byteCount: bytes.length, cut })
+    const run = () => {
+      disk.writeFault.strike(inside(path))
+      put(bytes)
+    }
+    return enqueue(run, { byteCount: bytes.length, cut })
       .catch(error => { throw isIos && error instanceof DiskFullError ? absent() : error })
   }
 
   function read (path, length, position) {
-    const file = fileAt(path)
+    const file = readable(path)
     if (!isIos && length > 0 && position >= file.size()) throw new Error('length=-1')
     return toBase64(file.read(position, isIos && length === 0 ? file.size() : length))
   }
@@ -50,8 +60,18 @@ export function createFsStandIn (launch) {
 
   function hash (path) {
     const digest = sha256.create()
-    for (const chunk of fileAt(path).chunks()) digest.update(chunk)
+    for (const chunk of readable(path).chunks()) digest.update(chunk)
     return bytesToHex(digest.digest())
+  }
+
+  function stat (path) {
+    disk.readFault.strike(existing(path))
+    return { size: disk.file(inside(path))?.size() ?? 0 }
+  }
+
+  function readdir (path) {
+    disk.readFault.strike(existing(path))
+    return disk.list(inside(path)).reverse() // No system promises an order.
   }
 
   const sizeOf = path => disk.file(path.slice(container.length))?.size() ?? 0
@@ -59,16 +79,16 @@ export function createFsStandIn (launch) {
   return {
     DocumentDirectoryPath: `${container}/Documents`,
     CachesDirectoryPath: `${container}/Caches`,
-    appendFile: (path, text, encoding) => store(text, encoding, bytes => disk.write(inside(path), bytes)),
-    writeFile: (path, text, encoding) => store(text, encoding, bytes => disk.replace(inside(path), bytes)),
-    write: (path, text, position, encoding) => store(text, encoding, bytes => {
+    appendFile: (path, text, encoding) => store(path, text, encoding, bytes => disk.write(inside(path), bytes)),
+    writeFile: (path, text, encoding) => store(path, text, encoding, bytes => disk.replace(inside(path), bytes)),
+    write: (path, text, position, encoding) => store(path, text, encoding, bytes => {
       disk.write(inside(path), bytes, isIos && !disk.exists(inside(path)) ? 0 : position)
     }),
     read: (path, length, position) => enqueue(() => read(path, length, position), { byteCount: length }),
     hash: path => enqueue(() => hash(path), { byteCount: sizeOf(path) }),
     exists: path => enqueue(() => path.startsWith(`${container}/`) && disk.exists(inside(path))),
-    stat: path => enqueue(() => ({ size: disk.file(existing(path))?.size() ?? 0 })),
-    readdir: path => enqueue(() => disk.list(existing(path)).reverse()), // No system promises an order.
+    stat: path => enqueue(() => stat(path)),
+    readdir: path => enqueue(() => readdir(path)),
     mkdir: path => enqueue(() => disk.makeFolder(inside(path))),
     unlink: path => enqueue(() => disk.remove(existing(path))),
     moveFile: (from, to) => enqueue(() => moveFile(from, to)),

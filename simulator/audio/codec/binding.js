@@ -9,6 +9,7 @@ const ENCODE_SPEED = 30
 
 /** The stand-in for the `createAacEncoder` that our patch adds to the library. An empty path means ADTS, returned. */
 export const defineAacEncoder = ({ process, system, work, codec }) => (channelCount, bitRate, m4aPath) => {
+  process.encoderFault?.strike('open')
   // As on a phone, the file is there from the start, and is no M4A until it is closed.
   if (m4aPath) process.writeFile(m4aPath, new Uint8Array(0))
   const encoder = (codec === 'blank' && !m4aPath ? openBlankEncoder : openPooledEncoder)(channelCount, bitRate)
@@ -37,7 +38,8 @@ export const defineAacEncoder = ({ process, system, work, codec }) => (channelCo
   async function encode (buffer) {
     if (!(buffer instanceof ArrayBuffer)) throw new TypeError('The encoder takes an ArrayBuffer')
     const planar = new Float32Array(buffer)
-    return call(() => {
+    return call(async () => {
+      process.encoderFault?.strike('encode')
       frameCount += planar.length / channelCount
       return encoder.encode(planar).then(pass)
     }, framesToMs(planar.length) / ENCODE_SPEED)
