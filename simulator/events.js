@@ -16,6 +16,7 @@ export function createEventScheduler ({ scheduler, phones, relay }) {
     'drop-audio': (phone, ms) => phone.dropAudio(ms),
     stall: (phone, ms) => phone.stall(ms),
     slow: (phone, ms) => phone.slow(ms),
+    'change-input': (phone, ms) => phone.changeInput(ms),
     'set-date': (phone, ms) => phone.setDate(ms),
     call: phone => phone.call(),
     'relay-down': () => relay.stop(),

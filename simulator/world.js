@@ -7,7 +7,7 @@ import { createRandom } from './random.js'
 import { parseScenario } from './scenario/parse.js'
 import { createScheduler } from './scheduler.js'
 
-const FIXED_DATE_MS = Date.UTC(2026, 11, 5, 19)
+export const FIXED_DATE_MS = Date.UTC(2026, 11, 5, 19)
 const LAUNCH_MS = 1000
 const PATIENCE_MS = 60000
 const NAME_SAVED_MS = 20
@@ -18,13 +18,15 @@ const NAME_SAVED_MS = 20
  * @param {object} description a scenario (docs/simulator.md), with samples and delays in place of its files' paths
  * @param {object} [options]
  * @param {'aac' | 'blank'} [options.codec] 'blank' stores silent packets of the real size, at no cost
+ * @param {boolean} [options.launched] false leaves every app closed, so that a disk can be filled first
  * @param {boolean} [options.named] false leaves every phone at its first launch
  * @param {string | null} [options.relayUrl] null is a build with no relay
  * @param {Function} [options.WebSocket] reaches a real relay at `relayUrl`, in place of the in-process one
  * @param {number} [options.startDateMs] the date at room time 0
  */
 export async function createWorld (description, options = {}) {
-  const { codec = 'aac', named = true, relayUrl = 'wss://relay.invalid', WebSocket, startDateMs = FIXED_DATE_MS } = options
+  const { codec = 'aac', launched = true, named = true } = options
+  const { relayUrl = 'wss://relay.invalid', WebSocket, startDateMs = FIXED_DATE_MS } = options
   const scenario = parseScenario(description)
   const scheduler = createScheduler()
   const random = createRandom(scenario.seed)
@@ -67,13 +69,16 @@ export async function createWorld (description, options = {}) {
     await stage.close()
   }
 
-  if (scenario.relay === 'up') relay.start()
-  for (const phone of phones) phone.launch()
-  await runUntil(() => phones.every(phone => getProfile(phone.state()).loaded), LAUNCH_MS)
-  if (named) {
+  async function launchAll () {
+    for (const phone of phones) phone.launch()
+    await runUntil(() => phones.every(phone => getProfile(phone.state()).loaded), LAUNCH_MS)
+    if (!named) return
     for (const phone of phones) phone.dispatch(profileActions.nameEntered(phone.name))
     await run(NAME_SAVED_MS)
   }
+
+  if (scenario.relay === 'up') relay.start()
+  if (launched) await launchAll()
 
   return { scenario, scheduler, stage, phones, relay, errors, run, runUntil, finish, close }
 }

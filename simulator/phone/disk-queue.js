@@ -5,7 +5,7 @@ const BYTES_PER_MS = 200000
  * A native module's serial queue. A call takes effect when its time is up. If the app is killed first it is
  * lost, but for the call under way, whose `cut(fraction)` may leave a part behind.
  */
-export function createDiskQueue ({ scheduler, process, random }) {
+export function createDiskQueue ({ scheduler, process, random, disk }) {
   const waiting = []
   let freeAtMs = 0
 
@@ -17,7 +17,7 @@ export function createDiskQueue ({ scheduler, process, random }) {
     }
   })
 
-  return (run, { byteCount = 0, cut } = {}) => new Promise((resolve, reject) => {
+  return (run, { byteCount = 0, cut, isChange = false } = {}) => new Promise((resolve, reject) => {
     waiting.push({ cut })
     freeAtMs = Math.max(freeAtMs, scheduler.nowMs()) + CALL_MS + byteCount / BYTES_PER_MS
     scheduler.at(freeAtMs, () => {
@@ -29,6 +29,7 @@ export function createDiskQueue ({ scheduler, process, random }) {
       } catch (error) {
         process.post(() => reject(error))
       }
+      if (isChange) disk.changes.emit()
     })
   })
 }

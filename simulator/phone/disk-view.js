@@ -32,6 +32,8 @@ export function createDiskView (disk) {
     remove: path => disk.remove(onDisk(path)),
     truncate: (path, length) => disk.truncate(file(path), length),
     zero: (path, position = 0) => file(path).write(position, new Uint8Array(file(path).size() - position)),
+    onRemove: listener => disk.onRemove(path => listener(inApp(path))),
+    onChange: disk.changes.on,
     recordText: key => disk.records.get(key) ?? null,
     setRecordText (key, text) { disk.records.set(key, text) },
     removeRecord (key) { disk.records.delete(key) },

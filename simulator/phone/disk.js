@@ -1,3 +1,4 @@
+import { createEmitter } from '#core/utils'
 import { createFault } from './fault.js'
 import { createStoredFile } from './stored-file.js'
 
@@ -17,6 +18,7 @@ export function createDisk (scheduler) {
   const files = new Map()
   const folders = new Map([['/Documents', new Set()], ['/Caches', new Set()]])
   const records = new Map()
+  const removals = createEmitter()
   let unflushed = []
   let freeBytes = DEFAULT_FREE_BYTES
 
@@ -86,6 +88,7 @@ export function createDisk (scheduler) {
 
   function remove (path) {
     for (const child of folders.get(path) ?? []) remove(child)
+    if (files.has(path)) removals.emit(path)
     freeBytes += files.get(path)?.size() ?? 0
     files.delete(path)
     if (folders.get(parentOf(path))?.delete(path)) folders.delete(path)
@@ -113,6 +116,10 @@ export function createDisk (scheduler) {
 
   return {
     records,
+    /** The listener is called with a file's path, just before that file is removed or replaced. */
+    onRemove: removals.on,
+    /** The stand-ins emit after each call of the app's that may have changed what is stored. */
+    changes: createEmitter(),
     readFault: createFault(scheduler, 'Input/output error'),
     writeFault: createFault(scheduler, 'Input/output error'),
     spoilUnflushed,

@@ -28,6 +28,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
   let slowMs = 0
 
   const signs = {
+    errors: [],
     shared: [],
     haptics: [],
     prompts: [],
@@ -39,6 +40,11 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
       signs.shared.push(file)
       fileShared.emit(file)
     }
+  }
+
+  function noteError (error) {
+    signs.errors.push(error)
+    reportError(error)
   }
 
   function kill () {
@@ -66,7 +72,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     const chance = random.fork(`launch ${++launches}`)
     const isGranted = kind => granted[kind]
     const container = os === 'ios' ? `/var/mobile/Containers/${launches}` : '/data/user/0/app'
-    process = createProcess({ scheduler, random: chance.fork('thread'), reportError, getSlowMs: () => slowMs })
+    process = createProcess({ scheduler, random: chance.fork('thread'), reportError: noteError, getSlowMs: () => slowMs })
     process.encoderFault = encoderFault
     const parts = { scheduler, process, screen, systemClock, radio, sound, air, relay, disk, signs }
     if (os === 'ios') followSuspension(parts)
@@ -88,10 +94,14 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     cutPower,
     launch,
     disk: createDiskView(disk),
-    truth: Object.assign(sound.truth, { uptimeAt: systemClock.uptimeAt, roomMsAtUptime: systemClock.roomMsAt }),
+    truth: Object.assign(sound.truth, {
+      uptimeAt: systemClock.uptimeAt,
+      roomMsAtUptime: systemClock.roomMsAt,
+      sleeps: systemClock.sleeps
+    }),
     state: () => phone.app.store.getState(),
     dispatch: action => process.isAlive() && phone.app.store.dispatch(action),
-    isRunning: () => process.isAlive(),
+    isRunning: () => process?.isAlive() ?? false,
     isSuspended: () => process.isSuspended(),
     isResponsive: () => process.isResponsive(),
     onAppChange: appChanged.on,
@@ -116,6 +126,8 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     ring: sound.ring,
     dropAudio: ms => sound.dropAudio(ms),
     connectHeadset: () => sound.connectHeadset(),
+    disconnectHeadset: () => sound.disconnectHeadset(),
+    changeInput: latencyMs => sound.changeInput(latencyMs),
     setHears: samples => sound.setHears(samples)
   })
   return phone

@@ -6,6 +6,7 @@ const ANDROID_ROW_LIMIT = 2 * 2 ** 20
 export function createAsyncStorageStandIn (launch) {
   const { disk, os } = launch
   const enqueue = createDiskQueue(launch)
+  const change = run => enqueue(run, { isChange: true })
 
   function get (key) {
     disk.readFault.strike(key)
@@ -14,7 +15,7 @@ export function createAsyncStorageStandIn (launch) {
     return value
   }
 
-  const setMany = entries => enqueue(() => {
+  const setMany = entries => change(() => {
     const values = Object.values(entries)
     if (values.some(value => typeof value !== 'string')) throw new Error('A value must be a string')
     for (const key of Object.keys(entries)) disk.writeFault.strike(key)
@@ -32,8 +33,8 @@ export function createAsyncStorageStandIn (launch) {
     setItem: (key, value) => setMany({ [key]: value }),
     getItem: key => enqueue(() => get(key)),
     getMany: keys => enqueue(() => Object.fromEntries(keys.map(key => [key, get(key)]))),
-    removeItem: key => enqueue(() => { disk.records.delete(key) }),
-    removeMany: keys => enqueue(() => { for (const key of keys) disk.records.delete(key) }),
+    removeItem: key => change(() => { disk.records.delete(key) }),
+    removeMany: keys => change(() => { for (const key of keys) disk.records.delete(key) }),
     getAllKeys: () => enqueue(getAllKeys)
   })
 }

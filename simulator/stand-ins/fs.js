@@ -10,6 +10,7 @@ const absent = () => new Error('ENOENT: no such file or directory')
 export function createFsStandIn (launch) {
   const { container, disk, os } = launch
   const enqueue = createDiskQueue(launch)
+  const change = run => enqueue(run, { isChange: true })
   const isIos = os === 'ios'
 
   /** A path from another launch is outside the container, as it is on iOS after an update. */
@@ -43,7 +44,7 @@ export function createFsStandIn (launch) {
       disk.writeFault.strike(inside(path))
       put(bytes)
     }
-    return enqueue(run, { byteCount: bytes.length, cut })
+    return enqueue(run, { byteCount: bytes.length, cut, isChange: true })
       .catch(error => { throw isIos && error instanceof DiskFullError ? absent() : error })
   }
 
@@ -89,9 +90,9 @@ export function createFsStandIn (launch) {
     exists: path => enqueue(() => path.startsWith(`${container}/`) && disk.exists(inside(path))),
     stat: path => enqueue(() => stat(path)),
     readdir: path => enqueue(() => readdir(path)),
-    mkdir: path => enqueue(() => disk.makeFolder(inside(path))),
-    unlink: path => enqueue(() => disk.remove(existing(path))),
-    moveFile: (from, to) => enqueue(() => moveFile(from, to)),
+    mkdir: path => change(() => disk.makeFolder(inside(path))),
+    unlink: path => change(() => disk.remove(existing(path))),
+    moveFile: (from, to) => change(() => moveFile(from, to)),
     getFSInfo: () => enqueue(() => ({ freeSpace: disk.freeBytes() }))
   }
 }
