@@ -15,30 +15,50 @@ function sidesOf (rounds) {
 
 const spanOf = ([{ xs }]) => xs[xs.length - 1] - xs[0]
 
-/** A clock that jumps keeps its rate. So the rounds after a jump still tell the rate, once the jump is taken out of them. */
-function joinEpochs (before, after) {
+/** How far the host's clock jumped between two runs of rounds. */
+function jumpBetween (before, after) {
   const { windowPoints, usualSlope } = SYSTEM_CLOCKS
   const ends = [sidesOf(before.slice(-windowPoints)), sidesOf(after.slice(0, windowPoints))]
   const slope = fitSlope(spanOf(ends[0]) > spanOf(ends[1]) ? ends[0] : ends[1], usualSlope)
   const [[atMs]] = after
-  const jumpMs = levelAt(ends[1], slope, atMs) - levelAt(ends[0], slope, atMs)
-  return before.concat(after.map(([leftAtMs, upMs, cameAtMs, downMs]) => [leftAtMs, upMs - jumpMs, cameAtMs, downMs + jumpMs]))
+  return levelAt(ends[1], slope, atMs) - levelAt(ends[0], slope, atMs)
+}
+
+/** A clock that jumps keeps its rate. So the rounds after a jump still tell the rate, once the jump is taken out. */
+function joinEpochs (epochs) {
+  let rounds = []
+  const shiftsMs = epochs.map(epoch => {
+    if (epoch.length === 0) return null
+    const shiftMs = rounds.length === 0 ? 0 : jumpBetween(rounds, epoch)
+    rounds = rounds.concat(epoch.map(([leftAtMs, upMs, cameAtMs, downMs]) =>
+      [leftAtMs, upMs - shiftMs, cameAtMs, downMs + shiftMs]))
+    return shiftMs
+  })
+  return { rounds, shiftsMs }
 }
 
 /**
- * @param {Round[][]} epochs the rounds, parted wherever a clock slept or started anew
- * @returns {null | { toHostMs: (localMs: number) => number, toLocalMs: (hostMs: number) => number }} on the first epoch's scale
+ * @typedef {object} ClockFit
+ * @property {(localMs: number) => number} toHostMs on the first epoch's scale
+ * @property {(hostMs: number) => number} toLocalMs
+ * @property {(number | null)[]} shiftsMs what each epoch's host clock reads beyond that scale; null for an empty epoch
+ */
+
+/**
+ * @param {Round[][]} epochs the rounds, parted wherever the host's clock slept or started anew
+ * @returns {ClockFit | null} null while the first epoch is empty
  */
 export function fitClock (epochs) {
   if (epochs[0].length === 0) return null
-  const rounds = epochs.filter(epoch => epoch.length > 0).reduce(joinEpochs)
+  const { rounds, shiftsMs } = joinEpochs(epochs)
   const offsetAt = fitCurve(sidesOf(rounds), SYSTEM_CLOCKS)
   const roughOffsetMs = rounds[rounds.length - 1][1]
   return {
     toHostMs: localMs => localMs + offsetAt(localMs),
-    toLocalMs: hostMs => hostMs - offsetAt(hostMs - offsetAt(hostMs - roughOffsetMs))
+    toLocalMs: hostMs => hostMs - offsetAt(hostMs - offsetAt(hostMs - roughOffsetMs)),
+    shiftsMs
   }
 }
 
 /** The host's own clock needs no fit. */
-export const SAME_CLOCK = { toHostMs: ms => ms, toLocalMs: ms => ms }
+export const SAME_CLOCK = { toHostMs: ms => ms, toLocalMs: ms => ms, shiftsMs: [0] }

@@ -33,6 +33,8 @@ export function mergeHearings (older, newer) {
 
 /** A track's time map, and the calls that its phone heard, both by the fit over the whole take. Null if the file is of no use. */
 export function fitTrack (timingFile, frameCount) {
-  const fit = fitTrackTiming(timingFile, frameCount)
-  return fit && { timeMap: fit.timeMap, hearings: fit.marks.slice(-MAX_MARKS) }
+  const timing = fitTrackTiming(timingFile, frameCount)
+  if (!timing) return null
+  const { marks, ...fit } = timing
+  return { ...fit, hearings: marks.slice(-MAX_MARKS) }
 }
