@@ -21,9 +21,9 @@ function findBumps (samples) {
   return centres
 }
 
-/** When frame 0 was handed over, by the buffers that arrived soonest. */
+/** When frame 0 was handed over, by the soonest stamps. */
 const envelopeMs = (buffers, firstIndex = 0) => Math.min(...buffers
-  .map(({ samples, arrivedAtMs }, index) => arrivedAtMs - (index + 1) * samples.length / 48).slice(firstIndex))
+  .map(({ samples, capturedAtMs }, index) => capturedAtMs - (index + 1) * samples.length / 48).slice(firstIndex))
 
 async function hear (phone, ms, fields) {
   const rig = createRig({ phones: [phone], ...fields })
@@ -59,7 +59,7 @@ test('music starts at its time, and before it there is only noise at the given l
   near(phone.truth.roomMsOfFrame(findBumps(samples())[0]), 2001, 0.01)
 })
 
-test('arrival times hide the input latency, which moves a little on each opening', async () => {
+test('stamps hide the input latency, which moves a little on each opening', async () => {
   for (const os of ['ios', 'android']) {
     const rig = createRig({ phones: [{ os, hears: bump(1), micLatencyMs: 30 }] })
     const latencies = []
@@ -86,7 +86,7 @@ test('the first buffer leaves 110 to 270 ms after the start', async () => {
   near(Math.max(...waits), 260, 11)
 })
 
-test('a drop loses whole hardware blocks, from the samples and from the arrival times alike', async () => {
+test('a drop loses whole hardware blocks, from the samples and from the stamps alike', async () => {
   for (const [os, lostFrames] of [['android', 384], ['ios', 1024]]) {
     const { rig, phone, samples, buffers } = await hear({ os, hears: bump(1) }, 10400)
     const before = buffers.slice()
@@ -108,7 +108,7 @@ test('a stalled JS thread loses nothing', async () => {
   near(bumps.at(-1) - bumps[0], 4 * 48000, 0.01)
 })
 
-test('a seed fixes every sample and every arrival', async () => {
+test('a seed fixes every sample and every stamp', async () => {
   const [first, again, other] = await Promise.all([1, 1, 2].map(seed => hear({ micPpm: 9 }, 600, { seed })))
   assert.deepEqual(first.buffers, again.buffers)
   assert.notDeepEqual(first.buffers, other.buffers)
@@ -145,9 +145,23 @@ test('a speaker is heard after its latency and the flight at 343 m/s, falling as
   near(far.gainDb, -30 - 20 * Math.log10(5), 0.02)
 })
 
-test('a silent speaker is not heard', async () => {
-  const { heard } = await playBump([{ speakerDb: null }, { at: [1, 0] }])
-  for (const { gainDb } of heard) assert.ok(gainDb < -120)
+test('a silent speaker is not heard, nor one with its volume at zero', async () => {
+  for (const phone of [{ speakerDb: null }, { mediaVolume: 0 }]) {
+    const { heard } = await playBump([phone, { at: [1, 0] }])
+    for (const { gainDb } of heard) assert.ok(gainDb < -120)
+  }
+})
+
+test('the media volume scales the speaker', async () => {
+  const { heard: [, other] } = await playBump([{ mediaVolume: 0.1 }, { at: [1, 0] }])
+  near(other.gainDb, -35 - 20, 0.02)
+})
+
+test('another microphone brings its own latency', async () => {
+  const { rig, phone } = await hear({ micLatencyMs: 10 }, 500)
+  phone.changeInput(45)
+  await rig.run(500)
+  near(phone.truth.inputLatencyMs(), 45, 0.25)
 })
 
 test('a blocked path carries only the room\'s answer, 5 ms late, with the energy of the direct sound at 1.2 m', async () => {

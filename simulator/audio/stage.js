@@ -31,6 +31,9 @@ export function createStage ({ scheduler, scenario, random, codec = 'aac' }) {
       ring: hardware.ring,
       setLocked: hardware.setLocked,
       connectHeadset: hardware.connectHeadset,
+      disconnectHeadset: hardware.disconnectHeadset,
+      changeInput: hardware.changeInput,
+      setMediaVolume: hardware.setVolume,
       setHears: hardware.setHears,
       truth: hardware.truth
     }

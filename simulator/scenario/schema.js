@@ -76,7 +76,7 @@ const strip = fields({ volume: number(0, 1.5, 1), pan: number(-1, 1, 0), muted: 
 
 const event = fields({
   atSeconds: between(-DAY_SECONDS, DAY_SECONDS),
-  do: oneOf('drop-audio', 'stall', 'set-date', 'wifi-off', 'lock', 'call', 'kill', 'reboot', 'slow', 'relay-down'),
+  do: oneOf('drop-audio', 'stall', 'set-date', 'wifi-off', 'lock', 'call', 'kill', 'reboot', 'slow', 'change-input', 'relay-down'),
   phone: v.optional(phoneIndex),
   ms: v.optional(v.pipe(v.number('must be a number'), v.finite('must be a number')))
 })

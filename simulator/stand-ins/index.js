@@ -10,7 +10,7 @@ import { createZeroconfStandIn } from './zeroconf.js'
 
 /** What src/device/native.js gives on a phone, for one launch of one virtual phone. */
 export function createLibraries (launch) {
-  const { config, container, disk, process, random, sound, os, isGranted } = launch
+  const { config, container, disk, process, random, sound, systemClock, os, isGranted } = launch
   const part = label => ({ ...launch, random: random.fork(label) })
 
   return {
@@ -27,6 +27,7 @@ export function createLibraries (launch) {
     ...sound.createLibraries({
       ...process,
       os,
+      uptimeMs: systemClock.uptimeMs,
       hasMicrophonePermission: () => isGranted('microphone'),
       writeFile: (path, bytes) => disk.replace(path.slice(container.length), bytes)
     })

@@ -44,6 +44,6 @@ export function createDevice (libraries) {
     screen: createScreen(libraries.keepAwake, { app }),
     haptics: createHaptics(libraries.HapticFeedback),
     share: createShare(libraries.Share, { files }),
-    ...createAudioDevice(libraries, { clock, files, os })
+    ...createAudioDevice(libraries, { app, clock, crashReports, files, os })
   }
 }

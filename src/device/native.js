@@ -14,6 +14,7 @@ import { NetworkInfo } from 'react-native-network-info'
 import permissions from 'react-native-permissions'
 import Share from 'react-native-share'
 import TcpSocket from 'react-native-tcp-socket'
+import { VolumeManager } from 'react-native-volume-manager'
 import Zeroconf from 'react-native-zeroconf'
 import settings from '../../app.json'
 
@@ -42,5 +43,6 @@ export const nativeLibraries = {
   Sentry,
   Share,
   TcpSocket,
+  VolumeManager,
   Zeroconf
 }

@@ -1,4 +1,5 @@
-import { SAMPLE_RATE } from '#core/utils'
+import { SAMPLE_RATE, createEmitter } from '#core/utils'
+import { createAppState } from '#device/app-state.js'
 import { createAudioDevice } from '#device/audio/index.js'
 import { createClock } from '#device/clock.js'
 import { createStage } from '#simulator/audio/index.js'
@@ -16,17 +17,33 @@ export function createRig ({ phones = [{}], seed = 1, codec, ...fields } = {}) {
   const stage = createStage({ scheduler, scenario, random, codec })
   const errors = []
 
-  function launch ({ os, isAllowed = true }, index) {
+  function launch ({ os, osVersion = 37, isAllowed = true }, index) {
+    const sound = stage.phone(index)
     const written = new Map()
     const process = Object.assign(createProcess({ scheduler, random: random.fork(index), reportError: error => errors.push(error) }), {
+      uptimeMs: scheduler.nowMs,
       hasMicrophonePermission: () => isAllowed,
       writeFile: (path, bytes) => written.set(path, bytes)
     })
     const setTimeout = (run, ms) => scheduler.after(ms, () => process.post(run))
     const clock = createClock({ performance: { now: scheduler.nowMs }, setTimeout, clearTimeout: cancel => cancel() })
-    const libraries = { ...stage.phone(index).createLibraries(process), setTimeout }
-    const device = createAudioDevice(libraries, { clock, os, files: { absolute: path => `/${path}` } })
-    return { ...stage.phone(index), ...device, audioApi: libraries.audioApi, process, written }
+    const libraries = { ...sound.createLibraries(process), setTimeout, Platform: { OS: os, Version: osVersion } }
+    const stateChanged = createEmitter()
+    const AppState = { currentState: 'active', addEventListener: (_, listener) => stateChanged.on(listener) }
+    const device = createAudioDevice(libraries, {
+      app: createAppState({ AppState }),
+      clock,
+      crashReports: { report: error => errors.push(error) },
+      files: { absolute: path => `/${path}` },
+      os
+    })
+
+    function setLocked (isLocked) {
+      sound.setLocked(isLocked)
+      process.post(() => stateChanged.emit(AppState.currentState = isLocked ? 'background' : 'active'))
+    }
+
+    return { ...sound, ...device, setLocked, audioApi: libraries.audioApi, process, written }
   }
 
   const run = ms => scheduler.runTo(scheduler.nowMs() + ms)
@@ -43,7 +60,7 @@ export function createRig ({ phones = [{}], seed = 1, codec, ...fields } = {}) {
     const buffers = []
     const events = []
     await finish(phone.microphone.open({
-      onBuffer: (samples, arrivedAtMs) => buffers.push({ samples, arrivedAtMs }),
+      onBuffer: (samples, capturedAtMs) => buffers.push({ samples, capturedAtMs, arrivedAtMs: scheduler.nowMs() }),
       onInterruption: type => events.push(type),
       onRouteChange: () => events.push('route')
     }))

@@ -3,8 +3,9 @@ import { defineAudioContext } from './live-context.js'
 import { defineDecodeAudioData, defineOfflineAudioContext } from './offline.js'
 import { defineAudioRecorder } from './recorder.js'
 import { createSystem } from './system.js'
+import { createVolumeManager } from './volume-manager.js'
 
-/** The stand-in for react-native-audio-api, for one launch of the app. */
+/** The stand-ins for react-native-audio-api and react-native-volume-manager, for one launch of the app. */
 export function createLibraries ({ scheduler, hardware, process, codec }) {
   const system = createSystem({ hardware, process })
   const listening = new Set()
@@ -27,7 +28,8 @@ export function createLibraries ({ scheduler, hardware, process, codec }) {
         OfflineAudioContext: defineOfflineAudioContext(parts),
         decodeAudioData: defineDecodeAudioData(parts)
       },
-      createAudioFileUtils: () => ({ createAacEncoder: defineAacEncoder(parts) })
+      createAudioFileUtils: () => ({ createAacEncoder: defineAacEncoder(parts) }),
+      VolumeManager: createVolumeManager(parts)
     },
     /** Whether the system keeps the app running behind a locked screen. */
     holdsAudio: () => hardware.os === 'ios' ? listening.size > 0 || system.hasOutput() : system.hasService(),

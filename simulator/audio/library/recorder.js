@@ -1,11 +1,13 @@
-import { SAMPLE_RATE } from '#core/utils'
+import { SAMPLE_RATE, framesToMs } from '#core/utils'
 import { wrapChannels } from './audio-buffer.js'
 import { assertSampleRate } from './graph.js'
 
 const SUCCESS = { status: 'success' }
+/** Android has no timestamp to give until its stream has run for a while. */
+const BUFFERS_BEFORE_A_TIMESTAMP = { ios: 0, android: 3 }
 const failure = message => ({ status: 'error', message })
 
-/** The library's AudioRecorder, with its callback output. `listening` holds the recorders whose hardware runs. */
+/** The patched library's AudioRecorder. `listening` holds the recorders whose hardware runs. */
 export function defineAudioRecorder ({ hardware, process, system, listening }) {
   return function AudioRecorder () {
     let callback = null
@@ -19,14 +21,25 @@ export function defineAudioRecorder ({ hardware, process, system, listening }) {
     }
 
     function openInput (opened) {
+      let stream = null
+
+      function onBuffer ({ samples, firstFrame, heldFrames, waitedMs, input }) {
+        if (stream?.id !== input.streamId) stream = { id: input.streamId, buffers: 0 }
+        const hasTimestamp = ++stream.buffers > BUFFERS_BEFORE_A_TIMESTAMP[hardware.os]
+        const event = {
+          buffer: wrapChannels([samples]),
+          numFrames: samples.length,
+          when: firstFrame / SAMPLE_RATE,
+          capturedAtMs: process.uptimeMs() - framesToMs(heldFrames),
+          streamId: input.streamId,
+          route: input.route,
+          latencyMs: hasTimestamp && input.reportedLatencyMs !== null ? input.reportedLatencyMs + waitedMs : NaN
+        }
+        process.deliver(() => { if (!opened.isCleared) opened.handle(event) })
+      }
+
       listening.add(recorder)
-      closeInput = hardware.openInput({
-        bufferFrames: opened.bufferLength,
-        isSilenced: system.isInputSilenced,
-        onBuffer: (samples, firstFrame) => process.deliver(() => {
-          if (!opened.isCleared) opened.handle({ buffer: wrapChannels([samples]), numFrames: samples.length, when: firstFrame / SAMPLE_RATE })
-        })
-      })
+      closeInput = hardware.openInput({ bufferFrames: opened.bufferLength, isSilenced: system.isInputSilenced, onBuffer })
     }
 
     const recorder = {

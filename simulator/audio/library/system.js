@@ -13,9 +13,11 @@ export function createSystem ({ hardware, process }) {
   let session = { iosCategory: 'playback' }
   let isObserving = false
   let isInterrupted = false // iOS has stopped the one engine that input and output share
+  let isOwedAnEnd = false // a system reports the end only of an interruption that it began
   let hasService = false
 
   const send = (name, event) => process.deliver(() => events[name].emit(event))
+  const isCutOff = () => !isIos && hardware.isLocked() && !hasService
   const refuse = message => process.answer(Promise.reject(new Error(message)))
 
   function interruptEngine () {
@@ -41,12 +43,34 @@ export function createSystem ({ hardware, process }) {
     if (isIos) hardware.restartInput()
   }
 
+  function reportInterruption (type) {
+    if (isObserving && (type === 'began' || isOwedAnEnd)) send('interruption', { type, shouldResume: type === 'ended' })
+    isOwedAnEnd = isObserving && type === 'began'
+  }
+
+  /** Android reports only that headphones have gone. */
+  function reportPlug ({ kind, isConnected }) {
+    if (!isIos && (isConnected || kind !== 'headset')) return
+    send('routeChange', { reason: isConnected ? 'NewDeviceAvailable' : 'OldDeviceUnavailable' })
+  }
+
+  function listOutputs () {
+    if (isIos) return [hardware.hasHeadset() ? 'Headphones' : 'Speaker']
+    return ['Built-in Earpiece', 'Built-in Speaker', 'Other (18)', ...(hardware.hasHeadset() ? ['Wired Headphones'] : [])]
+  }
+
+  function speakerGain () {
+    if (isCutOff()) return 0
+    const usesEarpiece = isIos && session.iosCategory === 'playAndRecord' && !session.iosOptions?.includes('defaultToSpeaker')
+    return usesEarpiece ? EARPIECE_GAIN : 1
+  }
+
   const stopListening = [
     hardware.onCall(type => {
       if (isIos && type === 'began') interruptEngine()
-      if (isObserving) send('interruption', { type, shouldResume: type === 'ended' })
+      reportInterruption(type)
     }),
-    hardware.onHeadset(() => isIos && send('routeChange', { reason: 'NewDeviceAvailable' }))
+    hardware.onPlug(reportPlug)
   ]
 
   const AudioManager = {
@@ -58,7 +82,15 @@ export function createSystem ({ hardware, process }) {
       if (isIos && isActive && hardware.isInCall()) return refuse('Session activation failed: insufficient priority')
       return process.answer()
     },
-    observeAudioInterruptions (wanted) { isObserving = Boolean(wanted) },
+    observeAudioInterruptions (wanted) {
+      isObserving = Boolean(wanted)
+      // On Android this asks for the audio focus, which a call keeps until it ends.
+      if (!isIos && hardware.isInCall()) reportInterruption('began')
+    },
+    getDevicesInfo () {
+      const outputs = listOutputs().map(category => ({ id: category, name: category, category }))
+      return process.answer({ availableOutputs: outputs, currentOutputs: isIos ? outputs : [] })
+    },
     addSystemEventListener: (name, listener) => ({ remove: events[name].on(listener) }),
     requestNotificationPermissions: () => process.answer('Granted')
   }
@@ -66,6 +98,7 @@ export function createSystem ({ hardware, process }) {
   const RecordingNotificationManager = {
     show () {
       // Android lets only a visible app start a microphone service, and the library merely logs the refusal.
+      // With the patch, each call tries again.
       hasService ||= !isIos && !hardware.isLocked()
       return process.answer()
     },
@@ -85,7 +118,9 @@ export function createSystem ({ hardware, process }) {
     },
     hasOutput: () => outputs.size > 0 && !isInterrupted,
     hasService: () => hasService,
-    speakerGain: () => isIos && session.iosCategory === 'playAndRecord' && !session.iosOptions?.includes('defaultToSpeaker') ? EARPIECE_GAIN : 1,
+    speakerGain,
+    /** Android 17 ignores the sound and the volume changes of an app that has no screen and no service. */
+    isCutOff,
 
     /** Why the recorder cannot start, or null once it may. */
     prepareInput () {
@@ -94,7 +129,7 @@ export function createSystem ({ hardware, process }) {
       return startEngine() ? null : 'Failed to start audio engine for recording'
     },
     /** Android gives a recorder that it has cut off digital silence, and no error. */
-    isInputSilenced: () => !isIos && (hardware.isInCall() || (hardware.isLocked() && !hasService)),
+    isInputSilenced: () => isCutOff() || (!isIos && hardware.isInCall()),
     onInputHalt: inputHalts.on,
 
     onShutDown: shuttingDown.on,

@@ -8,6 +8,13 @@ import { addResampled } from './resample.js'
 
 const BLOCK_FRAMES = { ios: 1024, android: 192 }
 const LATENCY_WANDER_MS = 0.25
+/** By Android's compatibility document: -22 dBFS for 90 dB SPL, against the unprocessed input's -36 for 94. */
+const SPEECH_INPUT_GAIN = dbToGain(18)
+const HEADSET_VOLUME = 0.4
+
+function amplify (samples, gain) {
+  for (let frame = 0; frame < samples.length; frame++) samples[frame] *= gain
+}
 
 function clip (samples) {
   for (let frame = 0; frame < samples.length; frame++) {
@@ -17,15 +24,23 @@ function clip (samples) {
 
 /** One phone's microphone and speaker, and what its system does to them. It outlives the app's launches. */
 export function createHardware ({ scheduler, scenario, index, air, random }) {
-  const { os, micLatencyMs, speakerLatencyMs, speakerDb } = scenario.phones[index]
-  const clock = createAudioClock(scenario.phones[index])
-  const blockFrames = BLOCK_FRAMES[os]
+  const spec = scenario.phones[index]
+  const { os, micLatencyMs, speakerLatencyMs, speakerDb, blockFrames = BLOCK_FRAMES[os] } = spec
+  const { mediaVolume = 1, reportedLatencyMs = null, unprocessedInput = true } = spec
+  const clock = createAudioClock(spec)
+  const threadRandom = random.fork('thread')
+  const builtIn = { route: 'built-in', latencyMs: micLatencyMs }
+  // Both systems keep a volume for each output.
+  const volumes = { speaker: mediaVolume, headset: HEADSET_VOLUME }
   const noise = createNoise(scenario.noiseDb, random.fork('noise'))
   const calls = createEmitter()
-  const headsets = createEmitter()
+  const plugs = createEmitter()
   const streams = new Set()
   const openings = []
-  let { hears } = scenario.phones[index]
+  let { hears } = spec
+  let microphone = builtIn
+  let microphonesPlugged = 0
+  let inputStarts = 0
   let callCount = 0
   let isLocked = false
   let hasHeadset = false
@@ -39,9 +54,19 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
     const inMusic = roomMs => msToFrames(roomMs - scenario.musicFromSeconds * 1000)
     const heardMusic = hears && addResampled(samples, { samples: hears, loops: true, gain: 1 }, inMusic(fromMs), inMusic(toMs))
     const heardSpeakers = air.addHeard(samples, index, fromMs, toMs)
-    if (heardMusic || heardSpeakers) clip(samples)
+    const isSpeechInput = os === 'android' && !unprocessedInput
+    if (isSpeechInput) amplify(samples, SPEECH_INPUT_GAIN)
+    if (heardMusic || heardSpeakers || isSpeechInput) clip(samples)
     return samples
   }
+
+  /** The system's report is wrong by the same amount for every microphone, and misses the wander. */
+  const startInput = () => ({
+    streamId: ++inputStarts,
+    route: microphone.route,
+    latencyMs: microphone.latencyMs + random.between(-LATENCY_WANDER_MS, LATENCY_WANDER_MS),
+    reportedLatencyMs: reportedLatencyMs === null ? null : reportedLatencyMs + microphone.latencyMs - micLatencyMs
+  })
 
   function openInput ({ bufferFrames, isSilenced, onBuffer }) {
     const stream = openInputStream({
@@ -50,8 +75,9 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
       blockFrames,
       bufferFrames,
       random,
+      threadRandom,
+      startInput,
       onBuffer,
-      drawLatencyMs: () => micLatencyMs + random.between(-LATENCY_WANDER_MS, LATENCY_WANDER_MS),
       capture: (frames, fromMs, toMs) => isSilenced() ? new Float32Array(frames) : capture(frames, fromMs, toMs)
     })
     streams.add(stream)
@@ -62,9 +88,10 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
   const restartInput = () => streams.forEach(stream => stream.restart())
 
   function sound (samples, { delayFrames, gain }) {
-    if (speakerDb === null || hasHeadset) return
+    const level = gain * volumes.speaker
+    if (speakerDb === null || hasHeadset || level === 0) return
     const startFrame = nextBlockFrame() + delayFrames
-    air.emit({ from: index, samples, gain: gain * dbToGain(speakerDb), clock, startFrame, latencyMs: speakerLatencyMs })
+    air.emit({ from: index, samples, gain: level * dbToGain(speakerDb), clock, startFrame, latencyMs: speakerLatencyMs })
   }
 
   function call (ms) {
@@ -79,11 +106,22 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
     scheduler.after(ms, () => calls.emit('ended'))
   }
 
-  function connectHeadset () {
-    hasHeadset = true
+  /** Headphones take the speaker's place, and leave the microphone as it is. */
+  function setHeadset (isConnected) {
+    if (hasHeadset === isConnected) return
+    hasHeadset = isConnected
     restartInput()
-    headsets.emit()
+    plugs.emit({ kind: 'headset', isConnected })
   }
+
+  /** Plugs in another microphone, which has this latency. `null` goes back to the built-in one. */
+  function changeInput (latencyMs) {
+    microphone = latencyMs === null ? builtIn : { route: `usb-${++microphonesPlugged}`, latencyMs }
+    restartInput()
+    plugs.emit({ kind: 'microphone', isConnected: latencyMs !== null })
+  }
+
+  const output = () => hasHeadset ? 'headset' : 'speaker'
 
   return {
     os,
@@ -96,9 +134,14 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
     sound,
     call,
     ring,
-    connectHeadset,
+    changeInput,
+    connectHeadset: () => setHeadset(true),
+    disconnectHeadset: () => setHeadset(false),
+    hasHeadset: () => hasHeadset,
+    getVolume: () => volumes[output()],
+    setVolume (volume) { volumes[output()] = volume },
     onCall: calls.on,
-    onHeadset: headsets.on,
+    onPlug: plugs.on,
     isInCall: () => callCount > 0,
     isLocked: () => isLocked,
     setLocked (locked) { isLocked = locked },
@@ -112,6 +155,7 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
       /** When the sound in this delivered frame was at the microphone. */
       roomMsOfFrame: (frame, opening = openings.at(-1)) => opening.roomMsOfFrame(frame),
       inputLatencyMs: () => openings.at(-1).latencyMs,
+      mediaVolume: (of = output()) => volumes[of],
       tapOutput: taps.open
     }
   }

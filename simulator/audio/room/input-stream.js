@@ -1,18 +1,40 @@
 const FIRST_BUFFER_MS = [110, 270]
 
+// The library stamps a buffer on a worker thread of ordinary priority, which must first be woken.
+const WAKE_MS = 0.03
+const MEAN_JITTER_MS = 0.3
+const PREEMPTION_RATE = 0.03
+const LONGEST_PREEMPTION_MS = 12
+
+function drawThreadDelayMs (random) {
+  const preemptedMs = random.next() < PREEMPTION_RATE ? random.between(0, LONGEST_PREEMPTION_MS) : 0
+  return WAKE_MS + random.exponential(MEAN_JITTER_MS) + preemptedMs
+}
+
 /**
  * One opening of a microphone. The hardware hands over whole blocks on its own clock, and the library gathers them
  * into a buffer that leaves with the block that completes it.
  *
  * Delivered frames are counted from 0. A "run" is a stretch of them with nothing missing:
- * `{ frame, clockFrame, latencyMs }` says where it starts in the count and on the audio clock.
+ * `{ frame, clockFrame, latencyMs, input }` says where it starts in the count and on the audio clock, and `input` is
+ * what `startInput()` said of the microphone when the hardware last started.
+ *
+ * `onBuffer` gets `{ samples, firstFrame, heldFrames, waitedMs, input }`: the library still holds `heldFrames` of the
+ * last block, which was handed over `waitedMs` ago.
  */
-export function openInputStream ({ scheduler, clock, blockFrames, bufferFrames, random, drawLatencyMs, capture, onBuffer }) {
+export function openInputStream (options) {
+  const { scheduler, clock, blockFrames, bufferFrames, random, threadRandom, startInput, capture, onBuffer } = options
   const toBlocks = frames => Math.ceil(frames / blockFrames) * blockFrames
   const clockFrameIn = ms => Math.round(clock.frameAt(scheduler.nowMs() + ms))
   const drawStartFrame = () => clockFrameIn(random.between(...FIRST_BUFFER_MS)) - toBlocks(bufferFrames)
 
-  const runs = [{ frame: 0, clockFrame: drawStartFrame(), latencyMs: drawLatencyMs() }]
+  function drawRun (frame) {
+    const clockFrame = drawStartFrame()
+    const input = startInput()
+    return { frame, clockFrame, latencyMs: input.latencyMs, input }
+  }
+
+  const runs = [drawRun(0)]
   let frames = 0
   let cancel = null
 
@@ -32,15 +54,23 @@ export function openInputStream ({ scheduler, clock, blockFrames, bufferFrames, 
   }
 
   function send (count) {
-    const samples = read(frames, frames + count)
+    const firstFrame = frames
     frames += count
-    onBuffer(samples, frames - count)
+    const blockEnd = toBlocks(frames)
+    const run = runOf(blockEnd - 1)
+    onBuffer({
+      samples: read(firstFrame, frames),
+      firstFrame,
+      heldFrames: blockEnd - frames,
+      waitedMs: scheduler.nowMs() - handOverMs(run, blockEnd),
+      input: run.input
+    })
   }
 
   function planNextBuffer () {
     cancel?.()
     const end = toBlocks(frames + bufferFrames)
-    cancel = scheduler.at(handOverMs(runOf(end - 1), end), () => {
+    cancel = scheduler.at(handOverMs(runOf(end - 1), end) + drawThreadDelayMs(threadRandom), () => {
       send(bufferFrames)
       planNextBuffer()
     })
@@ -69,7 +99,7 @@ export function openInputStream ({ scheduler, clock, blockFrames, bufferFrames, 
       startRun({ ...run, frame, clockFrame: run.clockFrame + frame - run.frame + toBlocks(lostFrames) })
     },
     /** The hardware stops and starts again, with a new latency. The count goes on as if nothing were missing. */
-    restart: () => startRun({ frame: framesHandedOver(), clockFrame: drawStartFrame(), latencyMs: drawLatencyMs() }),
+    restart: () => startRun(drawRun(framesHandedOver())),
     /** Ends the stream. With `flush`, what the library had gathered leaves as a short buffer. */
     close ({ flush }) {
       cancel()

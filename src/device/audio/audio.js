@@ -1,7 +1,15 @@
-import { SAMPLE_RATE } from '#core/utils'
+import { SAMPLE_RATE, createEmitter } from '#core/utils'
+
+// Android 17 silences an app that plays from the background without a playback service.
+const FIRST_SILENCING_API_LEVEL = 37
 
 /** Contexts and the decoder. The library's sources convert no rates, so everything is made at the app's one rate. */
-export function createAudio ({ AudioContext, OfflineAudioContext, decodeAudioData }, { session }) {
+export function createAudio ({ audioApi, Platform }, { app, session }) {
+  const { AudioContext, OfflineAudioContext, decodeAudioData } = audioApi
+  const outputLosses = createEmitter()
+  session.onUnplug(outputLosses.emit)
+  if (Platform.OS === 'android' && Platform.Version >= FIRST_SILENCING_API_LEVEL) app.onBackground(outputLosses.emit)
+
   // The library decodes and renders on other threads through bare pointers, so the collector must be kept off.
   const inUse = new Set()
 
@@ -28,6 +36,8 @@ export function createAudio ({ AudioContext, OfflineAudioContext, decodeAudioDat
     createOfflineContext,
     decode,
     setPlaying: isPlaying => isPlaying ? session.claim('playback') : session.release('playback'),
-    onInterruption: session.onInterruption
+    onInterruption: session.onInterruption,
+    /** Playback would now go on through the loudspeaker in place of headphones, or unheard. */
+    onOutputLost: outputLosses.on
   }
 }

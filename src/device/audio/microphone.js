@@ -1,40 +1,59 @@
 import { SAMPLE_RATE, createQueue } from '#core/utils'
+import { createReportedLatency } from './reported-latency.js'
 
-// The library calls back when a hardware block (1024 frames on iOS, 192 on Android) completes a buffer. With whole
-// blocks to a buffer, its last frame is always fresh, so arrival times carry no sawtooth. About 25 buffers a second
-// place a lost block within a tenth of a second or so, and cost the JS thread little.
+// About 25 buffers a second place a lost block within a tenth of a second or so, and cost the JS thread little.
+// Each size is a whole number of the usual hardware blocks, so that a buffer seldom waits for one.
 const BUFFER_FRAMES = { ios: 2 * 1024, android: 10 * 192 }
-
-const NOTIFICATION = { title: 'Microphone on', contentText: 'In a room with your band. Only takes are saved.', smallIconResourceName: 'ic_notification' }
+const LONGEST_ROUTE = 64
 
 function assertSuccess (result) {
   if (result.status !== 'success') throw new Error(`The microphone did not start: ${result.message}`)
 }
 
 /**
+ * @typedef {object} MicrophoneHandlers
+ * @property {(samples: Float32Array, capturedAtMs: number) => void} onBuffer `capturedAtMs` is when the system handed
+ *   over the buffer's last frame, on the clock of `clock.nowMs()`. It is stamped in native code, and is never early.
+ * @property {() => void} onRouteChange The system restarted the input. The buffers after this have another latency.
+ * @property {(type: 'began' | 'ended') => void} onInterruption
+ */
+
+/**
  * 48 kHz mono input. The recorder's `getCurrentDuration` and `onError` are never called: they take a lock that the
  * audio thread needs, and it drops blocks rather than wait.
  */
-export function createMicrophone (audioApi, { session, keepSpeakerRunning, asHandler, clock, os }) {
-  const { AudioManager, AudioRecorder, RecordingNotificationManager } = audioApi
+export function createMicrophone ({ AudioRecorder }, { session, service, keepSpeakerRunning, asHandler, crashReports, os }) {
   const inTurn = createQueue()
   const undoSteps = []
   let recorder = null
   let handlers = null // null while closed
-  let hasAskedToNotify = false
+  let stream = null // the system's input stream that gave the latest buffer
+  let isNewRecording = true
 
-  const receive = asHandler(({ buffer }) => {
-    const arrivedAtMs = clock.nowMs()
-    if (buffer) handlers.onBuffer(buffer.getChannelData(0), arrivedAtMs)
+  // Our patch adds the fields after `buffer`. They come with the audio, so a change of stream is never out of order.
+  const receive = asHandler(({ buffer, capturedAtMs, streamId, route, latencyMs }) => {
+    if (!buffer) return
+    const hasRestarted = !isNewRecording && streamId !== stream.id
+    if (isNewRecording || hasRestarted) stream = { id: streamId, route, latency: createReportedLatency() }
+    isNewRecording = false
+    stream.latency.add(latencyMs)
+    // This buffer begins with what the library still held of the old stream, so it belongs to neither.
+    if (hasRestarted) return handlers.onRouteChange()
+
+    const samples = buffer.getChannelData(0)
+    // A short buffer is flushed from a stream that has ended, and stamped long after its capture.
+    if (samples.length < BUFFER_FRAMES[os] || service?.isCutOff(samples)) return
+    handlers.onBuffer(samples, capturedAtMs)
   })
 
   async function startRecorder () {
-    assertSuccess(recorder.onAudioReady({ sampleRate: SAMPLE_RATE, bufferLength: BUFFER_FRAMES[os], channelCount: 1 }, receive))
+    isNewRecording = true
+    const format = { sampleRate: SAMPLE_RATE, bufferLength: BUFFER_FRAMES[os], channelCount: 1 }
+    assertSuccess(recorder.onAudioReady(format, receive))
     assertSuccess(await recorder.start())
   }
 
   async function stopRecorder () {
-    // First, because stopping flushes a short buffer, whose arrival says nothing about the microphone's clock.
     recorder.clearOnAudioReady()
     await recorder.stop()
   }
@@ -46,36 +65,36 @@ export function createMicrophone (audioApi, { session, keepSpeakerRunning, asHan
     await startRecorder()
   }
 
-  /** Without the service behind this notification, a locked Android phone records silence. */
-  async function showNotification () {
-    await RecordingNotificationManager.show(NOTIFICATION)
-    undoSteps.push(() => RecordingNotificationManager.hide())
-    if (hasAskedToNotify) return
-    hasAskedToNotify = true
-    // The service runs whatever the answer, so nothing waits for it.
-    AudioManager.requestNotificationPermissions().catch(() => {})
-  }
-
   async function start () {
+    // Before the claim, which is when Android reports a call that is already going on.
+    undoSteps.push(session.onInterruption(type => handlers.onInterruption(type)))
     undoSteps.push(() => session.release('microphone'))
     await session.claim('microphone')
-    if (os === 'android') await showNotification()
+
+    if (service) {
+      undoSteps.push(service.stop)
+      await service.start()
+    }
 
     // On iOS an output that starts restarts the engine, and would tear a gap in the input at every sweep.
     undoSteps.push((await keepSpeakerRunning()).release)
 
     recorder ??= new AudioRecorder()
-    undoSteps.push(stopRecorder, session.onRouteChange(() => handlers.onRouteChange()), session.onInterruption(type => handlers.onInterruption(type)))
+    undoSteps.push(stopRecorder)
     await startRecorder()
   }
 
   async function undo () {
     // A step that fails must not leave the microphone or its service running.
-    for (const step of undoSteps.splice(0).reverse()) await Promise.resolve().then(step).catch(() => {})
+    for (const step of undoSteps.splice(0).reverse()) await Promise.resolve().then(step).catch(crashReports.report)
     handlers = null
   }
 
-  /** While it is open, opening again restarts the recorder. Even if that fails, it stays to be closed. */
+  /**
+   * While it is open, opening again restarts the recorder. Even if that fails, it stays to be closed.
+   * During a call iOS refuses, and Android opens, reports the interruption and gives digital silence.
+   * @param {MicrophoneHandlers} given
+   */
   const open = given => inTurn(async () => {
     const wasOpen = handlers !== null
     handlers = given
@@ -88,5 +107,11 @@ export function createMicrophone (audioApi, { session, keepSpeakerRunning, asHan
     }
   })
 
-  return { open, close: () => inTurn(undo), BUFFER_FRAMES: BUFFER_FRAMES[os] }
+  /** The input behind the latest buffer. Its reported latency may be missing at first, and settles within 2 s. */
+  const describe = () => ({
+    route: stream?.route.slice(0, LONGEST_ROUTE) || 'unknown',
+    reportedLatencyMs: stream?.latency.getMs() ?? null
+  })
+
+  return { open, close: () => inTurn(undo), describe, BUFFER_FRAMES: BUFFER_FRAMES[os] }
 }

@@ -5,19 +5,16 @@ import { createEmitter, createQueue } from '#core/utils'
 const FOR_RECORDING = { iosCategory: 'playAndRecord', iosMode: 'measurement', iosOptions: ['defaultToSpeaker'], iosAllowHaptics: true }
 const FOR_PLAYING = { iosCategory: 'playback', iosMode: 'default', iosOptions: [] }
 
-// The library restarts its engine for these. Others, such as our own change of category, leave the input alone.
-const RESTARTING_ROUTE_CHANGES = ['NewDeviceAvailable', 'OldDeviceUnavailable', 'ConfigurationChange']
-
 /** The system's one audio session (iOS) or audio focus (Android), shared by the microphone and playback. */
 export function createSession ({ AudioManager }, { asHandler }) {
   const inTurn = createQueue()
   const users = new Set()
   const interruptions = createEmitter()
-  const routeChanges = createEmitter()
+  const unplugs = createEmitter()
 
   AudioManager.addSystemEventListener('interruption', asHandler(({ type }) => interruptions.emit(type)))
   AudioManager.addSystemEventListener('routeChange', asHandler(({ reason }) => {
-    if (RESTARTING_ROUTE_CHANGES.includes(reason)) routeChanges.emit()
+    if (reason === 'OldDeviceUnavailable') unplugs.emit()
   }))
 
   async function apply () {
@@ -38,5 +35,5 @@ export function createSession ({ AudioManager }, { asHandler }) {
     if (users.delete(user)) await inTurn(apply).catch(() => {})
   }
 
-  return { claim, release, onInterruption: interruptions.on, onRouteChange: routeChanges.on }
+  return { claim, release, onInterruption: interruptions.on, onUnplug: unplugs.on }
 }
