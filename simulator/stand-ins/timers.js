@@ -1,6 +1,9 @@
 const FRAME_MS = 1000 / 60
 
-/** React Native's clocks and timers. Timers fire on display frames, and not at all while an Android screen is locked. */
+/**
+ * React Native's clocks and timers. Timers fire on display frames, and not at all while an Android screen is locked.
+ * iOS times them by the date, so setting that back holds them up.
+ */
 export function createTimerStandIns ({ scheduler, process, systemClock, screen, random, os }) {
   const firstFrameMs = random.between(0, FRAME_MS)
   const pending = new Map()
@@ -15,15 +18,22 @@ export function createTimerStandIns ({ scheduler, process, systemClock, screen, 
     timer?.run()
   }
 
+  function schedule (id, ms) {
+    const dueMs = Math.max(scheduler.nowMs(), systemClock.roomMsAt(systemClock.uptimeMs() + ms))
+    pending.get(id).cancel = scheduler.at(frameAfter(dueMs), () => onFrame(id))
+  }
+
   function onFrame (id) {
-    if (os === 'android' && screen.isLocked()) overdue.push(id)
+    const earlyMs = pending.get(id)?.dueDateMs - systemClock.dateMs()
+    if (os === 'ios' && earlyMs > FRAME_MS) schedule(id, earlyMs)
+    else if (os === 'android' && screen.isLocked()) overdue.push(id)
     else process.post(() => fire(id))
   }
 
   function setTimeout (run, ms = 0) {
     const id = ++lastId
-    const dueMs = Math.max(scheduler.nowMs(), systemClock.roomMsAt(systemClock.uptimeMs() + ms))
-    pending.set(id, { run, cancel: scheduler.at(frameAfter(dueMs), () => onFrame(id)) })
+    pending.set(id, { run, dueDateMs: systemClock.dateMs() + ms })
+    schedule(id, ms)
     return id
   }
 

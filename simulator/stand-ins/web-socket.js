@@ -6,15 +6,18 @@ const FAILED_DIAL_MS = 100
  * React Native's WebSocket, by way of the phone's Wi-Fi. A socket whose network has gone says nothing at either end.
  * `relay.connect(url, source, { onOpen, onMessage, onClose })` gives the far end, `{ send, close }`.
  */
-export function createWebSocketStandIn ({ scheduler, process, radio, air, relay }) {
+export function createWebSocketStandIn ({ scheduler, process, radio, air, relay, os }) {
   const open = new Set()
-  process.onExit(() => { for (const socket of open) socket.close() })
+  process.onExit(() => { for (const socket of open) socket.abort() })
   process.onExit(radio.onSocketsReclaimed(() => { for (const socket of open) socket.abort() }))
 
   return class WebSocket {
+    static openCount = () => open.size
+
     readyState = CONNECTING
     #far
     #up
+    #isAborted = false
 
     constructor (url) {
       if (!process.isAlive()) return
@@ -35,7 +38,7 @@ export function createWebSocketStandIn ({ scheduler, process, radio, air, relay 
     }
 
     #open () {
-      if (this.readyState !== CONNECTING) return
+      if (this.#isAborted) return
       this.readyState = OPEN
       this.onopen?.({})
     }
@@ -57,11 +60,14 @@ export function createWebSocketStandIn ({ scheduler, process, radio, air, relay 
 
     close () {
       if (this.readyState >= CLOSING) return
+      // Android's native side knows a socket only once it is open, so that one goes on to open.
+      const isIgnored = os === 'android' && this.readyState === CONNECTING
       this.readyState = CLOSING
-      this.abort()
+      if (!isIgnored) this.abort()
     }
 
     abort () {
+      this.#isAborted = true
       this.#up?.(() => this.#far.close())
       this.#finish()
     }

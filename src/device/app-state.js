@@ -16,6 +16,7 @@ export function createAppState ({ AppState, DeviceInfo }) {
   return {
     onForeground: foreground.on,
     onBackground: background.on,
+    isInBackground: () => isAway,
     isActive: () => AppState.currentState === 'active',
     deviceName: () => DeviceInfo.getDeviceName()
   }

@@ -1,3 +1,5 @@
+const OVERDUE_MS = 50
+
 /**
  * Time and timers. React Native's timers stop while an Android screen is locked, but audio and socket events
  * go on, so those adapters call `wake()` and every timer that is due still fires.
@@ -11,9 +13,12 @@ export function createClock ({ performance, Date, setTimeout, clearTimeout }) {
 
   function setAlarm () {
     const atMs = timers[0]?.atMs
-    if (waking || atMs === undefined || alarm?.atMs <= atMs) return
+    if (waking || atMs === undefined) return
+    // An overdue alarm may never ring: iOS times it by the date, which can be set back.
+    if (alarm && alarm.atMs <= Math.max(atMs, nowMs()) && nowMs() < alarm.atMs + OVERDUE_MS) return
     if (alarm) clearTimeout(alarm.id)
-    alarm = { atMs, id: setTimeout(() => { alarm = null; wake() }, Math.ceil(atMs - nowMs())) }
+    const waitMs = Math.max(0, atMs - nowMs())
+    alarm = { atMs: Math.max(atMs, nowMs()), id: setTimeout(() => { alarm = null; wake() }, Math.ceil(waitMs)) }
   }
 
   function wake () {

@@ -11,7 +11,9 @@ export function createWebSocket (WebSocket, { clock }) {
       clock.wake()
     }
 
-    socket.onopen = handOn(() => onOpen())
+    const handOnOpen = handOn(() => onOpen())
+    // Android ignores a close() while it is still connecting.
+    socket.onopen = () => isOver ? socket.close() : handOnOpen()
     socket.onmessage = handOn(({ data }) => { if (typeof data === 'string') onMessage(data) })
     socket.onerror = socket.onclose = handOn(() => {
       isOver = true

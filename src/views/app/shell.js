@@ -22,7 +22,10 @@ export function Shell () {
 
   return isLoaded && (
     <>
-      <View style={styles.screen} aria-hidden={hasDialog}>{hasName ? <Navigator /> : <NamePage />}</View>
+      {/* Were this view flattened, each change of aria-hidden would detach the native screens under it. */}
+      <View style={styles.screen} aria-hidden={hasDialog} collapsable={false}>
+        {hasName ? <Navigator /> : <NamePage />}
+      </View>
       <CurrentNotice />
       <CurrentDialog />
     </>

@@ -1,16 +1,28 @@
 /* global requestAnimationFrame, cancelAnimationFrame */
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
+import { useDevice } from './app-context.js'
+
+function useIsInBackground () {
+  const { app } = useDevice()
+  const subscribe = useCallback(onChange => {
+    const stops = [app.onBackground(onChange), app.onForeground(onChange)]
+    return () => stops.forEach(stop => stop())
+  }, [app])
+  return useSyncExternalStore(subscribe, app.isInBackground)
+}
 
 /** Asks `read` on every display frame while this screen is in front, and hands on what changed. */
 function useFrameChanges (read, onChange) {
   const isFocused = useIsFocused()
+  // In iOS's background a frame is due at once, so the thread would spin until the system kills the app.
+  const isShown = !useIsInBackground() && isFocused
   const readLatest = useEffectEvent(read)
   const handOn = useEffectEvent(onChange)
 
   useEffect(() => {
-    if (!isFocused) return
+    if (!isShown) return
     let last, request
     const poll = () => {
       const value = readLatest()
@@ -20,7 +32,7 @@ function useFrameChanges (read, onChange) {
     }
     poll()
     return () => cancelAnimationFrame(request)
-  }, [isFocused])
+  }, [isShown])
 }
 
 /** A Reanimated shared value that follows the number `read()`, with no render: for meters and playheads. */

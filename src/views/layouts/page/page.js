@@ -16,7 +16,8 @@ export function Page ({ title, onBack, action, foot, overlay, scroll = false, ch
   const clearOfHomeBar = { paddingBottom: foot ? 0 : insets.bottom }
   return (
     <View style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View style={styles.fill} aria-hidden={Boolean(overlay)}>
+      {/* Were this view flattened, each change of aria-hidden would detach what is under it. */}
+      <View style={styles.fill} aria-hidden={Boolean(overlay)} collapsable={false}>
         <View style={[styles.head, { paddingTop: insets.top }]}>
           {onBack && <IconButton icon='arrow-back' label='Back' onPress={onBack} />}
           <View style={[styles.title, !onBack && styles.titleAtEdge]}>
