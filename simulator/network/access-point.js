@@ -5,7 +5,8 @@ const FIRST_LEASE = 20
 const LEASES = 230
 
 /** One Wi-Fi network: a /24 under `prefix`, whose phones share 5 MB/s. `number` tells networks apart on the internet. */
-export function createAccessPoint (scheduler, number, { prefix, isolated = false, internet = true, isHotspot }) {
+export function createAccessPoint (scheduler, number, settings) {
+  const { prefix, isolated = false, internet = true, multicast = true, isHotspot } = settings
   const powerChanged = createEmitter()
   let isPowered = true
   let leases = 0
@@ -26,7 +27,7 @@ export function createAccessPoint (scheduler, number, { prefix, isolated = false
   return {
     isolated,
     internet,
-    isHotspot,
+    passesMulticast: multicast && !isHotspot,
     setPowered,
     takeAirTime,
     gateway: `${prefix}.1`,

@@ -28,7 +28,7 @@ function createServices () {
     withdraw: service => services.delete(service),
     watch (radio, onService) {
       function offer (service) {
-        if (service.radio === radio || (reaches(radio, service.radio) && !radio.network().isHotspot)) onService(service)
+        if (service.radio === radio || (reaches(radio, service.radio) && radio.network().passesMulticast)) onService(service)
       }
       services.forEach(offer)
       return announced.on(offer)

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { gatherBand } from '#simulator/band.js'
 import { openWorld } from '../../tests/support/phones.js'
 
 const NO_ADDRESS = { address: null, mask: null, gateway: null }
 
 function scanFrom (phone) {
   const found = []
+  if (phone.os === 'android') phone.device.permissions.localNetwork()
   return { found, stop: phone.device.discovery.scan(service => found.push(service)) }
 }
 
@@ -37,6 +39,7 @@ for (const os of ['ios', 'android']) {
   test(`${os}: scans that overlap all find a service by its IPv4 address, until it is withdrawn`, async t => {
     const world = await openWorld(t, ['android', os])
     const [host, member] = world.phones
+    await world.finish(host.device.permissions.localNetwork())
     const unpublish = host.device.discovery.publish({ id: 'room', port: 7000 })
     const [first, second] = [scanFrom(member), scanFrom(member)]
     await world.runUntil(() => first.found.length > 0, 7000)
@@ -111,4 +114,25 @@ test('a WebSocket reaches the relay, dies silently with the Wi-Fi, and closes on
   world.relay.stop()
   const refused = await open()
   assert.deepEqual([silent.events, stopped.events, refused.events], [['open'], ['open', 'close'], ['close']])
+})
+
+for (const os of ['ios', 'android']) {
+  test(`${os}: a WebSocket that is closed while it connects does not stay open`, async t => {
+    const world = await openWorld(t, [os])
+    const [{ device, libraries }] = world.phones
+    const never = () => assert.fail('a closed socket spoke')
+    device.webSocket.connect(device.config.relayUrl, { onOpen: never, onMessage: never, onClose: never }).close()
+    await world.run(1000)
+    assert.equal(libraries.WebSocket.openCount(), 0)
+  })
+}
+
+test('the app starts, and a band gathers, though the gateway lookup is rejected', async t => {
+  const world = await openWorld(t, ['ios', 'android'], {}, { relayUrl: null })
+  for (const phone of world.phones) {
+    phone.launch()
+    phone.libraries.NetworkInfo.getGatewayIPAddress = () => Promise.reject(new Error('No gateway'))
+  }
+  await gatherBand(world)
+  assert.equal(world.phones[0].device.network.latest().gateway, null)
 })

@@ -20,12 +20,18 @@ export function createSystemStandIns ({ scheduler, process, screen, disk, contai
   /** Android puts an app in the background under a prompt or the share sheet. */
   const showSheet = () => passThrough(os === 'ios' ? 'inactive' : 'background', stateNow())
 
+  // Answers outlive a launch. A test may set `promptMs` on the phone, for a user who takes time over a prompt.
+  signs.answered ??= []
+  const isAnswered = kind => signs.answered.includes(kind)
+
   function ask (kind, refusal) {
     if (!signs.prompts.includes(kind)) {
       signs.prompts.push(kind)
       showSheet()
     }
-    return process.answer(isGranted(kind) ? 'granted' : refusal, PROMPT_MS)
+    const answerMs = isAnswered(kind) ? PROMPT_MS : signs.promptMs ?? PROMPT_MS
+    if (!isAnswered(kind)) scheduler.after(answerMs, () => signs.answered.push(kind))
+    return process.answer(isGranted(kind) ? 'granted' : refusal, answerMs)
   }
 
   // Android needs an activity on screen to take the flag.
@@ -53,6 +59,7 @@ export function createSystemStandIns ({ scheduler, process, screen, disk, contai
     PermissionsAndroid: {
       PERMISSIONS: { ACCESS_LOCAL_NETWORK: 'localNetwork' },
       RESULTS: { GRANTED: 'granted' },
+      check: kind => process.answer(isAnswered(kind) && isGranted(kind), 1),
       request: kind => ask(kind, 'never_ask_again')
     },
     // Since iOS 16 an app is told only the model.

@@ -1,12 +1,21 @@
 import { Events } from './events.js'
 
 const SYSTEM_CONNECT_TIMEOUT_MS = 127000
+const FIRST_ACCEPTED_ID = 2 ** 30
 
-/** react-native-tcp-socket with this project's patch, in base64 only. */
+/**
+ * react-native-tcp-socket with this project's patch, in base64 only. A test may set its `faults`:
+ * `vpn` forbids Android to bind a dial to the Wi-Fi, and `nextAcceptedId` is 1000 in the library without the patch.
+ */
 export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, isGranted }) {
   const isIos = os === 'ios'
   const ends = new Set()
   const listeners = new Set()
+  const faults = { vpn: false, nextAcceptedId: FIRST_ACCEPTED_ID }
+  const dials = { made: 0, waiting: 0, mostWaiting: 0 }
+  // JavaScript numbers every socket from 0, and the native side numbers those that it accepts.
+  const acceptedById = new Map()
+  let nextId = 0
 
   /** The system resets a dead app's connections and frees its ports. */
   function dropAll (reset) {
@@ -19,7 +28,9 @@ export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, is
   process.onExit(radio.onSocketsReclaimed(() => dropAll(end => end.abort())))
 
   class Socket extends Events {
+    id = nextId++
     destroyed = false
+    stopDialling = () => {}
     #end = null
     #encoding
     #isOver = false
@@ -42,6 +53,7 @@ export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, is
     finish (events) {
       this.#end?.close({ flush: false })
       ends.delete(this.#end)
+      if (acceptedById.get(this.id) === this) acceptedById.delete(this.id)
       process.deliver(() => {
         if (this.#isOver) return
         this.#isOver = true
@@ -70,6 +82,7 @@ export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, is
     }
 
     destroy () {
+      this.stopDialling()
       if (!this.destroyed) this.finish([])
       this.destroyed = true
     }
@@ -88,25 +101,43 @@ export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, is
       socket.fail('Network is unreachable')
       return socket
     }
+    if (acceptedById.has(socket.id)) {
+      // Both sockets hear the error, and each destroys itself.
+      for (const each of [socket, acceptedById.get(socket.id)]) each.fail('connect() called twice with the same id.')
+      return socket
+    }
+    if (namesWifi && faults.vpn) {
+      socket.fail('Binding socket to network 100 failed: EPERM (Operation not permitted)')
+      return socket
+    }
 
     const goesByMobileData = !isIos && !namesWifi && !radio.ownsHotspot() && !radio.network().internet
-    const stopDialling = goesByMobileData
+    const giveUp = goesByMobileData
       ? null
       : air.dial(radio, options.host, options.port, end => {
-        stopWaiting()
+        socket.stopDialling()
         if (!end) return socket.fail('Connection refused')
         if (socket.destroyed || !process.isAlive()) return end.reset()
         process.deliver(onConnect)
         socket.attach(end)
       })
     const stopWaiting = scheduler.after(timeoutOf(options), () => {
-      stopDialling?.()
+      socket.stopDialling()
       socket.fail('Connection timed out')
     })
+    dials.made++
+    dials.mostWaiting = Math.max(dials.mostWaiting, ++dials.waiting)
+    socket.stopDialling = () => {
+      socket.stopDialling = () => {}
+      dials.waiting--
+      stopWaiting()
+      giveUp?.()
+    }
     return socket
   }
 
   class Server extends Events {
+    id = nextId++
     listening = false
     #listener = null
 
@@ -116,6 +147,8 @@ export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, is
         // iOS lets a refused app accept connections; Android does not.
         if (!isIos && !isGranted('localNetwork')) return end.reset()
         const socket = new Socket()
+        socket.id = faults.nextAcceptedId++
+        acceptedById.set(socket.id, socket)
         process.deliver(() => this.emit('connection', socket))
         socket.attach(end)
       })
@@ -139,5 +172,7 @@ export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, is
     }
   }
 
-  return { createConnection, createServer: onConnection => new Server().on('connection', onConnection) }
+  const createServer = onConnection => new Server().on('connection', onConnection)
+
+  return { createConnection, createServer, faults, dials }
 }

@@ -6,6 +6,8 @@ const SERVICE = ['syncedband', 'tcp', 'local.']
 // makes an older Android resolve every service again, one at a time.
 const FIRST_RESCAN_MS = 1500
 const LONGEST_RESCAN_MS = 30000
+const RESCAN_AFTER_FAILURE_MS = 200
+const SCAN_FAILED = /^(Starting service discovery failed|Exception During Scan)/
 const DISCARD_PORT = 9
 
 /** Bonjour, on react-native-zeroconf. A scan may report a service many times. */
@@ -13,7 +15,9 @@ export function createDiscovery (Zeroconf, { app, clock, network, os, random }) 
   const zeroconf = new Zeroconf()
   const scanners = new Set()
   const withdrawn = new Set()
-  let stopRescanning
+  let isAllowed = !network.needsAndroidPermission
+  let stopRescanning = () => {}
+  let nextRescanMs = FIRST_RESCAN_MS
 
   // Android can unpublish only a service that it has confirmed. Names are random, so no system renames one.
   const confirmed = new Set()
@@ -35,10 +39,29 @@ export function createDiscovery (Zeroconf, { app, clock, network, os, random }) 
   }
 
   function restartScan (againAfterMs) {
-    stopRescanning?.()
-    stopRescanning = clock.after(againAfterMs, () => restartScan(Math.min(LONGEST_RESCAN_MS, 2 * againAfterMs)))
-    zeroconf.scan(...SERVICE)
+    nextRescanMs = Math.min(LONGEST_RESCAN_MS, 2 * againAfterMs)
+    rescanAfter(againAfterMs)
+    if (isAllowed) zeroconf.scan(...SERVICE)
+    else network.hasAndroidPermission().then(isGranted => isGranted && allow())
   }
+
+  function rescanAfter (ms) {
+    stopRescanning()
+    stopRescanning = clock.after(ms, () => restartScan(nextRescanMs))
+  }
+
+  /** On Android 17 a scan fails until the user has allowed the local network, so it waits for that. */
+  function allow () {
+    if (isAllowed) return
+    isAllowed = true
+    if (scanners.size > 0) restartScan(FIRST_RESCAN_MS)
+  }
+
+  // The first scan that fails to start is tried again at once. Later ones keep the usual pace.
+  zeroconf.on('error', ({ message }) => {
+    const isFirstScan = nextRescanMs === 2 * FIRST_RESCAN_MS
+    if (scanners.size > 0 && isFirstScan && SCAN_FAILED.test(message)) rescanAfter(RESCAN_AFTER_FAILURE_MS)
+  })
 
   /** The library has one scan, which every caller shares. Starting it again reports everything anew. */
   function listen (event, listener) {
@@ -93,5 +116,5 @@ export function createDiscovery (Zeroconf, { app, clock, network, os, random }) 
     }
   }
 
-  return { publish, scan, lookForSelf }
+  return { publish, scan, lookForSelf, allow }
 }

@@ -1,4 +1,3 @@
-const FIRST_ANDROID_WITH_LOCAL_NETWORK = 37
 const PROBE_STEP_MS = 250
 const PROBE_STEPS = 12
 
@@ -43,9 +42,11 @@ export function createPermissions ({ permissions, PermissionsAndroid, Platform }
   }
 
   async function localNetworkOnAndroid () {
-    if (Platform.Version < FIRST_ANDROID_WITH_LOCAL_NETWORK) return true
+    if (!network.needsAndroidPermission) return true
     const status = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.ACCESS_LOCAL_NETWORK)
-    return status === PermissionsAndroid.RESULTS.GRANTED
+    const isGranted = status === PermissionsAndroid.RESULTS.GRANTED
+    if (isGranted) discovery.allow()
+    return isGranted
   }
 
   return {

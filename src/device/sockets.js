@@ -3,6 +3,9 @@ import { createConnection } from './connection.js'
 const REOPEN_MS = 200
 const REOPEN_TRIES = 10
 
+// Under a VPN, Android forbids binding a socket to the Wi-Fi. Most VPNs still let an unbound one reach the subnet.
+const CANNOT_BIND = /Binding socket to network|Interface wifi unreachable/
+
 /** TCP between phones, on react-native-tcp-socket. Its errors are strings. */
 export function createSockets (TcpSocket, { app, clock, network, os }) {
   const openServer = (port, onConnection) => new Promise((resolve, reject) => {
@@ -49,27 +52,36 @@ export function createSockets (TcpSocket, { app, clock, network, os }) {
     }
   }
 
-  async function dial (host, port, timeoutMs) {
-    // Android may send a dial over mobile data when the Wi-Fi has no internet. A hotspot's owner has no Wi-Fi to name.
-    const route = os === 'android' && (await network.read()).kind === 'wifi' ? { interface: 'wifi' } : {}
-    // iOS rounds its time-out down to seconds, so ours decides and the library's only clears up.
+  function dial (host, port, timeoutMs) {
+    // iOS rounds its time-out down to seconds, so ours decides and the library's is a backstop.
     const connectTimeout = Math.ceil(timeoutMs / 1000) * 1000
 
     return new Promise((resolve, reject) => {
+      let socket
       let isLate = false
       const stopWaiting = clock.after(timeoutMs, () => {
         isLate = true
+        socket.destroy()
         reject(new Error('The connection timed out'))
       })
-      const socket = TcpSocket.createConnection({ host, port, connectTimeout, ...route }, () => {
-        stopWaiting()
-        if (isLate) socket.destroy()
-        else resolve(createConnection(socket, clock))
-      })
-      socket.on('error', error => {
-        stopWaiting()
-        reject(new Error(String(error)))
-      })
+
+      function connect (route) {
+        socket = TcpSocket.createConnection({ host, port, connectTimeout, ...route }, () => {
+          stopWaiting()
+          if (!isLate) resolve(createConnection(socket, clock))
+          clock.wake()
+        })
+        socket.on('error', error => {
+          if (isLate) return
+          if (route.interface && CANNOT_BIND.test(error)) return connect({})
+          stopWaiting()
+          reject(new Error(String(error)))
+          clock.wake()
+        })
+      }
+
+      // Android may send a dial over mobile data when the Wi-Fi has no internet. A hotspot's owner has no Wi-Fi to name.
+      connect(os === 'android' && network.latest().kind === 'wifi' ? { interface: 'wifi' } : {})
     })
   }
 

@@ -1,27 +1,33 @@
 const FIRST_WAIT_MS = 250
 const LONGEST_WAIT_MS = 2000
 
-/** Keeps dialling each of `getEndpoints()` for as long as it is listed, waiting longer after every try. */
-export function createDialler (station, clock, getEndpoints) {
-  const calls = new Map()
+/**
+ * Keeps dialling each of `getEndpoints()` for as long as it is listed, waiting longer after every try.
+ * @param {(endpoint: string) => number | undefined} [getLongestWaitMs] 2 s where it gives nothing
+ */
+export function createDialler (station, clock, getEndpoints, getLongestWaitMs = () => {}) {
+  // For each endpoint, the function that ends its wait, or null during a dial.
+  const redials = new Map()
   let isStopped = false
 
-  async function call (endpoint, waitMs) {
-    if (isStopped || !getEndpoints().includes(endpoint)) return calls.delete(endpoint)
-    calls.set(endpoint, null)
+  async function dial (endpoint, wantedWaitMs) {
+    if (isStopped || !getEndpoints().includes(endpoint)) return redials.delete(endpoint)
+    redials.set(endpoint, null)
     await station.dial(endpoint)
-    if (!isStopped) calls.set(endpoint, clock.after(waitMs, () => call(endpoint, Math.min(2 * waitMs, LONGEST_WAIT_MS))))
+    if (isStopped) return
+    const waitMs = Math.min(wantedWaitMs, getLongestWaitMs(endpoint) ?? LONGEST_WAIT_MS)
+    redials.set(endpoint, clock.after(waitMs, () => dial(endpoint, 2 * waitMs)))
   }
 
   /** Dials whatever is newly listed. */
   function update () {
-    for (const endpoint of getEndpoints()) if (endpoint && !calls.has(endpoint)) call(endpoint, FIRST_WAIT_MS)
+    for (const endpoint of getEndpoints()) if (endpoint && !redials.has(endpoint)) dial(endpoint, FIRST_WAIT_MS)
   }
 
   function endWaits () {
-    for (const [endpoint, endWait] of calls) {
+    for (const [endpoint, endWait] of redials) {
       endWait?.()
-      if (endWait) calls.delete(endpoint)
+      if (endWait) redials.delete(endpoint)
     }
   }
 
