@@ -89,7 +89,7 @@ export function createStation ({ clock, random, sockets }, getDeviceId) {
 
   /** Resolves when the call has failed or its handshake is over. */
   async function dial (endpoint) {
-    const target = checkEndpoint(endpoint, network.address)
+    const target = checkEndpoint(endpoint, network.address, network.mask)
     if (!target || endpoint === lanAddress()) return
     const connection = await sockets.dial(target.address, target.port, DIAL_TIMEOUT_MS).catch(() => null)
     if (connection) await greet(connection, endpoint).settled

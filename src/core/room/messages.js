@@ -37,7 +37,12 @@ const snapshot = {
   state: v.picklist(['open', 'recording', 'gathering', 'closed']),
   expired: v.boolean(),
   take: v.nullable(v.object({
-    id: takeId, clockId: maybeText, startAtHostMs: number, stopAtHostMs: v.nullable(number), memberIds: listOf(uuid, MAX_SEATS)
+    id: takeId,
+    clockId: maybeText,
+    startAtHostMs: number,
+    stopClockId: maybeText,
+    stopAtHostMs: v.nullable(number),
+    memberIds: listOf(uuid, MAX_SEATS)
   })),
   members: listOf(seat, 2 * MAX_SEATS)
 }
@@ -56,7 +61,7 @@ const commandSchema = v.variant('type', [
   command('ready', { details: v.optional(v.object(details)) }),
   command('status', { state: v.picklist([...REPORTED, 'open']), details: v.optional(v.object(details)) }),
   command('start', { startAtHostMs: number, clockId: v.optional(text), takeId: v.optional(takeId), memberIds: v.optional(listOf(text, MAX_SEATS)) }),
-  command('stop', { stopAtHostMs: number, takeId: v.optional(takeId) }),
+  command('stop', { stopAtHostMs: number, stopClockId: maybeText, takeId: v.optional(takeId) }),
   command('remove', { deviceId: text }),
   command('leave'),
   command('close')

@@ -110,13 +110,14 @@ function report (room, deviceId, status, details) {
 function start (room, { startAtHostMs, clockId = null, takeId = String(startAtHostMs), memberIds }) {
   if (room.state === 'recording' || room.expired || room.take?.id === takeId) return room
   const members = seatsOf(room)
-  const take = { id: takeId, clockId, startAtHostMs, stopAtHostMs: null, memberIds: memberIds ?? members.map(seat => seat.deviceId) }
+  memberIds ??= members.map(seat => seat.deviceId)
+  const take = { id: takeId, clockId, startAtHostMs, stopClockId: null, stopAtHostMs: null, memberIds }
   return revise(room, { state: 'recording', take, members })
 }
 
-function stop (room, { stopAtHostMs, takeId = room.take?.id }) {
+function stop (room, { stopAtHostMs, stopClockId = null, takeId = room.take?.id }) {
   if (room.state !== 'recording' || room.take.id !== takeId) return room
-  return revise(room, { state: 'gathering', take: { ...room.take, stopAtHostMs } })
+  return revise(room, { state: 'gathering', take: { ...room.take, stopClockId, stopAtHostMs } })
 }
 
 const reopen = room => room.state === 'gathering' ? revise(room, { state: 'open', members: seatsOf(room) }) : room

@@ -27,7 +27,7 @@ function * passOnEvents () {
   const { room } = yield getServices()
   const on = (action, handle) => takeEvery(action, ({ payload }) => { handle(payload) })
   yield on(roomActions.takeStarted, ({ id, ...take }) => room.command({ type: 'start', takeId: id, ...take }))
-  yield on(roomActions.takeStopped, ({ id, stopAtHostMs }) => room.command({ type: 'stop', takeId: id, stopAtHostMs }))
+  yield on(roomActions.takeStopped, ({ id, ...stop }) => room.command({ type: 'stop', takeId: id, ...stop }))
   yield on(roomActions.gatheringEnded, () => room.command({ type: 'status', state: 'open' }))
   yield on(roomActions.memberRemoved, deviceId => room.command({ type: 'remove', deviceId }))
   yield on(roomActions.leaveConfirmed, room.leave)

@@ -7,7 +7,7 @@ import { attemptJoin } from './join-attempt.js'
 import { createMember } from './member.js'
 import { ENDINGS, describeProblem } from './problems.js'
 import { createRelayClient } from './relay-client.js'
-import { getIsHotspot } from './selectors.js'
+import { getIsHotspot, getRoom } from './selectors.js'
 import { roomActions } from './slice.js'
 import { createSeatStore } from './stored-seat.js'
 
@@ -66,8 +66,10 @@ export function createRoomServices ({ device, store, linkMessages }) {
         station.setRole(null)
         seats.save(null)
         links.dropAll()
-        if (ENDINGS[reason]) store.dispatch(noticeActions.noticeRaised({ text: ENDINGS[reason], tone: 'bad' }))
         store.dispatch(roomActions.roomEnded({ reason }))
+        if (!ENDINGS[reason]) return
+        const showWhile = state => getRoom(state).phase !== 'inside'
+        store.dispatch(noticeActions.noticeRaised({ text: ENDINGS[reason], tone: 'bad', isSticky: true }, { showWhile }))
       }
     })
     stay.begin()

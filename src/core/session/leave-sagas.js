@@ -23,7 +23,8 @@ function * askToLeave () {
   const question = LEAVE_QUESTIONS[isHost ? 'host' : 'member'][stage]
   if (!question) return
   const { title, detail, label } = question
-  yield put(noticeActions.dialogRaised({ title, detail, choices: [{ label: 'Stay' }, { label, tone: 'danger', action: roomActions.leaveConfirmed() }] }))
+  const choices = [{ label: 'Stay' }, { label, tone: 'danger', action: roomActions.leaveConfirmed() }]
+  yield put(noticeActions.dialogRaised({ title, detail, choices }, { showWhile: state => getStage(state) === stage }))
 }
 
 export function * followLeaveButton () {
