@@ -1,4 +1,4 @@
-export { addressOf, toEndpoint } from './addresses.js'
+export { USUAL_PORT, addressOf, looksLikeHotspot, nearestAddresses, toEndpoint } from './addresses.js'
 export { createDialler } from './dialler.js'
 export { BadMessageError } from './messaging.js'
 export { createLinks } from './peers.js'
