@@ -2,11 +2,14 @@
 import { spawnSync } from 'node:child_process'
 import { statSync } from 'node:fs'
 
+const FFMPEG_LIBRARIES = ['libavcodec', 'libavformat', 'libavutil', 'libswresample']
 const TEST_TOOLS = [
   { packages: ['chromium'], probe: [process.env.CHROMIUM ?? 'chromium', '--version'] },
   { packages: ['ffmpeg'], probe: ['ffprobe', '-version'] },
   { packages: ['g++'], probe: ['g++', '--version'] },
-  { packages: ['pkg-config', 'libavcodec-dev', 'libavformat-dev', 'libavutil-dev'], probe: ['pkg-config', 'libavcodec', 'libavformat', 'libavutil'] }
+  { packages: ['pkg-config', ...FFMPEG_LIBRARIES.map(name => `${name}-dev`)], probe: ['pkg-config', ...FFMPEG_LIBRARIES] },
+  { packages: ['nginx-light', 'openssl'], probe: ['/usr/sbin/nginx', '-v'] },
+  { packages: ['default-jdk-headless'], probe: ['javac', '-version'] }
 ]
 
 const succeeds = (command, ...args) => spawnSync(command, args, { stdio: 'ignore' }).status === 0

@@ -34,6 +34,7 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
   const volumes = { speaker: mediaVolume, headset: HEADSET_VOLUME }
   const noise = createNoise(scenario.noiseDb, random.fork('noise'))
   const calls = createEmitter()
+  const captures = createEmitter()
   const plugs = createEmitter()
   const streams = new Set()
   const openings = []
@@ -57,6 +58,7 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
     const isSpeechInput = os === 'android' && !unprocessedInput
     if (isSpeechInput) amplify(samples, SPEECH_INPUT_GAIN)
     if (heardMusic || heardSpeakers || isSpeechInput) clip(samples)
+    captures.emit(samples, fromMs, toMs)
     return samples
   }
 
@@ -155,6 +157,8 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
       /** When the sound in this delivered frame was at the microphone. */
       roomMsOfFrame: (frame, opening = openings.at(-1)) => opening.roomMsOfFrame(frame),
       inputLatencyMs: () => openings.at(-1).latencyMs,
+      /** The listener gets `(samples, fromMs, toMs)` before the app does, and may mark the samples. */
+      onCapture: captures.on,
       mediaVolume: (of = output()) => volumes[of],
       tapOutput: taps.open
     }
