@@ -3,6 +3,8 @@ import { EventEmitter } from 'node:events'
 import { test } from 'node:test'
 import { compileFunction } from 'node:vm'
 import babel from '@babel/core'
+import { SOCKET_FAKES } from './java/fakes.js'
+import { runJava, skip } from './java/index.js'
 import { inModules } from './support.js'
 
 const { code } = babel.transformFileSync(inModules('react-native-tcp-socket/src/Socket.js'), {
@@ -52,4 +54,12 @@ test('other encodings work as before', () => {
   socket.write('é', 'utf8')
   native.emit('data', { id: 1, data: written[0] })
   assert.deepEqual({ written, received }, { written: ['w6k='], received: ['é'] })
+})
+
+test('on Android, accepted sockets are numbered far from dialled ones, and a dial can be abandoned', { skip }, () => {
+  const folder = 'react-native-tcp-socket/android/src/main/java/com/asterinet/react/tcpsocket'
+  const sources = ['TcpSocket', 'TcpSocketClient', 'TcpSocketServer'].map(name => inModules(folder, `${name}.java`))
+  const seen = runJava({ sources, fakes: SOCKET_FAKES, driver: 'com.asterinet.react.tcpsocket.SocketDriver' })
+  assert.deepEqual([seen.acceptedBy0, seen.acceptedBy1].map(Number), [2 ** 30, 2 ** 30 + 1])
+  assert.deepEqual([seen.closed, seen.abandonedDial], ['12', 'failed'])
 })
