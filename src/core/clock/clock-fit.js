@@ -1,5 +1,6 @@
 import { fitCurve, levelAt } from './curve.js'
 import { fitSlope } from './envelope.js'
+import { levelPathSteps } from './path-steps.js'
 
 /**
  * @typedef {[number, number, number, number]} Round The fastest trip each way among ten pings: when the ping left and
@@ -7,10 +8,25 @@ import { fitSlope } from './envelope.js'
  */
 
 const SYSTEM_CLOCKS = { windowPoints: 400, usualSlope: 40e-6 }
+const LEVELLED_ROUNDS = 250
 
 function sidesOf (rounds) {
   const column = index => rounds.map(round => round[index])
   return [{ xs: column(0), ys: column(1), sign: 1 }, { xs: column(2), ys: column(3), sign: -1 }]
+}
+
+function levelRounds (rounds) {
+  const [up, down] = levelPathSteps(sidesOf(rounds), SYSTEM_CLOCKS.usualSlope)
+  return rounds.map((round, index) => [round[0], up.ys[index], round[2], down.ys[index]])
+}
+
+/**
+ * Drops the oldest rounds. The first that are left take on the level of those dropped, so that a step in the path
+ * is still known once the rounds before it have gone. Worth doing about once in a hundred rounds.
+ */
+export function forgetRounds (rounds, count) {
+  const end = count + LEVELLED_ROUNDS
+  return count >= rounds.length ? [] : [...levelRounds(rounds).slice(count, end), ...rounds.slice(end)]
 }
 
 const spanOf = ([{ xs }]) => xs[xs.length - 1] - xs[0]
@@ -29,8 +45,9 @@ function joinEpochs (epochs) {
   let rounds = []
   const shiftsMs = epochs.map(epoch => {
     if (epoch.length === 0) return null
-    const shiftMs = rounds.length === 0 ? 0 : jumpBetween(rounds, epoch)
-    rounds = rounds.concat(epoch.map(([leftAtMs, upMs, cameAtMs, downMs]) =>
+    const levelled = levelRounds(epoch)
+    const shiftMs = rounds.length === 0 ? 0 : jumpBetween(rounds, levelled)
+    rounds = rounds.concat(levelled.map(([leftAtMs, upMs, cameAtMs, downMs]) =>
       [leftAtMs, upMs - shiftMs, cameAtMs, downMs + shiftMs]))
     return shiftMs
   })

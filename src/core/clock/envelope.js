@@ -44,7 +44,7 @@ function lowerHull ({ xs, ys, sign }) {
 }
 
 /** Each point's delay once the slope is taken out, as it would be at time `atX`. */
-function heightsOf ({ xs, ys, sign }, slope, atX) {
+export function heightsOf ({ xs, ys, sign }, slope, atX) {
   const heights = new Float64Array(xs.length)
   const climb = sign * slope
   for (let i = 0; i < xs.length; i++) heights[i] = ys[i] - climb * (xs[i] - atX)
@@ -70,7 +70,7 @@ function gradientOf (side, slope, middleX, spread) {
   return -side.sign * moment / weights
 }
 
-function spreadOf (heights) {
+export function spreadOf (heights) {
   const sorted = heights.slice().sort()
   return Math.max(MIN_SPREAD_MS, sorted[Math.min(SPREAD_RANK, sorted.length - 1)] - sorted[0])
 }
@@ -102,18 +102,21 @@ function pointsNear (side, hull, heights, spread) {
  * @param {number} usualSlope how steep such slopes tend to be, which steadies the fit while the points span little time
  */
 export function fitSlope (sides, usualSlope) {
-  const [{ xs }] = sides
-  const middleX = xs.reduce((sum, x) => sum + x, 0) / xs.length
-  const search = (points, spreads) => findSlope(slope => points.reduce(
-    (sum, side, i) => sum + gradientOf(side, slope, middleX, spreads[i]) * EVIDENCE_PER_SPREAD / spreads[i],
+  const middles = sides.map(({ xs }) => xs.reduce((sum, x) => sum + x, 0) / xs.length)
+  const search = floors => findSlope(slope => floors.reduce(
+    (sum, { points, middleX, spread }) => sum + gradientOf(points, slope, middleX, spread) * EVIDENCE_PER_SPREAD / spread,
     -slope / usualSlope ** 2
   ))
-  const hulls = sides.map(lowerHull)
-  const guess = search(hulls, hulls.map(() => MIN_SPREAD_MS))
+  const hulls = sides.map((side, i) => ({ points: lowerHull(side), middleX: middles[i], spread: MIN_SPREAD_MS }))
+  const guess = search(hulls)
 
   // Each floor's sharpness is judged at its own best slope, since any other would blunt it.
-  const spreads = shareSpreads(sides.map((side, i) => spreadOf(heightsOf(side, search([hulls[i]], [MIN_SPREAD_MS]), middleX))))
-  return search(sides.map((side, i) => pointsNear(side, hulls[i], heightsOf(side, guess, middleX), spreads[i])), spreads)
+  const spreads = shareSpreads(sides.map((side, i) => spreadOf(heightsOf(side, search([hulls[i]]), middles[i]))))
+  return search(hulls.map(({ points, middleX }, i) => ({
+    points: pointsNear(sides[i], points, heightsOf(sides[i], guess, middleX), spreads[i]),
+    middleX,
+    spread: spreads[i]
+  })))
 }
 
 export const sliceSide = ({ xs, ys, sign }, from, to) => ({ xs: xs.slice(from, to), ys: ys.slice(from, to), sign })

@@ -4,7 +4,9 @@ import { findGaps } from './gaps.js'
 
 const AUDIO_CLOCKS = { windowPoints: 120, usualSlope: 200e-6 }
 const BIN_MS = 1000
-const MAX_DRIFT = 0.001
+const MAX_DRIFT = 0.02
+// Slopes this near to each other come from one steady stretch.
+const SAME_DRIFT = 0.0003
 // A lost block lies somewhere in the buffer after the last prompt one, or a little later if that buffer was only slow.
 const GAP_AFTER_MS = 20
 
@@ -40,14 +42,21 @@ function lowestEachSecond ({ xs, ys }, gaps = []) {
   return kept
 }
 
-/** The median slope over a few seconds, which gaps and stalls hardly move. */
+/** The commonest slope from one second to the next. Gaps and stalls hardly move it, though they spoil most seconds. */
 function roughSlope ({ xs, ys }) {
-  const slopes = []
+  const found = []
   for (let i = 2; i < xs.length; i++) {
     const slope = (ys[i] - ys[i - 2]) / (xs[i] - xs[i - 2])
-    if (Math.abs(slope) < MAX_DRIFT) slopes.push(slope)
+    if (Math.abs(slope) < MAX_DRIFT) found.push(slope)
   }
-  return Float64Array.from(slopes).sort()[slopes.length >> 1] ?? 0
+  const slopes = Float64Array.from(found).sort()
+  // A lost block only ever steepens a slope, so the lowest sizeable cluster is the true one.
+  for (let from = 0, to = 0; from < slopes.length; from++) {
+    const width = SAME_DRIFT + Math.abs(slopes[from]) / 10
+    while (slopes[to] <= slopes[from] + width) to++
+    if (to - from >= Math.max(2, slopes.length / 4)) return slopes[(from + searchSorted(slopes, slopes[from] + 2 * width)) >> 1]
+  }
+  return 0
 }
 
 /**
@@ -59,7 +68,11 @@ function roughSlope ({ xs, ys }) {
 export function fitMicrophone (batches) {
   const points = pointsOf(batches)
   if (points.xs.length === 0) return null
-  const found = findGaps(points, roughSlope(lowestEachSecond(points)))
+  const rough = roughSlope(lowestEachSecond(points))
+  // The fits below take a slope to be small, so a far-off rate is taken out first.
+  const drift = Math.abs(rough) > 2 * AUDIO_CLOCKS.usualSlope ? rough : 0
+  if (drift !== 0) points.ys = points.ys.map((y, i) => y - drift * points.xs[i])
+  const found = findGaps(points, rough - drift)
   const latenessAt = fitCurve([lowestEachSecond(points, found)], AUDIO_CLOCKS)
 
   const gaps = found.map(({ lastBefore, ms }) => ({ frame: Math.round(msToFrames(points.xs[lastBefore] + GAP_AFTER_MS)), ms }))
@@ -69,7 +82,7 @@ export function fitMicrophone (batches) {
 
   function localMsAt (frame) {
     const x = framesToMs(frame)
-    return x + latenessAt(x) + lostBefore[searchSorted(gapFrames, Math.floor(frame) + 1)]
+    return x * (1 + drift) + latenessAt(x) + lostBefore[searchSorted(gapFrames, Math.floor(frame) + 1)]
   }
 
   return { gaps, localMsAt }

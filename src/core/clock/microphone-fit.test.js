@@ -62,4 +62,12 @@ test('a microphone that warms by 10 ppm is followed for an hour', () => {
   assert.ok(worstMs < 0.1, `${worstMs} ms`)
 })
 
+test('a microphone up to 1.5% off its rate is followed, and its lost blocks are still found', () => {
+  for (const ppm of [-15000, -2300, -900, 900, 2300, 15000]) {
+    const { gaps, worstMs } = fitOf(3, { seconds: 60, ppm, jitterMs: 0.5, gaps: [{ frame: 7000 * BLOCK_FRAMES, ms: 8 }] })
+    assert.equal(gaps.length, 1, `at ${ppm} ppm`)
+    assert.ok(worstMs < 0.7, `${worstMs} ms at ${ppm} ppm`)
+  }
+})
+
 test('no arrivals give no fit', () => assert.equal(fitMicrophone([[]]), null))
