@@ -96,7 +96,7 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
     }
     if (!wrongCodes.allows(client.source)) return 'rate_limited'
     const entry = directory.find(code)
-    const refusal = rules.doorRefusal(entry?.room, request)
+    const refusal = rules.codeRefusal(entry?.room, request)
     if (!refusal) return entry.isMirror ? introduce(client, entry, request) : joinRuled(client, entry, request)
     wrongCodes.spend(client.source)
     return refusal

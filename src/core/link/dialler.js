@@ -5,7 +5,7 @@ const LONGEST_WAIT_MS = 2000
  * Keeps dialling each of `getEndpoints()` for as long as it is listed, waiting longer after every try.
  * @param {(endpoint: string) => number | undefined} [getLongestWaitMs] 2 s where it gives nothing
  */
-export function createDialler (station, clock, getEndpoints, getLongestWaitMs = () => {}) {
+export function createDialler (lan, clock, getEndpoints, getLongestWaitMs = () => {}) {
   // For each endpoint, the function that ends its wait, or null during a dial.
   const redials = new Map()
   let isStopped = false
@@ -13,7 +13,7 @@ export function createDialler (station, clock, getEndpoints, getLongestWaitMs = 
   async function dial (endpoint, wantedWaitMs) {
     if (isStopped || !getEndpoints().includes(endpoint)) return redials.delete(endpoint)
     redials.set(endpoint, null)
-    await station.dial(endpoint)
+    await lan.dial(endpoint)
     if (isStopped) return
     const waitMs = Math.min(wantedWaitMs, getLongestWaitMs(endpoint) ?? LONGEST_WAIT_MS)
     redials.set(endpoint, clock.after(waitMs, () => dial(endpoint, 2 * waitMs)))

@@ -16,7 +16,7 @@ const SLOW_REDIAL_MS = 30_000
  * How a host makes itself found: it advertises an opaque id, and dials phones that knocked at the relay, members
  * out of reach, and its own gateway, which may be a member's hotspot.
  */
-export function createCalls ({ device: { clock, discovery }, links, station }, getRoom) {
+export function createCalls ({ device: { clock, discovery }, links, lan }, getRoom) {
   const knockedAtMs = new Map()
   let eagerUntilMs = clock.nowMs() + JOINING_TIME_MS
   let unpublish = null
@@ -25,17 +25,17 @@ export function createCalls ({ device: { clock, discovery }, links, station }, g
 
   function endpoints () {
     const knockers = [...knockedAtMs.keys()].filter(endpoint => clock.nowMs() - knockedAtMs.get(endpoint) >= HEAD_START_MS)
-    const unlinked = [...knockers, station.gatewayEndpoint()].filter(endpoint => !links.hasLivePeerAt(addressOf(endpoint)))
+    const unlinked = [...knockers, lan.gatewayEndpoint()].filter(endpoint => !links.hasLivePeerAt(addressOf(endpoint)))
     return [...missingSeats().map(seat => seat.lanAddress), ...unlinked]
   }
 
   function isUnlikely (endpoint) {
     if (clock.nowMs() < eagerUntilMs || knockedAtMs.has(endpoint)) return false
-    if (endpoint === station.gatewayEndpoint()) return !looksLikeHotspot(addressOf(endpoint))
+    if (endpoint === lan.gatewayEndpoint()) return !looksLikeHotspot(addressOf(endpoint))
     return missingSeats().some(seat => seat.lanAddress === endpoint && seat.status === 'failed')
   }
 
-  const dialler = createDialler(station, clock, endpoints, endpoint => isUnlikely(endpoint) ? SLOW_REDIAL_MS : undefined)
+  const dialler = createDialler(lan, clock, endpoints, endpoint => isUnlikely(endpoint) ? SLOW_REDIAL_MS : undefined)
 
   const stopTicking = clock.every(HEAD_START_MS, () => {
     for (const [endpoint, atMs] of knockedAtMs) if (clock.nowMs() - atMs > KNOCK_LIFE_MS) knockedAtMs.delete(endpoint)
@@ -44,8 +44,8 @@ export function createCalls ({ device: { clock, discovery }, links, station }, g
   })
 
   function advertise () {
-    if (station.port()) unpublish ??= discovery.publish({ id: getRoom().sessionId, port: station.port() })
-    else station.open()
+    if (lan.port()) unpublish ??= discovery.publish({ id: getRoom().sessionId, port: lan.port() })
+    else lan.open()
   }
 
   function hurry () {

@@ -18,7 +18,7 @@ const SILENCE_WITH_ADDRESS_MS = 2500
  * @param {(meeting: object) => void} [request.onOther] a phone that hosts no wanted room
  */
 export function searchForHost (phone, request) {
-  const { device, station } = phone
+  const { device, lan } = phone
   const { clock } = device
   const { wants, onOther } = request
   const queue = createJoinQueue(phone, request)
@@ -30,11 +30,11 @@ export function searchForHost (phone, request) {
   let hasMetHost = false
 
   const mayHost = endpoint => !sessionAt.get(endpoint) || wants(sessionAt.get(endpoint))
-  const endpoints = () => [...sessionAt.keys(), station.gatewayEndpoint()].filter(mayHost)
-  const dialler = createDialler(station, clock, endpoints)
+  const endpoints = () => [...sessionAt.keys(), lan.gatewayEndpoint()].filter(mayHost)
+  const dialler = createDialler(lan, clock, endpoints)
   const stopScan = device.discovery.scan(({ id, address, port }) => follow(toEndpoint(address, port), id))
   const stopWatching = device.network.onChange(dialler.hurry)
-  const stopSubnetSearch = searchSubnet(device, { isNeeded: isSilent, onListener: station.dial })
+  const stopSubnetSearch = searchSubnet(device, { isNeeded: isSilent, onListener: lan.dial })
 
   function isSilent () {
     const hasAddress = (lastAsked && wants(lastAsked)) || [...sessionAt.keys()].some(mayHost)
@@ -73,7 +73,7 @@ export function searchForHost (phone, request) {
     queue.stop()
   }
 
-  follow(station.callingHost())
+  follow(lan.lastHostToDial())
   dialler.update()
   return {
     meet,

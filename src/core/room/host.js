@@ -1,5 +1,5 @@
 import { createCalls } from './host-calls.js'
-import { createDoor } from './host-door.js'
+import { createAdmission } from './admission.js'
 import { reportCommand } from './messages.js'
 import { FAILED_AFTER_MS, FIRST_REPORT, ROOM_LIFE_MS, changeSeat, expire, moveRoom, obey, seatOf, seatsOf, snapshotOf, tokenOf } from './rules.js'
 
@@ -17,10 +17,10 @@ export function resumeRoom (room, dateMs) {
 /**
  * This phone as the room's authority. Every change goes to the members on the link, and to the relay, which
  * passes it on by the second path.
- * @returns {import('./services.js').Stay}
+ * @returns {import('./services.js').Membership}
  */
 export function createHost (phone, relay, { room, ageMs = 0 }, { onChange, onEnd }) {
-  const { device: { clock }, links, self, station } = phone
+  const { device: { clock }, links, self, lan } = phone
   const openedAtMs = clock.nowMs() - ageMs
   const heardAtMs = new Map(room.members.map(({ deviceId }) => [deviceId, clock.nowMs()]))
   const calls = createCalls(phone, () => room)
@@ -74,8 +74,8 @@ export function createHost (phone, relay, { room, ageMs = 0 }, { onChange, onEnd
       heardAtMs.set(deviceId, atMs)
       setRoom(changeSeat(room, deviceId, { reachable: links.isLive(deviceId) }))
     }),
-    station.onMove(({ hasNewAddress }) => {
-      setRoom(moveRoom(room, station.whereabouts()))
+    lan.onMove(({ hasNewAddress }) => {
+      setRoom(moveRoom(room, lan.whereabouts()))
       if (hasNewAddress) links.dropAll()
       if (!room.expired) relay.reconnect()
       calls.hurry()
@@ -89,8 +89,8 @@ export function createHost (phone, relay, { room, ageMs = 0 }, { onChange, onEnd
 
   return {
     begin () {
-      station.setRole({ hosting: room.sessionId, onMeeting: createDoor(phone, { getRoom: () => room, setRoom }) })
-      room = moveRoom(room, station.whereabouts())
+      lan.setRole({ hosting: room.sessionId, onMeeting: createAdmission(phone, { getRoom: () => room, setRoom }) })
+      room = moveRoom(room, lan.whereabouts())
       if (!room.expired) relay.follow({ onOpen: register, onReply })
       onChange()
     },

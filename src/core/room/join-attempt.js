@@ -13,7 +13,7 @@ const ASK_AGAIN_MS = 2000
  * Returns the function that gives up.
  */
 export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed }) {
-  const { device: { clock, config }, station, self } = phone
+  const { device: { clock, config }, lan, self } = phone
   const otherRooms = new Set()
   let relayVerdict = null
   let localVerdict = null
@@ -45,7 +45,7 @@ export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed })
     stopAsking()
     search.tell({ type: 'leave' })
     search.stop()
-    station.setRole(null)
+    lan.setRole(null)
   }
 
   function fail (kind) {
@@ -84,7 +84,7 @@ export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed })
     }
   })
 
-  station.setRole({ onMeeting: search.meet, onOtherProtocol: () => { localVerdict = 'unsupported_protocol' } })
+  lan.setRole({ onMeeting: search.meet, onOtherProtocol: () => { localVerdict = 'unsupported_protocol' } })
   allow(SEARCH_MS)
   relay.follow({ onOpen: askRelay, onReply })
   return stop

@@ -4,7 +4,7 @@ import { searchForHost } from './host-search.js'
 import { read, reportCommand, snapshotSchema } from './messages.js'
 import { FIRST_REPORT } from './rules.js'
 
-// Silence ends a stay only long after any take that it knows of has reached its limit.
+// Silence ends a membership only long after any take that it knows of has reached its limit.
 const LOST_AFTER_MS = 30 * 60 * 1000
 const LOST_MID_TAKE_AFTER_MS = 90 * 60 * 1000
 // However long the app was closed, the host gets this long to answer.
@@ -13,10 +13,10 @@ const GRACE_MS = 20_000
 /**
  * This phone as a member. It follows the host's snapshots by whichever path brings them first, and looks for the
  * host whenever the link is quiet. `meeting` is the handshake that has just seated it, absent after a relaunch.
- * @returns {import('./services.js').Stay}
+ * @returns {import('./services.js').Membership}
  */
 export function createMember (phone, relay, { room, meeting, hostAddress = null, silentMs = 0 }, { onChange, onEnd }) {
-  const { device: { clock }, links, self, station } = phone
+  const { device: { clock }, links, self, lan } = phone
   const { code, sessionId, hostDeviceId } = room
   const token = self.tokenFor(sessionId)
   const beganAtMs = clock.nowMs()
@@ -72,7 +72,7 @@ export function createMember (phone, relay, { room, meeting, hostAddress = null,
         const joinsAfresh = isForgotten && seemsHost(meeting)
         reportInHandshake = joinsAfresh ? null : report
         if (joinsAfresh) return ['join_room', joinRequest()]
-        return ['rejoin', { deviceId: self.deviceId, lanAddress: station.whereabouts().lanAddress, proof: proofFor('rejoin', token, meeting), report }]
+        return ['rejoin', { deviceId: self.deviceId, lanAddress: lan.whereabouts().lanAddress, proof: proofFor('rejoin', token, meeting), report }]
       },
       onJoined (meeting, { room, proof }) {
         if (isProofOf(proof, 'joined', token, meeting)) link(meeting, room)
@@ -108,7 +108,7 @@ export function createMember (phone, relay, { room, meeting, hostAddress = null,
       else if (!search) startSearch()
       onChange()
     }),
-    station.onMove(({ hasNewAddress }) => {
+    lan.onMove(({ hasNewAddress }) => {
       if (hasNewAddress) links.dropAll()
       relay.reconnect()
     })
@@ -123,7 +123,7 @@ export function createMember (phone, relay, { room, meeting, hostAddress = null,
 
   return {
     begin () {
-      station.setRole({ hostAddress: () => hostAddress, onMeeting: meeting => search ? search.meet(meeting) : meeting.channel.close() })
+      lan.setRole({ hostAddress: () => hostAddress, onMeeting: meeting => search ? search.meet(meeting) : meeting.channel.close() })
       relay.follow({ onOpen: () => relay.enter('join_room', joinRequest()), onReply })
       if (meeting) return link(meeting, room)
       startSearch()

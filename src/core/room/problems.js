@@ -45,7 +45,7 @@ export function describeProblem (kind, retry) {
   return { code, message, detail, nextSteps: only ?? [first, { label: 'Try again', action: retry }].filter(Boolean) }
 }
 
-/** What a member is told when its stay ends by no choice of its own. */
+/** What a member is told when its membership ends by no choice of its own. */
 export const ENDINGS = {
   closed: 'The host closed the room',
   removed: 'The host removed you from the room',

@@ -45,7 +45,7 @@ export function openRoom ({ code, sessionId, createdAt }, host) {
 }
 
 /** Why this code does not lead this phone to the room at all, or null. */
-export function doorRefusal (room, { code, networkFingerprint }) {
+export function codeRefusal (room, { code, networkFingerprint }) {
   if (!room || room.code !== code || room.expired || room.state === 'closed') return 'not_found'
   const differs = room.networkFingerprint && networkFingerprint && room.networkFingerprint !== networkFingerprint
   return differs ? 'different_network' : null
@@ -74,7 +74,7 @@ export function reseat (room, { deviceId, lanAddress }) {
 export function join (room, joiner) {
   const { deviceId, token } = joiner
   const isImpostor = (tokenOf(room, deviceId) ?? token) !== token
-  const error = doorRefusal(room, joiner) ?? (isImpostor ? 'seat_taken' : seatRefusal(room, deviceId))
+  const error = codeRefusal(room, joiner) ?? (isImpostor ? 'seat_taken' : seatRefusal(room, deviceId))
   if (error) return { error }
   if (seatOf(room, deviceId)) return { room: reseat(room, joiner) }
 

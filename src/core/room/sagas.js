@@ -10,7 +10,7 @@ function * followNetwork () {
   yield listen(network.onChange, noteNetwork)
 }
 
-function * resumeStay () {
+function * resumeMembership () {
   const { network } = yield getDevice()
   const { room } = yield getServices()
   const seat = yield room.loadSeat()
@@ -35,4 +35,4 @@ function * passOnEvents () {
   yield watch(getReport, room.report)
 }
 
-export const roomSagas = [followNetwork, resumeStay, enterRooms, passOnEvents]
+export const roomSagas = [followNetwork, resumeMembership, enterRooms, passOnEvents]

@@ -1,4 +1,4 @@
-import { createLinks, createStation, sign } from '#core/link'
+import { createLinks, createLan, sign } from '#core/link'
 import { noticeActions } from '#core/notices'
 import { getProfile } from '#core/profile'
 import { attemptCreate, openLocalRoom } from './create-attempt.js'
@@ -15,7 +15,7 @@ const TICK_MS = 1000
 
 /**
  * This phone's time in one room, as its host or as a member.
- * @typedef {object} Stay
+ * @typedef {object} Membership
  * @property {() => void} begin
  * @property {() => void} tick
  * @property {(report: object) => void} report
@@ -25,45 +25,45 @@ const TICK_MS = 1000
  * @property {() => object} record for storage
  */
 
-/** The sockets' side of the room. A phone has one attempt to get in, or one stay, or neither. */
+/** The sockets' side of the room. A phone has one attempt to get in, or one membership, or neither. */
 export function createRoomServices ({ device, store, linkMessages }) {
   const profile = () => getProfile(store.getState())
   const links = createLinks(device, linkMessages, () => profile().deviceId)
-  const station = createStation(device, () => profile().deviceId)
+  const lan = createLan(device, () => profile().deviceId)
   const relay = createRelayClient(device)
   const seats = createSeatStore(device)
-  let stay = null
+  let membership = null
   let stopAttempt = null
 
   function describePhone () {
     const { deviceId, deviceKey, displayName } = profile()
     const self = {
       deviceId,
-      introduce: () => ({ deviceId, displayName, ...station.whereabouts() }),
+      introduce: () => ({ deviceId, displayName, ...lan.whereabouts() }),
       // A token that can be made again needs no storing, and is the same however often a join is repeated.
       tokenFor: sessionId => sign(deviceKey, sessionId)
     }
-    return { device, links, station, self }
+    return { device, links, lan, self }
   }
 
-  const saveSeat = () => seats.save({ ...stay.record(), isHotspot: getIsHotspot(store.getState()) })
+  const saveSeat = () => seats.save({ ...membership.record(), isHotspot: getIsHotspot(store.getState()) })
 
-  function beginStay (createStay, start) {
+  function beginMembership (createMembership, start) {
     stopAttempt = null
     const stopTicking = device.clock.every(TICK_MS, () => {
       if (seats.isStale()) saveSeat()
-      stay.tick()
+      membership.tick()
     })
-    stay = createStay(describePhone(), relay, start, {
+    membership = createMembership(describePhone(), relay, start, {
       onChange () {
         saveSeat()
-        store.dispatch(roomActions.roomChanged(stay.view()))
+        store.dispatch(roomActions.roomChanged(membership.view()))
       },
       onEnd (reason) {
-        stay = null
+        membership = null
         stopTicking()
         relay.close()
-        station.setRole(null)
+        lan.setRole(null)
         seats.save(null)
         links.dropAll()
         store.dispatch(roomActions.roomEnded({ reason }))
@@ -72,7 +72,7 @@ export function createRoomServices ({ device, store, linkMessages }) {
         store.dispatch(noticeActions.noticeRaised({ text: ENDINGS[reason], tone: 'bad', isSticky: true }, { showWhile }))
       }
     })
-    stay.begin()
+    membership.begin()
   }
 
   function cancel () {
@@ -84,8 +84,8 @@ export function createRoomServices ({ device, store, linkMessages }) {
 
   /** Resolves to the kind of problem that ended the attempt, or to null once inside. */
   const attempt = run => new Promise(resolve => {
-    const enterAs = createStay => start => {
-      beginStay(createStay, start)
+    const enterAs = createMembership => start => {
+      beginMembership(createMembership, start)
       resolve(null)
     }
     stopAttempt = run(enterAs, kind => {
@@ -103,25 +103,25 @@ export function createRoomServices ({ device, store, linkMessages }) {
   }))
 
   function resume ({ isHost, room, awayMs, ageMs, silentMs, hostAddress }) {
-    if (isHost) beginStay(createHost, { room: resumeRoom(room, device.clock.dateMs()), ageMs: ageMs + awayMs })
-    else beginStay(createMember, { room, hostAddress, silentMs: silentMs + awayMs })
-    station.open()
+    if (isHost) beginMembership(createHost, { room: resumeRoom(room, device.clock.dateMs()), ageMs: ageMs + awayMs })
+    else beginMembership(createMember, { room, hostAddress, silentMs: silentMs + awayMs })
+    lan.open()
   }
 
   return {
     peers: links.peers,
     room: {
-      listen: station.open,
-      setNetwork: station.setNetwork,
+      listen: lan.open,
+      setNetwork: lan.setNetwork,
       loadSeat: seats.load,
       resume,
       create,
-      createLocally: () => beginStay(createHost, { room: openLocalRoom(describePhone()) }),
+      createLocally: () => beginMembership(createHost, { room: openLocalRoom(describePhone()) }),
       join,
       cancel,
-      report: report => stay?.report(report),
-      command: command => stay?.command?.(command),
-      leave: () => stay?.leave()
+      report: report => membership?.report(report),
+      command: command => membership?.command?.(command),
+      leave: () => membership?.leave()
     }
   }
 }

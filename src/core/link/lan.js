@@ -32,14 +32,14 @@ const helloSchema = v.object({ nonce: word, tag: word, hosting: v.nullable(v.pip
 const BYSTANDER = { onMeeting: ({ channel }) => channel.close() }
 
 /** This phone's place on the local network: its one listener, its dialling, and the hello that both lead to. */
-export function createStation ({ clock, random, sockets }, getDeviceId) {
+export function createLan ({ clock, random, sockets }, getDeviceId) {
   const moved = createEmitter()
   const strangers = new Set()
   let network = { kind: 'none', address: null, mask: null, gateway: null }
   let role = BYSTANDER
   let opening = null
   let port = null
-  let callingHost = null
+  let lastHostToDial = null
 
   function greet (connection, endpoint) {
     const channel = createChannel(connection, clock)
@@ -53,7 +53,7 @@ export function createStation ({ clock, random, sockets }, getDeviceId) {
         const { success, output: hello } = v.safeParse(helloSchema, body)
         if (type !== 'hello' || !success) return channel.refuse('bad_message')
         const { hosting, hostAddress, nonce: theirNonce, tag } = hello
-        if (hosting && !endpoint) callingHost = toEndpoint(channel.remoteAddress)
+        if (hosting && !endpoint) lastHostToDial = toEndpoint(channel.remoteAddress)
         channel.handle({})
         role.onMeeting({ channel, endpoint, hosting, hostAddress, ownNonce, theirNonce, isDevice: deviceId => tag === sign(deviceId, theirNonce) })
       }
@@ -112,7 +112,7 @@ export function createStation ({ clock, random, sockets }, getDeviceId) {
     setRole (next) { role = next ?? BYSTANDER },
     port: () => port,
     /** The last host to have dialled this phone, which is all that a hotspot's owner may know of one. */
-    callingHost: () => callingHost,
+    lastHostToDial: () => lastHostToDial,
     gatewayEndpoint: () => toEndpoint(network.gateway),
     whereabouts: () => ({ lanAddress: lanAddress(), networkFingerprint: fingerprintOf(network) })
   }

@@ -7,7 +7,7 @@ import { join, obey, reseat, seatOf, snapshotOf, tokenOf } from './rules.js'
 const WRONG_CODES = { count: 20, periodMs: 2 * 60 * 1000 }
 
 /** The host's side of the handshake. Returns the function that receives a meeting. */
-export function createDoor ({ device, links }, { getRoom, setRoom }) {
+export function createAdmission ({ device, links }, { getRoom, setRoom }) {
   const wrongCodes = createRateLimit(WRONG_CODES, device.clock)
 
   function letIn (meeting, deviceId, room) {
