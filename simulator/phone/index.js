@@ -114,6 +114,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     lock: screen.lock,
     unlock: screen.unlock,
     isLocked: screen.isLocked,
+    onLockChange: screen.onChange,
     stall: ms => process.stall(ms),
     slow (ms) { slowMs = ms },
     setDate: systemClock.shiftDate,

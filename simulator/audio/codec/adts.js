@@ -1,4 +1,4 @@
-const HEADER_BYTES = 7
+export const HEADER_BYTES = 7
 
 const AAC_LC = 1
 const RATE_INDEX_48_KHZ = 3
