@@ -35,6 +35,11 @@ describe('the release bundles', () => {
       assert.ok(readFileSync(join(folder, `${platform}.jsbundle`), 'utf8').includes('.__workletHash ='))
     })
 
+    test(`${platform} gives no audio context a Hermes runtime of its own`, () => {
+      const bundle = readFileSync(join(folder, `${platform}.jsbundle`), 'utf8')
+      assert.ok(bundle.includes('createAudioRuntime') && !bundle.includes('AudioWorkletRuntime'))
+    })
+
     test(`${platform} holds the app, and no simulator, relay or test code`, () => {
       const paths = pathsOf(platform)
       for (const path of ['src/core/app.js', 'src/device/native.js', 'src/views/app/index.js']) assert.ok(paths.includes(path), path)

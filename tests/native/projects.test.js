@@ -93,7 +93,7 @@ test('each patch is for the installed version, is applied, and touches only sour
     assert.equal(readJson('package.json').devDependencies[name], patched)
     run('git', ['apply', '--reverse', '--check', `patches/${patch}`])
     for (const [, path] of readText(`patches/${patch}`).matchAll(/^diff --git a\/(\S+)/gm)) {
-      assert.match(path, /\.(cpp|h|m|java|js|gradle)$/)
+      assert.match(path, /\.(cpp|h|mm?|java|kt|js|ts|gradle)$/)
       assert.doesNotMatch(path, /\/(build|\.cxx|\.gradle|external|jniLibs)\//)
     }
   }

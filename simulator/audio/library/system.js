@@ -83,8 +83,9 @@ export function createSystem ({ hardware, process }) {
       return process.answer()
     },
     observeAudioInterruptions (wanted) {
-      isObserving = Boolean(wanted)
       // On Android this asks for the audio focus, which a call keeps until it ends.
+      if (wanted && isCutOff()) return
+      isObserving = Boolean(wanted)
       if (!isIos && hardware.isInCall()) reportInterruption('began')
     },
     getDevicesInfo () {

@@ -8,7 +8,7 @@ const NOTIFICATION = {
  * Android's foreground service, without which a locked phone records digital silence. Only an app on screen may start
  * it, and a refusal is not reported, so it is asked for again at each return to the screen.
  */
-export function createForegroundService ({ AudioManager, RecordingNotificationManager }, { app, crashReports }) {
+export function createForegroundService ({ AudioManager, RecordingNotificationManager }, { app, crashReports, session }) {
   let isWanted = false
   let isConfirmed = false
   let hasAskedToNotify = false
@@ -21,7 +21,12 @@ export function createForegroundService ({ AudioManager, RecordingNotificationMa
     AudioManager.requestNotificationPermissions().catch(crashReports.report)
   }
 
-  app.onForeground(() => { if (isWanted) show().catch(crashReports.report) })
+  app.onForeground(() => {
+    if (!isWanted) return
+    show().catch(crashReports.report)
+    // An app with no screen and no service is refused the audio focus too, and without that it is told of no call.
+    if (!isConfirmed) session.claim('microphone').catch(crashReports.report)
+  })
 
   return {
     start () {

@@ -22,11 +22,12 @@ export function createAudioDevice (libraries, { app, clock, crashReports, files,
 
   const session = createSession(audioApi, { asHandler })
   const audio = createAudio(libraries, { app, session })
-  const service = os === 'android' ? createForegroundService(audioApi, { app, crashReports }) : null
+  const service = os === 'android' ? createForegroundService(audioApi, { app, crashReports, session }) : null
   const { play, keepRunning } = createSpeaker({ audio, clock })
+  const parts = { session, service, keepSpeakerRunning: keepRunning, asHandler, crashReports, os }
 
   return {
-    microphone: createMicrophone(audioApi, { session, service, keepSpeakerRunning: keepRunning, asHandler, crashReports, os }),
+    microphone: createMicrophone(audioApi, parts),
     speaker: { play, ...createVolume(libraries, { app, crashReports, session, os }) },
     audio,
     encoder: createEncoder(createAudioFileUtils, { files })

@@ -235,6 +235,9 @@ for (const when of ['before it opens', 'as it opens']) {
     phone.setLocked(true)
     await rig.run(2000)
     assert.ok(heard.buffers.length > 50 && !heard.buffers.slice(5).some(isSilent))
+    phone.call(500)
+    await rig.run(1000)
+    assert.deepEqual(heard.events, ['began', 'ended'])
 
     await rig.finish(phone.microphone.close())
     phone.setLocked(false)
