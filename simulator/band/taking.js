@@ -23,8 +23,12 @@ export async function startTake (world, host = world.phones[0]) {
   const button = () => getRecordButton(host.state())
   await attend(world, { isDone: () => button().enabled, whyNot: () => `Record stays disabled: ${button().hint}` })
   const lastTakeId = roomOf(host).take?.id
-  host.dispatch(recordingActions.recordTapped())
-  await attend(world, { isDone: () => roomOf(host).take?.id !== lastTakeId, glance: () => goOn(host), whyNot: () => 'The take did not start' })
+  await attend(world, {
+    isDone: () => roomOf(host).take?.id !== lastTakeId,
+    // A question is withdrawn when the phone that it names gets ready, and then Record needs another tap.
+    glance: () => getDialog(host.state()) ? goOn(host) : host.dispatch(recordingActions.recordTapped()),
+    whyNot: () => 'The take did not start'
+  })
   const { id, startAtHostMs } = roomOf(host).take
   return { takeId: id, startMs: host.truth.roomMsAtUptime(startAtHostMs) }
 }
@@ -51,7 +55,7 @@ export async function recordTake (world, seconds, host = world.phones[0]) {
 /** The host waits for every track, tapping Retry on any that fails, then names the take. Resolves to its id. */
 export async function gatherTake (world, { host = world.phones[0], name, withinMs } = {}) {
   const gathering = () => getGathering(host.state())
-  const missing = () => gathering()?.rows.filter(row => row.status !== 'done')
+  const missing = () => gathering()?.rows.filter(row => !['done', 'empty'].includes(row.status))
   await attend(world, {
     withinMs,
     isDone: () => canBeTapped(host) && gathering()?.complete && missing().length === 0,
@@ -65,7 +69,7 @@ export async function gatherTake (world, { host = world.phones[0], name, withinM
   // A check that the lobby was too short for runs now, in the seconds that a person takes to type a name.
   await world.scheduler.runTo(world.scheduler.nowMs() + NAMING_MS, () => !getIsSoundChecking(host.state()))
   await pickUp(world, host)
-  await attend(world, { isDone: gathering, whyNot: () => 'The host is no longer gathering' })
+  await attend(world, { isDone: () => gathering()?.complete, whyNot: () => 'The host is no longer gathering' })
   host.dispatch(transferActions.takeNamed({ takeId, name: name ?? getTake(host.state(), takeId).name }))
   await attend(world, { isDone: () => !gathering(), whyNot: () => 'Gathering did not end' })
   return takeId

@@ -1,3 +1,4 @@
+import { partsOf } from '#core/takes'
 import { builtInScenario } from '../scenario/built-in.js'
 import { loadScenario } from '../scenario/load.js'
 import { RehearsalError } from '../scenario/parse.js'
@@ -10,15 +11,18 @@ export { RehearsalError }
 
 const [FEWEST_PHONES, MOST_PHONES] = [2, 8]
 
-function describeTrack ({ memberName, soundChecked, interrupted, latencyMs }, index) {
-  const notes = [soundChecked ? `sound-checked, input latency ${latencyMs.toFixed(1)} ms` : 'clock only', interrupted && 'interrupted']
-  return `  ${index}  ${memberName}: ${notes.filter(Boolean).join(', ')}`
+function describePart ({ displayName, tracks, notes }, index) {
+  const latencies = tracks.map(track => track.latencyMs.toFixed(1)).join(' then ')
+  const sync = tracks.every(track => track.soundChecked) ? `in sync, input latency ${latencies} ms` : 'roughly in sync'
+  const count = tracks.length > 1 ? [`${tracks.length} tracks`] : []
+  return `  ${index}  ${displayName}: ${[sync, ...count, ...notes.map(note => note.toLowerCase())].join(', ')}`
 }
 
 function summarise ({ take }, { folder, m4a }) {
+  const parts = [...new Set(take.tracks.map(track => track.deviceId))].map(id => partsOf(take).find(part => part.deviceId === id))
   return [
-    `Recorded ${(take.durationMs / 1000).toFixed(1)} s on ${take.tracks.length} phones:`,
-    ...take.tracks.map(describeTrack),
+    `Recorded ${(take.durationMs / 1000).toFixed(1)} s on ${parts.length} phones:`,
+    ...parts.map(describePart),
     `The files are in ${folder}: mix.wav, ${m4a ? 'mix.m4a, ' : ''}solo/, raw/ and report.json`
   ].join('\n')
 }

@@ -3,6 +3,7 @@ import createSagaMiddleware from 'redux-saga'
 import { createClockServices } from '#core/clock'
 import { createInputServices } from '#core/input'
 import { createMixerServices } from '#core/mixer'
+import { createRecordingServices } from '#core/recording'
 import { createRoomServices } from '#core/room'
 import { createSoundCheckServices } from '#core/sound-check'
 import { createTakesServices } from '#core/takes'
@@ -14,7 +15,7 @@ import { rootSaga } from './sagas.js'
 // Services hold what is too fast or too large for Redux: sockets, audio, pings and meters. Each may use those before it.
 const serviceMakers = [
   createRoomServices, createInputServices, createClockServices, createSoundCheckServices,
-  createTakesServices, createTransferServices, createMixerServices
+  createTakesServices, createRecordingServices, createTransferServices, createMixerServices
 ]
 
 /** One phone's whole app, less its screens. `device` is described in docs/architecture.md. */

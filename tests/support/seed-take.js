@@ -23,8 +23,9 @@ async function writeTrack (device, id, { samples, adts }) {
 export async function seedTake (device, { name, durationMs, createdAt = new Date(device.clock.dateMs()).toISOString(), tracks }) {
   const { uuid } = device.random
   const band = tracks.map(({ memberName }) => ({ deviceId: uuid(), displayName: memberName }))
-  const take = newTake({ id: uuid(), name, createdAt, sessionId: uuid(), hostDeviceId: band[0].deviceId, startAtHostMs: 0, startedAtLocalMs: 0, band })
-  Object.assign(take, { durationMs, isStopped: true })
+  const take = newTake({ id: uuid(), name, createdAt, sessionId: uuid(), hostDeviceId: band[0].deviceId, startAtHostMs: 0, band })
+  Object.assign(take, { durationMs, isStopped: true, stop: { clockId: take.clockId, atHostMs: durationMs } })
+  for (const member of take.band) member.state = 'complete'
   for (const [seat, wanted] of tracks.entries()) {
     const id = uuid()
     const { byteLength, frameCount } = await writeTrack(device, id, wanted)

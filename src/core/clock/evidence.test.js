@@ -17,8 +17,9 @@ const hostMsAt = localMs => 7e8 + (localMs - START_MS) * (1 + 45e-6)
 function record ({ lobbySeconds = 20, takeSeconds, pinged = [[0, lobbySeconds + takeSeconds, 0]], gaps, markAtSeconds = 3 }) {
   const random = createRandom(5)
   const microphone = makeArrivals(random, { seconds: lobbySeconds + takeSeconds, ppm: 90, startMs: START_MS, gaps })
-  const evidence = createEvidence({ isHost: () => false })
-  const rounds = createRounds({ onRound: evidence.addRound, onJump: evidence.addJump })
+  const evidence = createEvidence({ isHost: () => false, ownClockId: () => 'own' })
+  const roundsTo = hostId => createRounds({ onRound: round => evidence.addRound(round, { ownId: 'own', hostId }), onJump: assert.fail })
+  const rounds = new Map(pinged.map(([, , jumpMs]) => [jumpMs, roundsTo(`host${jumpMs}`)]))
   const firstFrame = msToFrames(lobbySeconds * 1000)
   const trueMsAt = frame => hostMsAt(microphone.localMsAt(frame))
   const markFrame = msToFrames(markAtSeconds * 1000)
@@ -26,8 +27,8 @@ function record ({ lobbySeconds = 20, takeSeconds, pinged = [[0, lobbySeconds + 
 
   const events = [
     ...microphone.buffers.map(([endFrame, atMs]) => [atMs, () => evidence.addBuffer(endFrame - 1920, endFrame, atMs)]),
-    ...pinged.flatMap(([from, to, jumpMs]) => makePings(random, { fromMs: START_MS + from * 1000, toMs: START_MS + to * 1000, hostMsAt: ms => hostMsAt(ms) + jumpMs }))
-      .map(ping => [ping.t3, () => rounds.add(ping)]),
+    ...pinged.flatMap(([from, to, jumpMs]) => makePings(random, { fromMs: START_MS + from * 1000, toMs: START_MS + to * 1000, hostMsAt: ms => hostMsAt(ms) + jumpMs })
+      .map(ping => [ping.t3, () => rounds.get(jumpMs).add(ping)])),
     [START_MS + markAtSeconds * 1000 + 500, () => evidence.addMark({ name: 'call' }, markFrame)],
     [START_MS + lobbySeconds * 1000, () => { follower = evidence.follow({ startAtHostMs: trueMsAt(firstFrame), firstFrame }) }]
   ]
@@ -35,9 +36,10 @@ function record ({ lobbySeconds = 20, takeSeconds, pinged = [[0, lobbySeconds + 
 
   const file = follower.drain()
   const frameCount = msToFrames(takeSeconds * 1000)
-  const { timeMap, marks } = fitTrackTiming(file, frameCount)
-  const worstMs = Math.max(...timeMap.map(([frame, ms]) => Math.abs(ms - trueMsAt(firstFrame + frame) + trueMsAt(firstFrame))))
-  return { file, frameCount, timeMap, worstMs, markErrorMs: Math.abs(marks[0].atHostMs - trueMsAt(markFrame)) }
+  const { timeMap, marks, clockId, ties, isRough } = fitTrackTiming(file, frameCount)
+  const tiedMs = ties.find(tie => tie.to === clockId)?.offsetMs ?? 0
+  const worstMs = Math.max(...timeMap.map(([frame, ms]) => Math.abs(ms - tiedMs - trueMsAt(firstFrame + frame) + trueMsAt(firstFrame))))
+  return { ties, isRough, file, frameCount, timeMap, worstMs, markErrorMs: Math.abs(marks[0].atHostMs - trueMsAt(markFrame)) }
 }
 
 test('a time map and a mark follow both clocks', () => {
@@ -58,9 +60,14 @@ test('ten minutes without pings are bridged by a few at the end', () => {
   assert.ok(worstMs < 0.5, `${worstMs} ms`)
 })
 
-test('a host whose clock starts anew mid-take still gives the rate', () => {
-  const { worstMs } = record({ takeSeconds: 600, pinged: [[0, 25, 0], [30, 620, -6e8]] })
+test('a host whose clock starts anew mid-take still gives the rate, and its two clocks are tied', () => {
+  const { worstMs, ties } = record({ takeSeconds: 600, pinged: [[0, 25, 0], [30, 620, -6e8]] })
   assert.ok(worstMs < 0.5, `${worstMs} ms`)
+  assert.ok(Math.abs(ties[0].offsetMs + 6e8) < ties[0].errorMs && ties[0].errorMs < 0.5, JSON.stringify(ties))
+})
+
+test('a track is rough when its pings ended long before it did', () => {
+  assert.deepEqual([5, 300].map(takeSeconds => record({ takeSeconds, pinged: [[0, 20, 0]] }).isRough), [false, true])
 })
 
 test('a long lobby leaves a file no longer than a short one does, and its early marks keep their time', () => {
@@ -77,9 +84,9 @@ test('a file cut anywhere gives a valid time map or nothing', () => {
   }), { seed: 1, numRuns: 200 })
 })
 
-test('a file of another version is not read', () => {
+test('a file of a later version is not read', () => {
   const { file, frameCount } = record({ takeSeconds: 1 })
-  assert.equal(fitTrackTiming(file.replace('"version":1', '"version":2'), frameCount), null)
+  assert.equal(fitTrackTiming(file.replace('"version":2', '"version":3'), frameCount), null)
 })
 
 test('a peer\'s time map must start at frame 0 and run forward', () => {

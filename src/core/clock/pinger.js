@@ -14,7 +14,7 @@ const LONG_SILENCE_MS = 5000
 const CATCH_UP_PINGS = 100
 const CATCH_UP_MS = 3000
 
-/** A member's pings, from now until `stop()`. `onPing` gets the four timestamps of each. */
+/** A member's pings, from now until `stop()`. `onPing` gets the four timestamps of each, and the id of the host's clock. */
 export function startPinging ({ clock, peers, levels, hostId, onPing }) {
   const caughtUp = createEmitter()
   let owedPings = PINGS_PER_ROUND // sent back to back
@@ -47,7 +47,7 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
     unanswered = t0 === sentAtMs ? 0 : Math.max(0, unanswered - 1)
     levels.heardHost(body[3], t3)
     if (isBehindChunks(t0)) return
-    onPing({ t0, t1: body[1], t2: body[2], t3 })
+    onPing({ t0, t1: body[1], t2: body[2], t3, clockId: body[4] })
     if (owedPings === 0) return
     if (--owedPings === 0) caughtUp.emit()
     else if (unanswered === 0) ping()
@@ -86,10 +86,11 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
 }
 
 /** The host's side. Returns the function that stops it. */
-export function answerPings ({ clock, peers, levels }) {
+export function answerPings ({ clock, peers, levels, ownClock }) {
   return peers.on('ping', ({ from, body, receivedAtMs }) => {
     levels.heardMember(from, body[1], receivedAtMs)
     const codes = levels.encodeAll(receivedAtMs)
-    peers.send(from, 'pong', [body[0], receivedAtMs, clock.nowMs(), codes])
+    const clockId = ownClock.idSince(receivedAtMs)
+    if (clockId) peers.send(from, 'pong', [body[0], receivedAtMs, clock.nowMs(), codes, clockId])
   })
 }

@@ -1,69 +1,71 @@
-import { SAME_CLOCK, fitClock } from './clock-fit.js'
-import { fitMicrophone } from './microphone-fit.js'
 import { drawTimeMap, toMicroseconds } from '#core/time-map'
+import { parseJsonLines, toJsonLine } from '#core/utils'
+import { clockDuring, fitEpochs, mergeEpochs, sameClock } from './epochs.js'
+import { fitMicrophone } from './microphone-fit.js'
 
-// A track's timing file holds the evidence for its time map, one JSON array a line, so that it can be cut anywhere.
-// docs/sync.md describes each kind of line.
+// A track's timing file holds the evidence for its time map. docs/formats.md describes each kind of line.
 
-const VERSION = 1
+const VERSION = 2
+/** Version 1 named no clocks. This stands for the one that its take started on. */
+export const UNNAMED_CLOCK = 'start'
 
-const lineOf = record => `${JSON.stringify(record)}\n`
+// Rounds and arrivals are nearly all of the file, and hold only numbers.
+const numbersLine = (kind, numbers) => `\n["${kind}",[${numbers.map(toMicroseconds)}]]`
 
 export const timingLines = {
-  head: ({ startAtHostMs, firstFrame, isHost }) => lineOf(['timing', { version: VERSION, startAtHostMs, firstFrame, isHost }]),
-  arrivals: batch => lineOf(['arrivals', batch.map(toMicroseconds)]),
-  round: round => lineOf(['round', round.map(toMicroseconds)]),
-  jump: () => lineOf(['jump']),
-  mark: mark => lineOf(['mark', mark])
+  head: head => toJsonLine('timing', { version: VERSION, ...head }),
+  arrivals: batch => numbersLine('arrivals', batch),
+  /** The rounds go on a line of their own each, after the host's clock that they belong to. */
+  epoch: ({ clockId, rounds }) => toJsonLine('host', clockId) + rounds.map(timingLines.round).join(''),
+  round: round => numbersLine('round', round),
+  mark: mark => toJsonLine('mark', mark)
 }
 
-function parseLine (line) {
-  try {
-    const record = JSON.parse(line)
-    return Array.isArray(record) ? record : []
-  } catch {
-    return [] // cut short by a kill or a full disk
+export function readTimingFile (timingFile) {
+  const evidence = { head: null, arrivals: [], marks: [] }
+  const epochs = [{ clockId: UNNAMED_CLOCK, rounds: [] }]
+  for (const [kind, value] of parseJsonLines(timingFile)) {
+    if (kind === 'arrivals') evidence.arrivals.push(value)
+    else if (kind === 'round') epochs[epochs.length - 1].rounds.push(value)
+    else if (kind === 'host') epochs.push({ clockId: value, rounds: [] })
+    else if (kind === 'jump') epochs.push({ clockId: `${UNNAMED_CLOCK}-${epochs.length}`, rounds: [] })
+    else if (kind === 'mark') evidence.marks.push(value)
+    else if (kind === 'timing') evidence.head = value
   }
-}
-
-function readEvidence (timingFile) {
-  const evidence = { head: null, arrivals: [], epochs: [[]], marks: [] }
-  for (const line of timingFile.split('\n')) {
-    const record = parseLine(line)
-    const kind = record[0]
-    if (kind === 'arrivals') evidence.arrivals.push(record[1])
-    else if (kind === 'round') evidence.epochs[evidence.epochs.length - 1].push(record[1])
-    else if (kind === 'jump') evidence.epochs.push([])
-    else if (kind === 'mark') evidence.marks.push(record[1])
-    else if (kind === 'timing') evidence.head = record[1]
-  }
-  return evidence
+  return { ...evidence, epochs: mergeEpochs(epochs) }
 }
 
 /**
- * @typedef {{ label: object, frame: number } | { label: object, atHostMs: number }} Mark A moment in the input. It stays
- *   a frame for as long as the evidence round it is kept, so that it gains from every better fit.
+ * @typedef {{ label: object, frame: number, clockId: string } | { label: object, atHostMs: number }} Mark A moment in
+ *   the input. It stays a frame for as long as the evidence round it is kept, so that it gains from every better fit.
  */
 
-/** A mark's label with its host time. */
-export const placeMark = (mark, hostMsAt) => ({ ...mark.label, atHostMs: mark.atHostMs ?? toMicroseconds(hostMsAt(mark.frame)) })
+/** A mark's label, with its time on the clock that the host had when it was made. */
+export function placeMark ({ label, frame, clockId = UNNAMED_CLOCK, atHostMs }, hostClocks, microphone) {
+  return { ...label, atHostMs: atHostMs ?? toMicroseconds(hostClocks.on(clockId).toHostMs(microphone.localMsAt(frame))) }
+}
 
 /**
- * Fits a track's clocks over the whole take, finished or recovered.
- *
- * @returns {null | { timeMap: import('./time-map.js').TimeMap, marks: object[] }} null when the file holds too little
+ * Fits a track's clocks over the whole of it, finished or recovered. Null when the file holds too little.
+ * The time map is on the host's clock `clockId`, less the take's `startAtHostMs`. It is rough if pings were too far off.
  */
 export function fitTrackTiming (timingFile, frameCount) {
-  const { head, arrivals, epochs, marks } = readEvidence(timingFile)
-  if (head?.version !== VERSION) return null
-  const hostClock = head.isHost ? SAME_CLOCK : fitClock(epochs)
+  const { head, arrivals, epochs, marks } = readTimingFile(timingFile)
+  if (!head || head.version > VERSION) return null
+  const hostClocks = head.isHost ? sameClock(head.ownClockId ?? UNNAMED_CLOCK) : fitEpochs(epochs)
   const microphone = fitMicrophone(arrivals)
-  if (!hostClock || !microphone) return null
+  if (!hostClocks || !microphone) return null
 
-  const hostMsAt = frame => hostClock.toHostMs(microphone.localMsAt(frame))
+  const localMsAt = frame => microphone.localMsAt(head.firstFrame + frame)
+  const endsMs = [localMsAt(0), localMsAt(frameCount)]
+  const { clockId, toHostMs } = hostClocks.on(clockDuring(epochs, ...endsMs))
   const gaps = microphone.gaps.map(({ frame, ms }) => ({ frame: frame - head.firstFrame, ms }))
   return {
-    timeMap: drawTimeMap(frame => hostMsAt(head.firstFrame + frame) - head.startAtHostMs, gaps, frameCount),
-    marks: marks.map(mark => placeMark(mark, hostMsAt))
+    clockId,
+    timeMap: drawTimeMap(frame => toHostMs(localMsAt(frame)) - head.startAtHostMs, gaps, frameCount),
+    isRough: endsMs.some(hostClocks.isRoughAt),
+    ties: hostClocks.ties,
+    epochs,
+    marks: marks.map(mark => placeMark(mark, hostClocks, microphone))
   }
 }

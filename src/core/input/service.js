@@ -2,6 +2,7 @@ import { createEmitter, createQueue } from '#core/utils'
 import { createMeter, peakOf } from './meter.js'
 import { getInput } from './selectors.js'
 import { inputActions } from './slice.js'
+import { withTrueRate } from './true-rate.js'
 
 // Silence is counted in ticks and not in time: a stalled JS thread gives one late tick, then every buffer that it held.
 const TICK_MS = 250
@@ -12,8 +13,11 @@ const TICKS_TO_RESTART = 5
  * The microphone's one owner. While it is wanted, this opens it, notices when a call or a fault takes it, and opens
  * it again. Each start is an opening, with its own id, whose frames count from 0.
  */
-function createInput ({ microphone, clock, random }, store) {
+function createInput (device, store) {
+  const { clock, random } = device
+  const microphone = withTrueRate(device.microphone)
   const buffers = createEmitter()
+  const starts = createEmitter()
   const inTurn = createQueue()
   let stopWatching = null // null while the microphone is not wanted
   let opening = null
@@ -62,6 +66,7 @@ function createInput ({ microphone, clock, random }, store) {
     isStarting = true
     return inTurn(async () => {
       if (!stopWatching) return
+      starts.emit()
       try {
         await microphone.open({ onBuffer: receive, onRouteChange, onInterruption })
         opening = null
@@ -106,6 +111,10 @@ function createInput ({ microphone, clock, random }, store) {
     close,
     /** The listener gets `(samples, firstFrame, capturedAtMs)`, also during a call. */
     onBuffer: buffers.on,
+    /** Fires before each try at starting the microphone. */
+    onStart: starts.on,
+    /** `{ route, reportedLatencyMs }` for the present opening. The latency may take 2 s to come. */
+    describe: microphone.describe,
     /** The recent peak, as a share of full scale. */
     level: () => getState().isOpen ? opening.meter.level() : 0
   }

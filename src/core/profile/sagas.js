@@ -1,38 +1,31 @@
 import { call, put, select } from 'redux-saga/effects'
-import * as v from 'valibot'
 import { noticeActions } from '#core/notices'
-import { getDevice, until } from '#core/utils'
-import { displayNameSchema } from './schemas.js'
+import { explainFailure, getDevice, keepTrying, until } from '#core/utils'
 import { getProfile } from './selectors.js'
-import { FORMATS, profileActions } from './slice.js'
+import { profileActions } from './slice.js'
+import { readProfile, writeProfile } from './stored-profile.js'
 
-const KEY = 'profile'
-const VERSION = 1
-
-const storedId = v.fallback(v.nullable(v.pipe(v.string(), v.uuid())), null)
-
-// Each field falls back alone, so that one bad value does not cost the phone its identity.
-const storedSchema = v.object({
-  displayName: v.fallback(v.nullable(displayNameSchema), null),
-  deviceId: storedId,
-  deviceKey: storedId,
-  defaultFormat: v.fallback(v.picklist(FORMATS), FORMATS[0]),
-  keepTrack: v.fallback(v.boolean(), false)
-})
-
-function * load () {
-  const { storage, random } = yield getDevice()
-  const record = yield storage.get(KEY).catch(() => null)
-  const stored = v.parse(storedSchema, { ...record })
-  yield put(profileActions.profileLoaded({ ...stored, deviceId: stored.deviceId ?? random.uuid(), deviceKey: stored.deviceKey ?? random.uuid() }))
+const NOT_SAVED = {
+  storage: 'Your settings could not be saved. Free some storage, then set them again.',
+  fault: 'Your settings could not be saved. Set them again.'
 }
 
-function * save ({ loaded, ...fields }) {
-  const { storage } = yield getDevice()
+function * load () {
+  const device = yield getDevice()
+  const { profile, isWhole } = yield call(keepTrying, device, () => readProfile(device))
+  const { uuid } = device.random
+  const identified = { ...profile, deviceId: profile.deviceId ?? uuid(), deviceKey: profile.deviceKey ?? uuid() }
+  // A copy that cannot be mended now is mended at the next launch.
+  if (!isWhole && profile.displayName) yield writeProfile(device, identified).catch(error => explainFailure(device, error))
+  yield put(profileActions.profileLoaded(identified))
+}
+
+function * save ({ loaded, ...profile }) {
+  const device = yield getDevice()
   try {
-    yield storage.set(KEY, { version: VERSION, ...fields })
-  } catch {
-    yield put(noticeActions.noticeRaised({ text: 'Your settings could not be saved. Free some storage, then set them again.', tone: 'bad' }))
+    yield call(writeProfile, device, profile)
+  } catch (error) {
+    yield put(noticeActions.noticeRaised({ text: NOT_SAVED[yield call(explainFailure, device, error)], tone: 'bad' }))
   }
 }
 

@@ -1,76 +1,69 @@
-import { GUARD_MS } from './limits.js'
+import { getInput } from '#core/input'
+import { getProfile } from '#core/profile'
+import { newTrack, takesActions } from '#core/takes'
+import { straightTimeMap } from '#core/time-map'
+import { keepTrying } from '#core/utils'
+import { CHUNK_BYTES } from './limits.js'
+import { closeTrack, placementOf } from './track-fitting.js'
 import { createTrackWriter } from './track-writer.js'
 
-// Counted in ticks and not in time, so that a stalled JS thread does not look like a dead microphone.
-const TICK_MS = 500
-const TICKS_IN_A_CALL = 4
-const TICKS_WITHOUT_BUFFERS = 10
-const LAST_BUFFER_MS = 600
-
 /**
- * Writes this phone's part of a take, from just before the start until `finish()` or until something cuts it.
- * @returns {{ finish: () => void, ended: Promise<{ frameCount: number, cutBy: null | 'call' | 'storage' | 'microphone' }> }}
+ * One track of a take, from this frame of the open microphone until `end()`. It is on the take's record from its first
+ * buffer, and again whenever a chunk is full, placed as well as can be done so far.
  */
-export function startCapture (device, { input, timing }, { trackId, startAtHostMs, startAtLocalMs }) {
-  const { clock } = device
-  let track = null
+export function startCapture (app, take, { id, firstFrame, isStray, onWritten, onFailure }) {
+  const { device, services: { hostClock, input, timing }, store } = app
+  const { opening } = getInput(store.getState())
+  const evidence = timing.follow({ startAtHostMs: take.startAtHostMs, firstFrame })
+  let drawn = evidence.redraw({ clockId: null, timeMap: straightTimeMap(1), isRough: false }, 1)
+  let described = input.describe()
   let frameCount = 0
-  let soundFrames = 0
-  const isInterrupted = false
-  let ticksWithoutSound = 0
-  let ticksWithoutBuffers = 0
-  let finishAtMs = Infinity
-  let resolve
-  const ended = new Promise(_resolve => { resolve = _resolve })
+  let chunks = 0
+  let isEnding = false
 
-  function begin (firstFrame) {
-    const evidence = timing.follow({ startAtHostMs, firstFrame })
-    return { evidence, firstFrame, writer: createTrackWriter(device, trackId, evidence, () => end('storage')) }
+  const change = changes => store.dispatch(takesActions.trackChanged({ takeId: take.id, trackId: id, changes }))
+
+  function noteGrowth (written) {
+    onWritten()
+    if (isEnding) return
+    described = input.describe()
+    if (Math.floor(written.byteLength / CHUNK_BYTES) === chunks) return
+    chunks = Math.floor(written.byteLength / CHUNK_BYTES)
+    drawn = evidence.redraw(drawn, written.frameCount)
+    change({ ...written, ...described, ...placementOf(take, drawn) })
   }
 
-  function onBuffer (samples, firstFrame, arrivedAtMs, peak) {
-    ticksWithoutBuffers = 0
-    if (arrivedAtMs < startAtLocalMs - GUARD_MS) return
-    track ??= begin(firstFrame)
-    // A microphone that was opened again counts its frames anew, and its latency may differ.
-    if (firstFrame !== track.firstFrame + frameCount) return end('microphone')
-    track.writer.write(samples)
-    frameCount += samples.length
-    if (peak > 0) {
-      soundFrames = frameCount
-      ticksWithoutSound = 0
+  const writer = createTrackWriter(device, id, evidence, { onWritten: noteGrowth, onFailure })
+  const track = newTrack(take, {
+    id,
+    deviceId: getProfile(store.getState()).deviceId,
+    state: 'recording',
+    endedBy: null,
+    byteLength: 0,
+    frameCount: 0,
+    opening,
+    ...described,
+    ownClockId: evidence.ownClockId,
+    isStray,
+    ...placementOf(take, drawn)
+  })
+  store.dispatch(takesActions.trackAdded({ takeId: take.id, track }))
+
+  return {
+    opening,
+    write (samples) {
+      frameCount += samples.length
+      writer.write(samples)
+    },
+    /** Resolves when the track is whole. It never rejects: what is on disk is read until it can be. */
+    async end (endedBy) {
+      isEnding = true
+      // Catching up with the host's clock can take seconds, and the audio must not wait in memory for it.
+      await Promise.all([writer.closeAudio(), hostClock.catchUp()])
+      const unwrittenTiming = await writer.closeTiming()
+      evidence.stop()
+      change(described)
+      await keepTrying(device, () => closeTrack(app, track, { endedBy, mostFrames: frameCount, unwrittenTiming }))
     }
-    if (arrivedAtMs >= finishAtMs) end(null)
   }
-
-  /** A ring or another app's sound is an interruption too. Only one that silences the input is a call. */
-  function onTick () {
-    if (clock.nowMs() < startAtLocalMs) return
-    if (++ticksWithoutSound >= TICKS_IN_A_CALL && isInterrupted) end('call')
-    else if (++ticksWithoutBuffers >= TICKS_WITHOUT_BUFFERS) end('microphone')
-  }
-
-  const stops = [
-    input.onBuffer(onBuffer),
-    clock.every(TICK_MS, onTick)
-  ]
-
-  async function end (cutBy) {
-    if (stops.length === 0) return
-    for (const stop of stops.splice(0)) stop()
-    // Catching up with the host's clock can take seconds, and the audio must not wait in memory for it.
-    track?.writer.flush()
-    await track?.evidence.catchUp()
-    await track?.writer.close()
-    track?.evidence.stop()
-    resolve({ frameCount: cutBy === 'call' ? soundFrames : frameCount, cutBy })
-  }
-
-  function finish () {
-    if (stops.length === 0 || finishAtMs < Infinity) return
-    finishAtMs = clock.nowMs() + GUARD_MS
-    stops.push(clock.after(LAST_BUFFER_MS, () => end(isInterrupted && ticksWithoutSound > 0 ? 'call' : null)))
-  }
-
-  return { ended, finish }
 }

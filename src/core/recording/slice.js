@@ -1,29 +1,38 @@
 import { createSlice } from '@reduxjs/toolkit'
 
+/**
+ * Where this phone is in a take. The lifecycles in src/core/session move it on:
+ *
+ *     host    idle → recording → finishing → gathering → naming → idle
+ *     member  idle → recording → finishing → sending → sent → idle
+ *
+ * It is `starting` until what is stored has been read.
+ */
+const IDLE = { stage: 'idle', takeId: null, startAtLocalMs: null, writeProblem: null }
+
 export const { actions: recordingActions, reducer: recordingReducer } = createSlice({
   name: 'recording',
-  initialState: { hasRecovered: false, current: null, freeBytes: null },
+  initialState: { lifecycle: { ...IDLE, stage: 'starting' }, freeBytes: null },
   reducers: {
     recordTapped () {},
     recordConfirmed () {},
     stopTapped () {},
-    recovered (state) {
-      state.hasRecovered = true
-    },
     storageMeasured (state, { payload: freeBytes }) {
       state.freeBytes = freeBytes
     },
-    began (state, { payload: { takeId, startAtLocalMs, cutBy } }) {
-      state.current = { takeId, startAtLocalMs, cutBy, isFinishing: false }
+    stageEntered ({ lifecycle }, { payload: { stage, takeId } }) {
+      Object.assign(lifecycle, { stage, takeId })
     },
-    trackWasCut (state, { payload: cutBy }) {
-      state.current.cutBy = cutBy
+    becameIdle (state) {
+      state.lifecycle = IDLE
     },
-    finishingBegan (state) {
-      state.current.isFinishing = true
+    /** The take's start on this phone's clock, or null while that clock is not tied to it. */
+    startMoved ({ lifecycle }, { payload: startAtLocalMs }) {
+      lifecycle.startAtLocalMs = startAtLocalMs
     },
-    ended (state) {
-      state.current = null
+    /** @param {{ payload: null | 'storage' | 'fault' | 'too_many_tracks' }} action */
+    writeProblemChanged ({ lifecycle }, { payload: writeProblem }) {
+      lifecycle.writeProblem = writeProblem
     }
   }
 })

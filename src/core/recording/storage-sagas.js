@@ -9,12 +9,13 @@ import { recordingActions } from './slice.js'
 const MEASURE_EVERY_MS = 5000
 
 export function * measureStorage () {
-  const { files } = yield getDevice()
-  yield put(recordingActions.storageMeasured(yield call(files.freeBytes)))
+  const { crashReports, files } = yield getDevice()
+  // A figure that cannot be had must not keep the band from recording.
+  yield put(recordingActions.storageMeasured((yield files.freeBytes().catch(crashReports.report)) ?? null))
 }
 
-export function * describeStorage (trackCount) {
-  const minutes = Math.floor((yield select(getFreeBytes)) / TRACK_BYTES_PER_MINUTE / trackCount)
+export function describeStorage (state, trackCount) {
+  const minutes = Math.floor(getFreeBytes(state) / TRACK_BYTES_PER_MINUTE / trackCount)
   return {
     title: 'Storage is low',
     detail: `This phone has under 200 MB free, enough for about ${minutes} min of recording. Delete old takes or other files to make room.`
@@ -36,7 +37,8 @@ export function * watchStorage () {
       const { isHost, sessionId } = yield select(getRoom)
       if (!isHost && warnedIn !== sessionId && (yield select(getIsStorageLow))) {
         warnedIn = sessionId
-        yield put(noticeActions.dialogRaised({ ...(yield call(describeStorage, 1)), choices: [{ label: 'OK' }] }))
+        const dialog = { ...(yield select(describeStorage, 1)), choices: [{ label: 'OK' }] }
+        yield put(noticeActions.dialogRaised(dialog, { showWhile: state => getIsInLobby(state) && getIsStorageLow(state) }))
       }
       yield sleep(MEASURE_EVERY_MS)
     }

@@ -1,5 +1,5 @@
 import { createTrackAppender, trackPaths } from '#core/takes'
-import { SAMPLE_RATE, createQueue } from '#core/utils'
+import { SAMPLE_RATE, createQueue, explainFailure } from '#core/utils'
 
 /** What a kill can lose, beyond the two packets inside the encoder. */
 const FLUSH_FRAMES = 0.6 * SAMPLE_RATE
@@ -15,26 +15,44 @@ function join (buffers, frames) {
 
 /**
  * Encodes microphone buffers and appends them to a track's files, with their timing.
- * After a failed write nothing more is appended, since it would follow a torn packet.
+ * After the audio has failed once nothing more is appended to it, since that would follow a torn packet.
+ *
  * @param {{ drain: () => string }} timing
+ * @param {{ onWritten: (written: object) => void, onFailure: (cause: 'storage' | 'fault') => void }} listeners
  */
-export function createTrackWriter ({ files, encoder }, trackId, timing, onFailure) {
+export function createTrackWriter (device, trackId, timing, { onWritten, onFailure }) {
+  const { files, encoder } = device
   const paths = trackPaths(trackId)
-  const appender = createTrackAppender(files, trackId)
+  const appender = createTrackAppender(files, trackId, error => explainFailure(device, error))
   const enqueue = createQueue()
   let aac = null
   let buffers = []
   let frames = 0
+  let unwrittenTiming = ''
+  let isTimingFailing = false
   let hasFailed = false
 
   const attempt = job => enqueue(async () => {
     try {
       if (!hasFailed) await job()
-    } catch {
+    } catch (error) {
       hasFailed = true
-      onFailure()
+      onFailure(await explainFailure(device, error))
     }
   })
+
+  /** Timing that could not be written waits for the next try. Its lines may repeat or be torn without harm. */
+  async function writeTiming () {
+    const text = unwrittenTiming
+    try {
+      if (text) await files.append(paths.timing, text)
+      unwrittenTiming = unwrittenTiming.slice(text.length)
+      isTimingFailing = false
+    } catch (error) {
+      if (!isTimingFailing) await explainFailure(device, error)
+      isTimingFailing = true
+    }
+  }
 
   attempt(async () => {
     await files.makeFolder(paths.folder)
@@ -43,31 +61,40 @@ export function createTrackWriter ({ files, encoder }, trackId, timing, onFailur
 
   function flush () {
     const samples = join(buffers, frames)
-    const evidence = timing.drain()
     buffers = []
     frames = 0
+    unwrittenTiming += timing.drain()
+    // Timing goes first, so that audio on disk can always be placed.
+    enqueue(writeTiming)
     attempt(async () => {
-      // Timing goes first, so that audio on disk can always be placed.
-      if (evidence) await files.append(paths.timing, evidence)
-      if (samples.length > 0) await appender.addPackets(await aac.encode(samples))
+      if (samples.length === 0) return
+      await appender.addPackets(await aac.encode(samples))
       await appender.addLevels(samples)
+      onWritten(appender.written())
     })
   }
 
   return {
-    flush,
     write (samples) {
       buffers.push(samples)
       frames += samples.length
       if (frames >= FLUSH_FRAMES) flush()
     },
-    async close () {
+    /** Puts the last of the audio on disk. */
+    async closeAudio () {
       flush()
-      const lastPackets = await enqueue(() => aac?.close()).catch(() => null)
       await attempt(async () => {
-        if (lastPackets) await appender.addPackets(lastPackets)
+        await appender.addPackets(await aac.close())
         await appender.endLevels()
       })
+      // An encoder that was cut off still holds native memory.
+      if (hasFailed) await aac?.close().catch(device.crashReports.report)
+    },
+    /** Resolves to whatever of the timing the disk would not take. */
+    async closeTiming () {
+      unwrittenTiming += timing.drain()
+      await enqueue(writeTiming)
+      return unwrittenTiming
     }
   }
 }

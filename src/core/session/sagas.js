@@ -5,6 +5,7 @@ import { getTake, takesActions } from '#core/takes'
 import { transferActions } from '#core/transfer'
 import { getDevice, getServices, watch } from '#core/utils'
 import { followLeaveButton } from './leave-sagas.js'
+import { followTakes } from './lifecycle.js'
 import { getIsBusy, getOwnStatus, getWaitingFor, getWantsMicrophone } from './selectors.js'
 
 function * driveMicrophone () {
@@ -36,8 +37,8 @@ function * followChoices () {
 /** Only the event's name goes into a crash report, never what it carried. */
 function * leaveBreadcrumbs () {
   const { crashReports } = yield getDevice()
-  const isCrumb = ({ type }) => /^(room|transfer)\//.test(type) && type !== transferActions.progressed.type
+  const isCrumb = ({ type }) => /^(room|transfer)\//.test(type) && ![transferActions.progressed.type, transferActions.nameTyped.type].includes(type)
   yield takeEvery(isCrumb, ({ type }) => crashReports.breadcrumb(type.split('/')[0], type))
 }
 
-export const sessionSagas = [driveMicrophone, reportStatus, keepScreenAwake, followLeaveButton, followChoices, leaveBreadcrumbs]
+export const sessionSagas = [followTakes, driveMicrophone, reportStatus, keepScreenAwake, followLeaveButton, followChoices, leaveBreadcrumbs]

@@ -1,62 +1,76 @@
+import { UNNAMED_CLOCK } from '#core/clock'
+import { timeMapEndMs } from '#core/time-map'
 import { SAMPLE_RATE } from '#core/utils'
-import { trackPaths } from './track-files.js'
+import { trackPaths } from './track-paths.js'
 
-export const TAKE_VERSION = 1
+// docs/formats.md lists the fields of both records.
+
+export const TAKE_VERSION = 2
 export const TAKE_LIMIT_MS = 60 * 60 * 1000
+/** For one member in one take. */
+export const MAX_TRACKS = 64
 
-/** A take as it stands at the tap on Record. Its fields are listed in docs/formats.md. */
-export const newTake = ({ id, name, createdAt, sessionId, hostDeviceId, startAtHostMs, startedAtLocalMs, band, capture = null, unsent = false }) => ({
+/** A take as it stands at the tap on Record. */
+export const newTake = ({ id, name, createdAt, sessionId, hostDeviceId, clockId, startAtHostMs, band, unsent = false }) => ({
   version: TAKE_VERSION,
   id,
   name,
+  isNamed: false,
   createdAt,
-  durationMs: 0,
-  isStopped: false,
   sampleRate: SAMPLE_RATE,
   sessionId,
   hostDeviceId,
+  clockId: clockId ?? UNNAMED_CLOCK,
   startAtHostMs,
-  startedAtLocalMs,
-  band: band.map(({ deviceId, displayName }) => ({ deviceId, displayName, skipped: false, incoming: null })),
-  capture,
+  stop: null,
+  ties: [],
+  durationMs: 0,
+  isStopped: false,
+  band: band.map(({ deviceId, displayName }) => ({ deviceId, displayName, state: 'awaited' })),
   tracks: [],
   hearings: {},
+  music: null,
   unsent,
   kept: false
 })
 
-/** Where a track's audio ends, in ms from the take's start. */
-export const trackEndMs = ({ timeMap }) => timeMap.at(-1)[1]
+/** Where a track's audio starts and ends, in ms from the take's start. */
+export const trackStartMs = ({ timeMap }) => timeMap[0][1]
+export const trackEndMs = ({ timeMap }) => timeMapEndMs(timeMap)
 
-export function newTrack (take, { id, deviceId, filePath = trackPaths(id).audio, byteLength, frameCount, timeMap, interrupted, hash = null }) {
-  const trimOffsetMs = timeMap[0][1]
-  return {
-    id,
-    takeId: take.id,
-    deviceId,
-    memberName: take.band.find(member => member.deviceId === deviceId).displayName,
-    filePath,
-    byteLength,
-    frameCount,
-    hash,
-    timeMap,
-    recordedStartHostMs: take.startAtHostMs + trimOffsetMs,
-    trimOffsetMs,
-    durationMs: trackEndMs({ timeMap }) - trimOffsetMs,
-    latencyMs: 0,
-    soundChecked: false,
-    interrupted
-  }
-}
+/** Unless `fields` say otherwise, the track is whole and its time map counts from the take's start. */
+export const newTrack = (take, fields) => ({
+  takeId: take.id,
+  memberName: memberOf(take, fields.deviceId).displayName,
+  sourceId: null,
+  state: 'whole',
+  filePath: trackPaths(fields.id).audio,
+  hash: null,
+  opening: null,
+  route: null,
+  reportedLatencyMs: null,
+  ownClockId: null,
+  clockId: take.clockId,
+  recordedStartHostMs: take.startAtHostMs + trackStartMs(fields),
+  isRough: false,
+  isStray: false,
+  endedBy: fields.interrupted ? 'closed' : 'stop',
+  timing: 'fitted',
+  trimOffsetMs: trackStartMs(fields),
+  durationMs: trackEndMs(fields) - trackStartMs(fields),
+  interrupted: false,
+  latencyMs: 0,
+  latencySource: null,
+  soundChecked: false,
+  ...fields
+})
 
-export const findTrack = (take, deviceId) => take.tracks.find(track => track.deviceId === deviceId)
+export const memberOf = (take, deviceId) => take.band.find(member => member.deviceId === deviceId)
+export const tracksOf = (take, deviceId) => take.tracks.filter(track => track.deviceId === deviceId)
+export const hasAudio = track => track.frameCount > 0
 
-/** Every track folder that a take owns, finished or not. */
-export const trackIdsOf = take => [
-  ...take.tracks.map(track => track.id),
-  take.capture?.trackId,
-  ...take.band.map(member => member.incoming?.trackId)
-].filter(Boolean)
+/** A member's own record of a take holds only that member. */
+export const isCopy = take => !memberOf(take, take.hostDeviceId)
 
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec']
 

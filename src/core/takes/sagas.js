@@ -1,11 +1,9 @@
-import { all, call, cancelled, put, select, takeEvery } from 'redux-saga/effects'
+import { call, fork, put, select, takeEvery } from 'redux-saga/effects'
 import { noticeActions } from '#core/notices'
-import { checkTakeName } from '#core/profile'
-import { getDevice, getServices, watch } from '#core/utils'
-import { trackIdsOf } from './records.js'
-import { getTake, getTakesById, getTakesLoaded } from './selectors.js'
+import { checkTakeName, getProfile } from '#core/profile'
+import { getDevice, getServices, retryDelayMs, sleep, until, watch } from '#core/utils'
+import { getIsAllRead, getTake, getTakesById } from './selectors.js'
 import { takesActions } from './slice.js'
-import { trackPaths } from './track-files.js'
 
 /** Returns whether every take, as it now stands, is on disk. */
 export function * saveTakes () {
@@ -13,23 +11,30 @@ export function * saveTakes () {
   return yield call(takeStore.save)
 }
 
-/** Files go first: a kill half-way leaves a take that can be deleted again, and never audio that nothing lists. */
+/** The take leaves Redux first, so that nothing goes on writing to its folders. */
 export function * deleteTake (takeId) {
-  const { files } = yield getDevice()
+  const { takeStore } = yield getServices()
   const take = yield select(getTake, takeId)
   if (!take) return
-  try {
-    yield all(trackIdsOf(take).map(trackId => call(files.remove, trackPaths(trackId).folder)))
-    yield put(takesActions.deleted(takeId))
-  } finally {
-    // The files go even if the caller is cancelled, as by the next take's start, so the record must follow.
-    if (yield cancelled()) yield put(takesActions.deleted(takeId))
+  takeStore.discard({ takeId, trackIds: take.tracks.map(track => track.id) })
+  yield put(takesActions.deleted(takeId))
+  yield call(saveTakes)
+}
+
+function * loadTakes () {
+  const { crashReports } = yield getDevice()
+  const { takeLoader } = yield getServices()
+  const profile = yield until(state => getProfile(state).loaded && getProfile(state))
+  for (let failures = 0; !(yield select(getIsAllRead)); failures++) {
+    if (failures > 0) yield sleep(retryDelayMs(failures - 1))
+    const { takes, errors } = yield call(takeLoader.scan, profile)
+    if (errors.length > 0 && failures === 0) crashReports.report(errors[0])
+    yield put(takesActions.loaded({ takes, isAllRead: errors.length === 0 }))
   }
 }
 
 function * keepStored () {
-  const { takeStore } = yield getServices()
-  if (!(yield select(getTakesLoaded))) yield put(takesActions.loaded(yield call(takeStore.load)))
+  yield fork(loadTakes)
   yield watch(getTakesById, saveTakes)
 }
 
@@ -37,7 +42,7 @@ function * confirmRename ({ payload: { name } }) {
   const { error } = checkTakeName(name)
   if (error) yield put(noticeActions.noticeRaised({ text: error, tone: 'bad' }))
   else if (!(yield call(saveTakes))) {
-    yield put(noticeActions.noticeRaised({ text: 'The name is not saved yet. Free some storage and keep the app open.', tone: 'bad' }))
+    yield put(noticeActions.noticeRaised({ text: 'The name is not saved yet. Check this phone’s storage, and keep the app open.', tone: 'bad' }))
   }
 }
 
@@ -47,17 +52,17 @@ function * askToDelete ({ payload: takeId }) {
   yield put(noticeActions.dialogRaised({
     title: `Delete “${take.name}”?`,
     detail: take.unsent
-      ? 'The host does not have this track yet, so this is the only copy.'
+      ? 'The host does not have all of this track yet, so this is the only whole copy.'
       : 'Its audio is removed from this phone. This cannot be undone.',
     choices: [{ label: 'Cancel' }, { label: 'Delete', tone: 'danger', action: takesActions.deleteConfirmed(takeId) }]
-  }))
+  }, { showWhile: state => getTake(state, takeId) }))
 }
 
 function * deleteByChoice ({ payload: takeId }) {
-  try {
-    yield call(deleteTake, takeId)
-  } catch {
-    yield put(noticeActions.noticeRaised({ text: 'The take could not be deleted. Try again.', tone: 'bad' }))
+  const { takeStore } = yield getServices()
+  yield call(deleteTake, takeId)
+  if (takeStore.isDiscarding()) {
+    yield put(noticeActions.noticeRaised({ text: 'The take’s files could not be removed yet. The app keeps trying while it is open.', tone: 'bad' }))
   }
 }
 

@@ -1,40 +1,87 @@
-import { createQueue } from '#core/utils'
-import { TAKE_VERSION } from './records.js'
+import { createQueue, explainFailure } from '#core/utils'
+import { manifestLines } from './manifest.js'
+import { trackPaths } from './track-paths.js'
 
-const PREFIX = 'take/'
-const RETRY_MS = 5000
+export const TAKE_PREFIX = 'take/'
+const RETRY_MS = 2000
 
-export const takeKey = takeId => PREFIX + takeId
+export const takeKey = takeId => TAKE_PREFIX + takeId
 
-/** Keeps storage in step with the takes in the store. What a full disk refuses stays usable, and is tried again. */
-export function createTakeStore ({ storage, clock }, readTakes) {
+/** Keeps storage and the manifests in step with the takes in Redux. What a disk refuses stays usable, and is tried again. */
+export function createTakeStore (device, readTakes) {
+  const { clock, files, storage } = device
   const enqueue = createQueue()
-  let stored = {}
+  /** Each take as its record has it, by take id, and as each manifest has it, by track id. */
+  const inRecord = new Map()
+  const inManifest = new Map()
+  const discardedTakes = new Set()
+  const discardedTracks = new Set()
   let cancelRetry = null
 
-  async function load () {
-    const records = await storage.getMany((await storage.keys()).filter(key => key.startsWith(PREFIX)))
-    // A record from a later release is left alone. Freezing here spares Immer a walk through every time map.
-    const takes = Object.values(records).filter(take => take?.version === TAKE_VERSION).map(Object.freeze)
-    stored = Object.fromEntries(takes.map(take => [take.id, take]))
-    return stored
+  async function writeManifest (take, track) {
+    if (discardedTracks.has(track.id)) return
+    const paths = trackPaths(track.id)
+    const before = inManifest.get(track.id)
+    const lines = manifestLines(take, track, before)
+    // After a failure the manifest is written afresh, in case its folder has gone.
+    inManifest.delete(track.id)
+    if (!before) await files.makeFolder(paths.folder)
+    if (lines) await files.append(paths.manifest, lines)
+    inManifest.set(track.id, take)
+  }
+
+  /** Folders go before their record, or the next launch would rebuild the take from them. */
+  async function removeDiscarded () {
+    for (const trackId of [...discardedTracks]) {
+      await files.remove(trackPaths(trackId).folder)
+      discardedTracks.delete(trackId)
+      inManifest.delete(trackId)
+    }
+    for (const takeId of [...discardedTakes]) {
+      await storage.remove([takeKey(takeId)])
+      discardedTakes.delete(takeId)
+      inRecord.delete(takeId)
+    }
+  }
+
+  async function writeRecords (takes) {
+    const changed = takes.filter(take => take !== inRecord.get(take.id))
+    if (changed.length > 0) await storage.setMany(Object.fromEntries(changed.map(take => [takeKey(take.id), take])))
+    for (const take of changed) inRecord.set(take.id, take)
   }
 
   async function writeChanges () {
-    const takes = readTakes()
-    const gone = Object.keys(stored).filter(id => !takes[id])
-    const changed = Object.values(takes).filter(take => take !== stored[take.id])
-    if (gone.length > 0) await storage.remove(gone.map(takeKey))
-    if (changed.length > 0) await storage.setMany(Object.fromEntries(changed.map(take => [takeKey(take.id), take])))
-    stored = takes
+    const errors = []
+    const attempt = job => job.catch(error => { errors.push(error) })
+    await attempt(removeDiscarded())
+    const takes = Object.values(readTakes())
+    for (const take of takes) {
+      for (const track of take.tracks) if (inManifest.get(track.id) !== take) await attempt(writeManifest(take, track))
+    }
+    await attempt(writeRecords(takes))
+
+    const wasFailing = cancelRetry !== null
+    cancelRetry?.()
+    cancelRetry = errors.length > 0 ? clock.after(RETRY_MS, save) : null
+    if (errors.length > 0 && !wasFailing) await explainFailure(device, errors[0])
+    return errors.length === 0
   }
 
   /** Resolves to whether every take, as it now stands, is on disk. */
-  const save = () => enqueue(writeChanges).then(() => true, () => {
-    cancelRetry?.()
-    cancelRetry = clock.after(RETRY_MS, save)
-    return false
-  })
+  const save = () => enqueue(writeChanges)
 
-  return { load: () => enqueue(load), save }
+  return {
+    save,
+    isDiscarding: () => discardedTakes.size > 0,
+    /** Notes a take that was read as it is, and so needs no writing. */
+    markStored (take) {
+      inRecord.set(take.id, take)
+      for (const track of take.tracks) inManifest.set(track.id, take)
+    },
+    /** The next save removes these. Nothing else in the app deletes audio. */
+    discard ({ takeId, trackIds }) {
+      if (takeId) discardedTakes.add(takeId)
+      for (const trackId of trackIds) discardedTracks.add(trackId)
+    }
+  }
 }

@@ -1,4 +1,5 @@
 export { placeStretches, stretchesWithin } from './stretches.js'
 export {
-  drawTimeMap, fitsLength, frameAtMs, shiftTimeMap, straightTimeMap, timeMapEndMs, timeMapSchema, toMicroseconds, trimTimeMap
+  drawTimeMap, fitsLength, frameAtMs, redrawTimeMap, shiftTimeMap, straightTimeMap, timeMapEndMs, timeMapSchema,
+  toMicroseconds, trimTimeMap
 } from './time-map.js'

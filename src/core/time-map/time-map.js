@@ -64,6 +64,21 @@ export function drawTimeMap (msAt, gaps, frameCount) {
   })
 }
 
+/**
+ * A growing track's map, with its last half minute or more drawn again.
+ * @param {boolean} isNewClock `msAt` is on another clock than the map, so the rest is moved to meet it
+ */
+export function redrawTimeMap (timeMap, { msAt, gaps, frameCount, isNewClock }) {
+  const canJoinAt = ([frame]) => frame % POINT_EVERY_FRAMES === 0 && frame <= frameCount - POINT_EVERY_FRAMES
+  const joint = Math.max(0, timeMap.findLastIndex(canJoinAt))
+  const [jointFrame, jointMs] = timeMap[joint]
+  const laterGaps = gaps.map(({ frame, ms }) => ({ frame: frame - jointFrame, ms }))
+  const tail = drawTimeMap(frame => msAt(jointFrame + frame), laterGaps, frameCount - jointFrame)
+  const head = shiftTimeMap(timeMap.slice(0, joint), isNewClock ? tail[0][1] - jointMs : 0)
+  const whole = [...head, ...tail.map(([frame, ms]) => [jointFrame + frame, ms])]
+  return whole.length > maxPoints(frameCount) ? trimTimeMap(whole, frameCount) : whole
+}
+
 /** The first frame at or after this time, or the map's last. */
 export function frameAtMs (timeMap, atMs) {
   const after = timeMap.findIndex(([, ms]) => ms >= atMs)

@@ -1,4 +1,6 @@
-export const CHUNK_BYTES = 256 * 1024
+import { CHUNK_BYTES } from '#core/recording'
+
+export { CHUNK_BYTES }
 
 /** @typedef {{ index: number, checksum: number, bytes: string }} Chunk `bytes` is a byte string */
 

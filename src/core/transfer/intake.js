@@ -1,94 +1,74 @@
-import { noticeActions } from '#core/notices'
 import { getProfile } from '#core/profile'
-import { getHasRecovered } from '#core/recording'
+import { getLifecycle } from '#core/recording'
 import { getRoom } from '#core/room'
-import { findTrack, getTake, measureAudio, newTrack, takesActions, trackPaths } from '#core/takes'
-import { createQueue } from '#core/utils'
-import { chunksIn } from './chunks.js'
-import { requestSchemas } from './messages.js'
-import { createFileReceiver } from './receive-file.js'
+import { getIsAllRead, getTake, memberOf, takesActions } from '#core/takes'
+import { createQueue, explainFailure } from '#core/utils'
+import { REQUEST_TYPES } from './messages.js'
+import { getProblemWith } from './selectors.js'
 import { transferActions } from './slice.js'
+import { createTrackIntake } from './track-intake.js'
+
+export const summaryOf = (take, deviceId) => ({
+  takeId: take.id, name: take.name, stop: take.stop, ties: take.ties, isAwaited: memberOf(take, deviceId).state !== 'complete'
+})
 
 /** The host's answers to members that send tracks. Chunks are too large and too many for Redux, so this is no saga. */
-export function startIntake ({ files, random }, { peers, takeStore }, { dispatch, getState }) {
-  const receiverOf = incoming => createFileReceiver(files, trackPaths(incoming.trackId).audio, incoming)
-
-  async function save () {
-    if (!await takeStore.save()) throw new Error('The take could not be stored')
-  }
-
-  /** The member deletes its copy on this, so the take's record must be on disk first. */
-  async function receipt ({ hash }) {
-    await save()
-    return { outcome: 'receipt', hash }
-  }
+export function startIntake (app) {
+  const { device, services: { peers, takeStore }, store: { dispatch, getState } } = app
 
   const answers = {
-    track_query: take => ({ outcome: 'wanted', durationMs: take.isStopped ? take.durationMs : null }),
-
-    async track_offer (take, { deviceId, incoming: earlier }, { size, hash }) {
-      const incoming = { trackId: earlier?.trackId ?? random.uuid(), size, hash }
-      const { folder } = trackPaths(incoming.trackId)
-      if (earlier && earlier.hash !== hash) await files.remove(folder)
-      dispatch(takesActions.trackOffered({ takeId: take.id, deviceId, incoming }))
-      await save()
-      await files.makeFolder(folder)
-      return { outcome: 'resume', nextChunk: await receiverOf(incoming).nextChunk() }
-    },
-
-    async track_chunk (take, { deviceId, incoming }, { index, checksum }, bytes) {
-      if (!incoming || !await receiverOf(incoming).accept({ index, checksum, bytes })) return { outcome: 'refused' }
-      dispatch(transferActions.progressed({ takeId: take.id, deviceId, progress: (index + 1) / chunksIn(incoming.size) }))
-      return { outcome: 'stored' }
-    },
-
-    async track_finish (take, { deviceId, displayName, incoming }, { frameCount, timeMap, hearings, interrupted, indexBytes }, sidecars) {
-      if (!incoming || !await receiverOf(incoming).verify()) return { outcome: 'refused' }
-      const { trackId: id, hash } = incoming
-      const paths = trackPaths(id)
-      await files.write(paths.index, sidecars.slice(0, indexBytes))
-      await files.write(paths.peaks, sidecars.slice(indexBytes))
-      const measured = await measureAudio(files, { id, filePath: paths.audio }, frameCount)
-      if (!getTake(getState(), take.id)) return { outcome: 'declined' }
-      const track = newTrack(take, { id, deviceId, ...measured, timeMap, interrupted, hash })
-      dispatch(takesActions.trackAdded({ takeId: take.id, track, hearings: { [deviceId]: hearings } }))
-      const room = getRoom(getState())
-      if (room.state !== 'gathering' || room.take.id !== take.id) {
-        dispatch(noticeActions.noticeRaised({ text: `${displayName}’s track joined “${take.name}”`, tone: 'good' }))
-      }
-      return receipt(track)
-    },
-
-    track_missing (take, { deviceId, displayName, skipped }) {
-      if (!skipped) dispatch(noticeActions.noticeRaised({ text: `${displayName}’s phone has no recording of this take`, tone: 'bad' }))
-      dispatch(takesActions.skipChanged({ takeId: take.id, deviceId, skipped: true }))
-      return { outcome: 'stored' }
+    ...createTrackIntake(app),
+    take_query ({ id: takeId }, deviceId, { ties }) {
+      dispatch(takesActions.clocksTied({ takeId, ties }))
+      return { outcome: 'wanted', summary: summaryOf(getTake(getState(), takeId), deviceId) }
     }
+  }
+
+  /** A member keeps a declined track and offers it no more, so only a take that is surely gone is declined. */
+  function answerForUnknown (takeId) {
+    const state = getState()
+    const { take: roomTake, state: roomState } = getRoom(state)
+    const mayYetOpen = getLifecycle(state).stage === 'starting' || (roomTake?.id === takeId && roomState !== 'open')
+    return { outcome: getIsAllRead(state) && !mayYetOpen ? 'declined' : 'busy' }
   }
 
   async function answer (type, { from, body, payload = '' }) {
-    const state = getState()
-    if (!getHasRecovered(state) || getRoom(state).state === 'recording') return { outcome: 'busy' }
-    const take = getTake(state, body.takeId)
-    const member = take?.hostDeviceId === getProfile(state).deviceId && take.band.find(({ deviceId }) => deviceId === from)
-    if (!member) return { outcome: 'declined' }
-    const track = findTrack(take, from)
+    const take = getTake(getState(), body.takeId)
+    if (!take) return answerForUnknown(body.takeId)
+    const { deviceId } = getProfile(getState())
+    if (take.hostDeviceId !== deviceId || from === deviceId || !memberOf(take, from)) return { outcome: 'declined' }
+    const isDeleted = () => !getTake(getState(), take.id)
+    let reply
     try {
-      return await (track ? receipt(track) : answers[type](take, member, body, payload))
-    } catch {
-      if (!getTake(getState(), take.id)) return { outcome: 'declined' }
-      dispatch(transferActions.storageRanOut({ takeId: take.id, deviceId: from }))
-      return { outcome: 'no_space' }
+      reply = await answers[type](take, from, body, payload)
+    } catch (error) {
+      if (!isDeleted()) reply = { outcome: await explainFailure(device, error) }
     }
+    if (!isDeleted()) return reply
+    // The take was deleted meanwhile, and this request may have made a folder again.
+    takeStore.discard({ trackIds: take.tracks.map(track => track.id) })
+    await takeStore.save()
+    return { outcome: 'declined' }
+  }
+
+  function noteOutcome (type, deviceId, { outcome }) {
+    const problem = ['storage', 'fault'].includes(outcome) ? outcome : null
+    // Only a write that worked shows that the trouble is over.
+    const isNews = problem || (['track_chunk', 'take_sent', 'take_verify'].includes(type) && outcome !== 'refused')
+    if (isNews && problem !== getProblemWith(getState(), deviceId)) dispatch(transferActions.intakeProblemChanged({ deviceId, problem }))
   }
 
   // One queue a member keeps its chunks in order, and lets members write side by side.
   const queues = new Map()
-  for (const type of Object.keys(requestSchemas)) {
-    peers.on(type, async message => {
+  for (const type of REQUEST_TYPES) {
+    peers.on(type, message => {
       const { from, reply } = message
       if (!queues.has(from)) queues.set(from, createQueue())
-      reply(await queues.get(from)(() => answer(type, message)))
+      queues.get(from)(async () => {
+        const answered = await answer(type, message)
+        noteOutcome(type, from, answered)
+        reply(answered)
+      }).catch(device.crashReports.report)
     })
   }
 }

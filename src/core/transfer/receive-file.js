@@ -1,7 +1,7 @@
 import { CHUNK_BYTES, checksumOf, chunksIn } from './chunks.js'
 
-/** The host's end of a transfer. The file's length is its only state, so it resumes after a relaunch. */
-export function createFileReceiver (files, path, { size, hash }) {
+/** The host's end of a transfer of `size` bytes. The file's length says where to resume, also after a relaunch. */
+export function createFileReceiver (files, path, size) {
   const held = async () => await files.size(path) ?? 0
 
   return {
@@ -10,23 +10,15 @@ export function createFileReceiver (files, path, { size, hash }) {
       return bytes >= size ? chunksIn(size) : Math.floor(bytes / CHUNK_BYTES)
     },
 
-    /** Resolves to whether the chunk is now on disk. Rejects when the disk is full. */
+    /** Resolves to whether the chunk is now on disk. Rejects when it cannot be written. */
     async accept ({ index, checksum, bytes }) {
       const offset = index * CHUNK_BYTES
       if (bytes.length !== Math.min(CHUNK_BYTES, size - offset) || checksumOf(bytes) !== checksum) return false
-      // A kill or a full disk may have left the start of this chunk, and phones cannot truncate a file.
-      const alreadyHeld = await held() - offset
-      if (alreadyHeld < 0) return false
-      if (alreadyHeld < bytes.length) await files.append(path, bytes.slice(alreadyHeld))
+      const heldBytes = await held()
+      if (heldBytes < offset) return false
+      // A chunk comes again when a kill tore it or the file failed its hash. What is held plays on until it is replaced.
+      await (heldBytes === offset ? files.append(path, bytes) : files.overwrite(path, offset, bytes))
       return true
-    },
-
-    /** A whole file with the wrong hash is removed, so that the next try starts afresh. */
-    async verify () {
-      if (await held() < size) return false
-      if (await files.hash(path) === hash) return true
-      await files.remove(path)
-      return false
     }
   }
 }

@@ -12,12 +12,13 @@ const MOST_RESENDS = 3
  */
 
 /** Resolves to false at the first chunk that the host refuses. */
-async function sendFrom (first, transport, { files, path, size, onProgress }) {
+async function sendFrom (first, transport, { files, path, size, onProgress, beforeChunk }) {
   const count = chunksIn(size)
   let next = first
   for (let awaited = first; awaited < count; awaited++) {
     for (; next < Math.min(count, awaited + CHUNKS_IN_FLIGHT); next++) {
-      const bytes = await files.read(path, next * CHUNK_BYTES, CHUNK_BYTES)
+      await beforeChunk?.()
+      const bytes = await files.read(path, next * CHUNK_BYTES, Math.min(CHUNK_BYTES, size - next * CHUNK_BYTES))
       transport.send({ index: next, checksum: checksumOf(bytes), bytes })
     }
     if (!await transport.ack(awaited)) return false
@@ -27,7 +28,7 @@ async function sendFrom (first, transport, { files, path, size, onProgress }) {
 }
 
 /**
- * Sends what the host lacks of a file, and sends a refused chunk again. Resolves to false if one is refused every time.
+ * Sends what the host lacks of a file's first `size` bytes, and sends a refused chunk again. Resolves to false if one is refused every time.
  * @param {TrackTransport} transport
  */
 export async function sendFile (transport, file) {

@@ -1,28 +1,46 @@
 import { createSlice } from '@reduxjs/toolkit'
-
-export const transferKey = (takeId, deviceId) => `${takeId}/${deviceId}`
+import { roomActions } from '#core/room'
 
 export const { actions: transferActions, reducer: transferReducer } = createSlice({
   name: 'transfer',
-  initialState: { byKey: {}, sentTakeId: null },
+  initialState: {
+    /** On the host: 'storage' or 'fault' for each member whose tracks it cannot store, and the name being typed. */
+    intakeProblems: {},
+    nameDraft: null,
+    /** On a member: the take being sent, and those that the host has said it waits for. */
+    outgoing: { takeId: null, progress: 0, problem: null },
+    awaitedIds: []
+  },
   reducers: {
-    progressed (state, { payload: { takeId, deviceId, progress } }) {
-      state.byKey[transferKey(takeId, deviceId)] = { progress, hasNoSpace: false }
-    },
-    storageRanOut (state, { payload: { takeId, deviceId } }) {
-      const key = transferKey(takeId, deviceId)
-      state.byKey[key] = { progress: state.byKey[key]?.progress ?? 0, hasNoSpace: true }
+    intakeProblemChanged (state, { payload: { deviceId, problem } }) {
+      state.intakeProblems[deviceId] = problem
     },
     retryTapped () {},
     skipTapped () {},
-    takeNamed () {},
-    /** The host is in reach again, or asked for another try. */
-    hostBeckoned () {},
-    trackSent (state, { payload: takeId }) {
-      state.sentTakeId = takeId
+    discardTapped () {},
+    discardConfirmed () {},
+    /** @param {{ payload: { takeId: string, text: string } }} action */
+    nameTyped (state, { payload }) {
+      state.nameDraft = payload
     },
-    sentShown (state) {
-      state.sentTakeId = null
-    }
-  }
+    takeNamed () {},
+
+    summaryHeard (state, { payload: { takeId, isAwaited } }) {
+      if (isAwaited === state.awaitedIds.includes(takeId)) return
+      state.awaitedIds = isAwaited ? [...state.awaitedIds, takeId] : state.awaitedIds.filter(id => id !== takeId)
+    },
+    progressed (state, { payload: { takeId, progress } }) {
+      state.outgoing = { takeId, progress, problem: null }
+    },
+    /** @param {{ payload: { problem: 'host_storage' | 'host_fault' | 'own_fault' } }} action */
+    sendingFailed (state, { payload: { takeId, problem } }) {
+      state.outgoing = { takeId, progress: state.outgoing.takeId === takeId ? state.outgoing.progress : 0, problem }
+    },
+    /** The host has every chunk of the take. Its receipt is still to come. */
+    takeSent () {}
+  },
+  extraReducers: builder => builder.addCase(roomActions.roomEnded, state => {
+    state.awaitedIds = []
+    state.intakeProblems = {}
+  })
 })

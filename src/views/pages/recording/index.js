@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux'
 import { getProfile } from '#core/profile'
-import { getRecording, recordingActions } from '#core/recording'
-import { getRoom } from '#core/room'
+import { getHasRecorded, getPausedBy, getRecording, recordingActions } from '#core/recording'
+import { getNetwork, getRoom } from '#core/room'
 import { useDevice, useServices } from '#views/hooks'
 import { Recording } from './recording.js'
 
@@ -11,15 +11,21 @@ export function RecordingPage ({ leaveButton }) {
   const { input, levels } = useServices()
   const room = useSelector(getRoom)
   const recording = useSelector(getRecording)
+  const pausedBy = useSelector(getPausedBy)
+  const hasWifi = useSelector(getNetwork).usable
+  const hasRecorded = useSelector(getHasRecorded)
   const { deviceId } = useSelector(getProfile)
+  const startAtLocalMs = recording?.startAtLocalMs ?? null
   return (
     <Recording
       room={room}
       ownId={deviceId}
-      cutBy={recording?.cutBy}
-      isFinishing={recording?.isFinishing}
+      pausedBy={pausedBy}
+      hasRecorded={hasRecorded}
+      hasWifi={hasWifi}
+      isFinishing={recording?.stage === 'finishing'}
       leaveButton={leaveButton}
-      readElapsedMs={() => recording ? clock.nowMs() - recording.startAtLocalMs : 0}
+      readElapsedMs={() => startAtLocalMs === null ? null : clock.nowMs() - startAtLocalMs}
       readOwnLevel={input.level}
       readLevel={levels.of}
       onStop={() => dispatch(recordingActions.stopTapped())}

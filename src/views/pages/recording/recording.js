@@ -8,11 +8,12 @@ import { Page } from '#views/layouts/page'
 import { Players } from './players.js'
 import { TakeClock } from './take-clock.js'
 
-const CUTS = {
-  call: 'A call interrupted your track',
-  storage: 'Storage ran out, so your track has ended',
-  relaunch: 'The app was closed, so your track has ended',
-  microphone: 'The microphone stopped, so your track has ended'
+const PAUSES = {
+  call: { text: 'A call has the microphone', next: 'This phone records again when the call ends.' },
+  storage: { text: 'This phone is out of storage', next: 'It records again when you free some space.' },
+  microphone: { text: 'The microphone has stopped', next: 'This phone keeps trying it.' },
+  fault: { text: 'This phone cannot save its audio', next: 'It keeps trying.' },
+  too_many_tracks: { text: 'This phone was interrupted too often', next: 'It records again in the next take.' }
 }
 
 const INPUT_ADVICE = {
@@ -20,16 +21,18 @@ const INPUT_ADVICE = {
   silent: 'This phone hears nothing. Uncover its microphone.'
 }
 
-export function Recording ({ room, ownId, cutBy, isFinishing, leaveButton, readElapsedMs, readOwnLevel, readLevel, onStop }) {
+export function Recording ({ room, ownId, pausedBy, hasRecorded, hasWifi, isFinishing, leaveButton, readElapsedMs, readOwnLevel, readLevel, onStop }) {
   const styles = useStyles()
   const { isHost, hostReachable, members, take } = room
   const advice = INPUT_ADVICE[members.find(member => member.deviceId === ownId)?.input]
-  const isRunning = !cutBy && !isFinishing
+  const isRunning = !pausedBy && !isFinishing
+  const pause = PAUSES[pausedBy]
+  const offline = !hasWifi ? 'This phone is off the Wi-Fi' : !hostReachable && 'Can’t reach the host'
 
   const title = (
     <View style={styles.title}>
       {isRunning && <View style={styles.lamp} />}
-      <Text kind='title' role='heading' numberOfLines={1} maxFontSizeMultiplier={1.4}>{isFinishing ? 'Saving…' : cutBy ? 'Interrupted' : 'Recording'}</Text>
+      <Text kind='title' role='heading' numberOfLines={1} maxFontSizeMultiplier={1.4}>{isFinishing ? 'Saving…' : pause ? 'Interrupted' : 'Recording'}</Text>
     </View>
   )
   const foot = isHost
@@ -37,16 +40,14 @@ export function Recording ({ room, ownId, cutBy, isFinishing, leaveButton, readE
     : <View style={styles.foot}><Text kind='small' tone='quiet' maxFontSizeMultiplier={1.4} style={styles.centred}>{members[0].displayName} stops the take</Text></View>
 
   return (
-    <Page title={title} action={!isHost && leaveButton} foot={foot} scroll>
-      {cutBy && <Banner isSilent icon='mic-off' text={CUTS[cutBy]} detail='What it recorded is safe, and stays in the take. The other phones go on.' />}
-      {!isHost && !hostReachable && (
-        <Banner isSilent icon='wifi-off' text='Can’t reach the host' detail={isRunning ? 'Keep playing: this phone is still recording.' : 'This phone keeps trying.'} />
-      )}
+    <Page title={title} action={leaveButton} foot={foot} scroll>
+      {pause && <Banner isSilent icon='mic-off' text={pause.text} detail={hasRecorded ? `What it recorded is safe. ${pause.next}` : pause.next} />}
+      {offline && <Banner isSilent icon='wifi-off' text={offline} detail={isRunning ? 'Keep playing: this phone is still recording.' : 'This phone keeps trying.'} />}
       <TakeClock readElapsedMs={readElapsedMs}>
-        {!cutBy && <Meter read={readOwnLevel} height={16} />}
-        {!cutBy && <Text kind='small' tone={advice ? 'badInk' : 'quiet'} style={styles.centred}>{advice ?? 'Your level'}</Text>}
+        {isRunning && <Meter read={readOwnLevel} height={16} />}
+        {isRunning && <Text kind='small' tone={advice ? 'badInk' : 'quiet'} style={styles.centred}>{advice ?? 'Your level'}</Text>}
       </TakeClock>
-      {isHost && <Players members={members.filter(({ deviceId }) => deviceId !== ownId && take.memberIds.includes(deviceId))} readLevel={readLevel} />}
+      {isHost && hasWifi && <Players members={members.filter(({ deviceId }) => deviceId !== ownId && take.memberIds.includes(deviceId))} readLevel={readLevel} />}
     </Page>
   )
 }

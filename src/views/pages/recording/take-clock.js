@@ -7,12 +7,14 @@ import { useFrameState } from '#views/hooks'
 
 // The wait for the shared start is counted in like a song: 3, 2, 1.
 const BEAT_MS = 500
+/** After a sleep or a reboot, until another phone has told this one the time. */
+const UNKNOWN_TIME = '-:--'
 
 /** The count-in, then the timer. Both are read off the shared start on every frame, so all phones turn over together. */
 export function TakeClock ({ readElapsedMs, children }) {
   const styles = useStyles()
   const beatsLeft = useFrameState(() => Math.max(0, Math.ceil(-readElapsedMs() / BEAT_MS)))
-  const elapsed = useFrameState(() => formatTime(readElapsedMs()))
+  const elapsed = useFrameState(() => readElapsedMs() === null ? UNKNOWN_TIME : formatTime(readElapsedMs()))
   if (beatsLeft > 0) {
     return (
       <View style={[styles.clock, styles.counting]}>

@@ -1,5 +1,6 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { partsOf } from '#core/takes'
 import { space } from '#styles'
 import { IconButton } from '#views/components/icon-button'
 import { Pill } from '#views/components/pill'
@@ -10,7 +11,8 @@ import { formatTime } from '#views/components/time'
 const dates = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' })
 
 export const TakeRow = memo(function TakeRow ({ take, isActive, onOpen, onMore }) {
-  const { id, name, createdAt, durationMs, tracks, unsent } = take
+  const { id, name, createdAt, durationMs, unsent } = take
+  const count = partsOf(take).filter(part => part.tracks.length > 0).length
   return (
     <Row
       isActive={isActive}
@@ -26,7 +28,7 @@ export const TakeRow = memo(function TakeRow ({ take, isActive, onOpen, onMore }
         <View style={[styles.line, styles.facts]}>
           <Text kind='small' tone='quiet' style={styles.date}>{dates.format(new Date(createdAt))}</Text>
           {unsent && <Pill label='Unsent' tone='accent' />}
-          <Text kind='small' tone='quiet'>{tracks.length} {tracks.length === 1 ? 'track' : 'tracks'}</Text>
+          <Text kind='small' tone='quiet'>{count} {count === 1 ? 'track' : 'tracks'}</Text>
         </View>
       </View>
     </Row>

@@ -10,7 +10,7 @@ export function TakeSheet ({ take, onRename, onDelete, onClose }) {
   if (isRenaming) return <NameSheet title='Rename take' label='Take name' name={take.name} check={checkTakeName} onSave={onRename} onClose={onClose} />
   return (
     <Sheet title={take.name} onDismiss={onClose}>
-      {take.unsent && <Text kind='small' tone='quiet'>The host does not have this track yet. It is sent when you are next in their room.</Text>}
+      {take.unsent && <Text kind='small' tone='quiet'>The host does not have all of this track yet. It is sent when you are next in their room.</Text>}
       <Button icon='edit' label='Rename' onPress={() => setIsRenaming(true)} />
       <Button icon='delete-outline' label='Delete' onPress={() => { onClose(); onDelete() }} />
       <Button kind='quiet' label='Cancel' onPress={onClose} />
