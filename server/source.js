@@ -1,14 +1,20 @@
-import { BlockList, isIP } from 'node:net'
+import { BlockList, SocketAddress, isIP } from 'node:net'
 
 const family = address => `ipv${isIP(address)}`
-const unmapped = address => address.replace(/^::ffff:(?=\d+\.)/i, '')
+
+/** One spelling for each address, with no IPv6 zone, and IPv4 as itself. Null for anything but an address. */
+function toAddress (text = '') {
+  const [address] = text.trim().split('%')
+  if (!isIP(address)) return null
+  return new SocketAddress({ address, family: family(address) }).address.replace(/^::ffff:(?=\d+\.)/, '')
+}
 
 /** One home gets a whole /64 of IPv6, so that is what counts as one source. */
 function toSource (address) {
-  if (isIP(address) !== 6) return address
+  if (isIP(address) === 4) return address
   const [head, tail = []] = address.split('::').map(half => half.split(':').filter(Boolean))
   const groups = [...head, ...Array(8 - head.length - tail.length).fill('0'), ...tail]
-  return groups.slice(0, 4).map(group => parseInt(group, 16).toString(16)).join(':')
+  return groups.slice(0, 4).join(':')
 }
 
 /**
@@ -25,9 +31,15 @@ export function createSourceReader (trustedProxies) {
   }
 
   return ({ socket, headers }) => {
-    const hops = (headers['x-forwarded-for'] ?? '').split(',').map(hop => unmapped(hop.trim()))
-    let address = unmapped(socket.remoteAddress ?? '')
-    while (isIP(address) && trusted.check(address, family(address)) && isIP(hops.at(-1) ?? '')) address = hops.pop()
+    const hops = (headers['x-forwarded-for'] ?? '').split(',')
+    let address = toAddress(socket.remoteAddress)
+    // A socket that has already gone has no address.
+    if (!address) return 'unknown'
+    while (trusted.check(address, family(address))) {
+      const hop = toAddress(hops.pop())
+      if (!hop) break
+      address = hop
+    }
     return toSource(address)
   }
 }
