@@ -1,18 +1,99 @@
+import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { createRandom } from '#simulator/random.js'
-import { FAULTS, PHASES, randomFaults, surviveEvening } from './support/bad-evening.js'
+import { FAULTS, PHASES, drawPlan, playEvening } from '#simulator/evening/index.js'
 
-const AFTER_MS = { lobby: 500, countdown: 500, recording: 9000, gathering: 250, mixing: 100, export: 30 }
+const HOST = 0
+const MEMBER = 1
+const AFTER_MS = { lobby: 300, countdown: 500, recording: 2000, gathering: 30, export: 30 }
+const EXPORT_FAULTS = ['call', 'lock', 'kill', 'power cut', 'full disk', 'failing reads', 'failing writes']
+
+const fault = (kind, phone, afterMs, forMs, more) => ({ kind, phone, phase: 'recording', afterMs, forMs, chance: 0.9, ...more })
+
+const planOf = (seed, systems, ...takes) => ({
+  seed,
+  hasRelay: seed % 3 > 0,
+  phones: systems.map((os, index) => ({ os, at: [index, 0] })),
+  keepers: [],
+  takes
+})
+
+async function assertSurvives (plan) {
+  const { problems, counts, story } = await playEvening(plan)
+  assert.deepEqual(problems, [], [...story, ...problems.map(problem => problem.text)].join('\n'))
+  return counts
+}
+
+async function problemsWhen (spoil) {
+  const { problems } = await playEvening(planOf(3, ['ios', 'android', 'ios'], { lengthMs: 3000, faults: [] }), { before: spoil })
+  return problems.map(({ kind, text }) => `${kind}: ${text}`).join('\n')
+}
+
+test('the checker passes an evening with no faults, and every phone owes the whole take', async () => {
+  const { owedMs } = await assertSurvives(planOf(3, ['ios', 'android', 'ios'], { lengthMs: 3000, faults: [] }))
+  assert.equal(Math.round(owedMs), 3 * 3000)
+})
+
+test('the checker fails when members record nothing', async () => {
+  const nothing = async () => new Uint8Array(0)
+  const problems = await problemsWhen(({ phones }) => {
+    for (const { device } of phones.slice(1)) device.encoder.openTrack = () => ({ encode: nothing, close: nothing })
+  })
+  assert.match(problems, /^lost: take 1: Bo's audio of .* is on no disk\nlost: take 1: Cy's audio of .* is on no disk$/)
+})
+
+test('the checker fails when a track is shifted by 1 s', async () => {
+  const problems = await problemsWhen(({ phones }) => {
+    const { microphone } = phones[MEMBER].device
+    const { open } = microphone
+    microphone.open = handlers => open({ ...handlers, onBuffer: (samples, atMs) => handlers.onBuffer(samples, atMs - 1000) })
+  })
+  assert.match(problems, /misplaced: take 1: Bo's fitted audio of .* plays -(99\d|100\d) ms late/)
+})
+
 let seed = 0
-
 for (const phase of PHASES) {
-  for (const kind of Object.keys(FAULTS)) {
-    for (const [phone, role] of (kind === 'relay down' ? ['band'] : ['host', 'member']).entries()) {
-      test(`no audio is lost: ${role}, ${kind}, in ${phase}`, () => surviveEvening(++seed, [{ phase, kind, phone, afterMs: AFTER_MS[phase], forMs: 8000 }]))
+  for (const kind of phase === 'export' ? EXPORT_FAULTS : Object.keys(FAULTS)) {
+    const roles = phase === 'export' || kind === 'relay down' ? ['host'] : ['host', 'member']
+    for (const [phone, role] of roles.entries()) {
+      seed++
+      const plan = planOf(seed, (seed >> 1) % 2 ? ['ios', 'android'] : ['android', 'ios'], {
+        lengthMs: phase === 'recording' || phase === 'countdown' ? 9000 : 2000,
+        then: phase === 'export' ? 'export' : undefined,
+        faults: [fault(kind, phone, AFTER_MS[phase], 1500, { phase })]
+      })
+      test(`no audio is lost: ${role}, ${kind}, in ${phase}`, () => assertSurvives(plan))
     }
   }
 }
 
-for (const seed of [1, 2, 3, 4]) {
-  test(`no audio is lost in random faults, seed ${seed}`, () => surviveEvening(seed, randomFaults(createRandom(seed)), { codec: 'aac' }))
+const OVERLAPS = {
+  'a locked iPhone gets a call and sleeps': phone => [fault('lock', phone, 1000, 12000), fault('call', phone, 2000, 4000)],
+  'a freeze runs into a call': phone => [fault('stall', phone, 1000, 5000), fault('call', phone, 5000, 3000)],
+  'a reboot comes back with its date behind': phone => [fault('reboot', phone, 4000, 2000), fault('date', phone, 5000, 0)],
+  'a relaunch finds its date far ahead': phone => [fault('kill', phone, 4000, 2000), fault('date', phone, 5000, 0, { chance: 0.85 })],
+  'the take\'s record is damaged mid-take': phone => [fault('damaged record', phone, 4000, 500, { key: 'take/' })],
+  'reads fail at a relaunch': phone => [fault('kill', phone, 4000, 500), fault('failing reads', phone, 4400, 1000)]
+}
+
+for (const [story, faultsOn] of Object.entries(OVERLAPS)) {
+  for (const [phone, role] of ['host', 'member'].entries()) {
+    const plan = planOf(++seed, ['ios', 'ios', 'android'], { lengthMs: 20000, faults: faultsOn(phone) })
+    test(`no audio is lost: ${role}, ${story}`, () => assertSurvives(plan))
+  }
+}
+
+test('a track from a clock that never met the host is kept, and labelled as not placed', async () => {
+  const faults = [fault('Wi-Fi off', MEMBER, 1000, 22000), fault('reboot', MEMBER, 3000, 500), fault('date', MEMBER, 3200, 0),
+    fault('reboot', MEMBER, 16000, 500), fault('date', MEMBER, 16200, 0, { chance: 0.45 })]
+  const { unplaced } = await assertSurvives(planOf(3, ['ios', 'android'], { lengthMs: 15000, faults }))
+  assert.ok(unplaced > 0)
+})
+
+test('a skipped track stays on its phone when the host deletes the take', () => assertSurvives(planOf(3, ['ios', 'android'],
+  { lengthMs: 3000, skipAfterMs: 300, then: 'delete', faults: [fault('Wi-Fi off', MEMBER, 2000, 6000)] },
+  { lengthMs: 1500, faults: [fault('date', HOST, 500, 0)] }
+)))
+
+for (let seed = 1; seed <= 10; seed++) {
+  test(`no audio is lost in a drawn evening, seed ${seed}`, () => assertSurvives(drawPlan(seed)))
 }

@@ -13,12 +13,12 @@ const CLOSING_KINDS = ['kill', 'reboot', 'power cut', 'damaged record']
  * @property {boolean} isDeleted
  */
 
-/** What really happened in an evening: the faults, the taps and each phone's states. Nothing here is the app's word. */
+/** What really happened in an evening: the faults, the taps and each phone's states. */
 export function createLog ({ scheduler, phones }) {
   const faults = []
   const takes = []
   const lines = []
-  const states = phones.map(() => ({ locked: [], away: [] }))
+  const states = phones.map(() => ({ locked: [], away: [], news: [] }))
   let calmAtMs = 0
 
   const tell = text => lines.push(`${showMs(scheduler.nowMs()).padStart(7)}  ${text}`)
@@ -61,6 +61,8 @@ export function createLog ({ scheduler, phones }) {
     locked: index => states[index].locked,
     /** From leaving the room, or losing it through no fault of the app's, to being inside again. */
     away: index => states[index].away,
+    /** Stretches within which a member's screen showed news from the host. They can only add to what it owes. */
+    newsFromHost: index => states[index].news,
     asleep: index => phones[index].truth.sleeps,
     closed: index => spansOf(index, ...CLOSING_KINDS),
     expectTroubleUntil (atMs) { calmAtMs = Math.max(calmAtMs, atMs) },

@@ -11,6 +11,7 @@ const UNWRITTEN_MS = 1500
 const IN_HARDWARE_MS = 150
 /** Two phones that could both reach the network for this long have found each other. */
 export const RECONNECT_MS = 8000
+const HARMLESS_STALL_MS = 2000
 const MESSAGE_MS = 700
 const STORE_MS = 500
 /** A record that the disk refused has been tried again by then. */
@@ -41,10 +42,24 @@ export const apart = (log, member) => union(...[HOST, member].flatMap(phone => [
   startingUp(log, phone), frozen(log, phone), log.spansOf(phone, 'Wi-Fi off', 'new address')
 ]))
 
-/** The first time from `atMs` on by which a member has heard from the host. */
-function hearsFromHost (log, member, atMs) {
-  return endOfClearRun(apart(log, member), atMs + MESSAGE_MS - RECONNECT_MS, RECONNECT_MS)
+/** When a member may have had no link: while apart, and then until it is seen to have one or has had time to. */
+function unlinked (log, member) {
+  const breaks = [HOST, member].flatMap(phone => [
+    ...log.closed(phone),
+    ...log.asleep(phone),
+    ...log.spansOf(phone, 'Wi-Fi off', 'new address'),
+    ...log.spansOf(phone, 'stall').filter(([from, to]) => to - from > HARMLESS_STALL_MS)
+  ])
+  const obstacles = apart(log, member)
+  const relinkedAt = atMs => Math.min(
+    endOfClearRun(obstacles, atMs, RECONNECT_MS),
+    log.newsFromHost(member).find(([from]) => from >= atMs)?.[1] ?? Infinity
+  )
+  return union(obstacles, breaks.map(([from, to]) => [from, relinkedAt(to)]))
 }
+
+/** The first time from `atMs` on by which a member has heard from the host. */
+const hearsFromHost = (log, member, atMs) => endOfClearRun(unlinked(log, member), atMs, MESSAGE_MS)
 
 /** When the phone could not hear, or could not keep what it heard. */
 function outages (log, phone) {

@@ -70,7 +70,16 @@ export function startPlayers ({ phones, scheduler }, log) {
     }
   }
 
+  function noteNews (phone) {
+    const { phase, hostReachable, sessionId, state, take } = roomOf(phone)
+    const shown = phase === 'inside' && hostReachable && `${sessionId} ${state} ${take?.id}`
+    const player = players[phone.index]
+    if (shown && shown !== player.shown) log.newsFromHost(phone.index).push([scheduler.nowMs() - GLANCE_MS, scheduler.nowMs()])
+    player.shown = shown
+  }
+
   function lookAround () {
+    phones.slice(1).forEach(noteNews)
     for (const phone of phones) if (canBeTapped(phone)) glance(phone)
     scheduler.after(GLANCE_MS, lookAround)
   }
