@@ -78,10 +78,10 @@ test('silent tracks are not decoded', async t => {
 
 test('a damaged track is named and left out; with nothing else to hear, the export fails', async t => {
   const { phone, take, exportAs, set } = await openDesk(t, threeTones(1))
-  const { id, filePath, byteLength } = take.tracks[1]
+  const { deviceId, filePath, byteLength } = take.tracks[1]
   phone.disk.write(filePath, new Uint8Array(byteLength))
   const job = await exportAs('wav')
-  assert.deepEqual([job.state, job.unreadable], ['ready', [id]])
+  assert.deepEqual([job.state, job.damage], ['ready', { [deviceId]: 'all' }])
   set(1, { solo: true })
   assert.match((await exportAs('wav')).problem, /could not be read/)
   assert.deepEqual(phone.disk.paths('cache/'), [])
@@ -90,19 +90,19 @@ test('a damaged track is named and left out; with nothing else to hear, the expo
 test('a bad patch in a file costs the seconds around it, and what follows stays in place', async t => {
   const { phone, take, job, exportWav } = await openDesk(t, { seconds: 8, tracks: [{ samples: makeSound(8, time => 0.2 * Math.sin(900 * time + 50 * time * time)) }] })
   const whole = await exportWav()
-  const { id, filePath } = take.tracks[0]
+  const { deviceId, filePath } = take.tracks[0]
   // From a packet's edge, since the simulator's decoder crashes on half a packet.
   phone.disk.write(filePath, new Uint8Array(2000), findPackets(toByteString(phone.disk.read(filePath)))[160])
   const { left } = await exportWav()
-  assert.deepEqual(job().unreadable, [id])
+  assert.deepEqual(job().damage, { [deviceId]: 'some' })
   assert.equal(peakOf(between(left, 3.2, 3.8)), 0)
   for (const span of [[0, 2], [5, 8]]) assert.deepEqual(between(left, ...span), between(whole.left, ...span))
 })
 
 test('a track of a few milliseconds is too short to decode, and is no fault', async t => {
   const { exportAs } = await openDesk(t, { seconds: 0.02, tracks: [{ samples: makeTone(300, 0.02) }] })
-  const { state, unreadable } = await exportAs('m4a')
-  assert.deepEqual([state, unreadable], ['ready', []])
+  const { state, damage } = await exportAs('m4a')
+  assert.deepEqual([state, damage], ['ready', {}])
 })
 
 test('too little space is refused before any work, with how much is missing', async t => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { getLastChange, getMix, getSaveState, getWaveforms, mixerActions } from '#core/mixer'
+import { getLastChange, getLevels, getMix, getSaveState, mixerActions } from '#core/mixer'
 import { getNotice } from '#core/notices'
 import { takesActions } from '#core/takes'
 import { makeTone } from './support/audio-rig.js'
@@ -33,7 +33,7 @@ test('solo wins over mute, mute keeps the fader, and each strip knows why it is 
 
 test('a whole drag is one step of undo, and a change to the same value is none', async t => {
   const { phone, take, set, each, undo, relaunch, world } = await openThree(t)
-  for (const volume of [0.9, 0.7, 0.4]) phone.dispatch(mixerActions.stripDragged({ trackId: take.tracks[0].id, volume }))
+  for (const volume of [0.9, 0.7, 0.4]) phone.dispatch(mixerActions.stripDragged({ deviceId: take.tracks[0].deviceId, volume }))
   assert.deepEqual(each('gain'), [0.4, 1, 1])
   set(0, { volume: 0.4 })
   set(2, { muted: true })
@@ -56,7 +56,7 @@ test('a change survives a kill 50 ms later, also one made as the Mixer closes', 
   await world.run(50)
   await relaunch()
   assert.deepEqual([each('volume'), each('muted'), each('pan')], [[1, 0.37, 1], [false, false, true], [0, 0, -0.25]])
-  assert.equal(stored().version, 1)
+  assert.equal(stored().version, 2)
   assert.ok(Date.parse(stored().mixUpdatedAt) > 0)
 })
 
@@ -88,13 +88,13 @@ test('a failed save says so and keeps the old settings, and Save then confirms t
   phone.dispatch(mixerActions.saveTapped())
   await world.run(300)
   assert.deepEqual([getNotice(phone.state()).text, getSaveState(phone.state(), take.id)], ['Mix saved', 'saved'])
-  assert.equal(stored().strips[take.tracks[0].id].volume, 0.25)
+  assert.equal(stored().strips[take.tracks[0].deviceId].volume, 0.25)
 })
 
 test('stored settings that make no sense fall back one by one', async t => {
   const { world, phone, take, each, relaunch } = await openThree(t)
-  const [a, b, c] = take.tracks.map(track => track.id)
-  await world.finish(phone.device.storage.set(`mix/${take.id}`, { version: 1, strips: { [a]: { volume: 9, muted: 'no' }, [b]: null, [c]: { volume: 'x', pan: -3 } } }))
+  const [a, b, c] = take.tracks.map(track => track.deviceId)
+  await world.finish(phone.device.storage.set(`mix/${take.id}`, { version: 2, asCaptured: true, strips: { [a]: { volume: 9, muted: 'no' }, [b]: null, [c]: { volume: 'x', pan: -3 } } }))
   await relaunch()
   assert.deepEqual([each('gain'), each('pan')], [[1.5, 1, 1], [0, 0, -1]])
 })
@@ -111,6 +111,6 @@ test('deleting a take drops its mix and its export, even with a save under way',
 test('a waveform is drawn in take time, with a gap and an early end where they are heard', async t => {
   const timeMap = [[0, 0], [144000, 3000], [144000, 6000], [288000, 9000]]
   const { phone, take } = await openDesk(t, { seconds: 12, codec: 'blank', tracks: [{ samples: makeTone(300, 6, 0.25), timeMap }] })
-  const bars = getWaveforms(phone.state())[take.tracks[0].id]
+  const bars = getLevels(phone.state(), take.id).members[take.tracks[0].deviceId].bars
   assert.deepEqual(bars.map(bar => Math.round(bar * 10) / 10), bars.map((_, bar) => Math.floor(4 * bar / bars.length) % 2 ? 0 : 0.5))
 })

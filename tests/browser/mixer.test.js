@@ -9,7 +9,7 @@ const LEVEL = 0.2
 const CENTRED = LEVEL * Math.SQRT1_2
 const HEARD_FRAMES = 9600
 
-/** A phone in the Mixer, on a take in which each player holds one tone. */
+/** A phone in the Mixer, on a take in which each player holds one tone, which it plays as captured. */
 async function openMixer (t, { seconds = 4, tones = TONES, ...settings } = {}) {
   const simulator = await openSimulator(t, { phones: 1, ...settings })
   await simulator.run(async ({ world, seedTake }, { seconds, tones, level }) => {
@@ -20,6 +20,7 @@ async function openMixer (t, { seconds = 4, tones = TONES, ...settings } = {}) {
   }, { seconds, tones, level: LEVEL })
   const [phone] = simulator.phones
   await reopen(phone, 'Jam')
+  await phone.role('switch', 'Auto level').click()
   return { ...simulator, phone }
 }
 

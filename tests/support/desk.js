@@ -1,24 +1,29 @@
 import { exportActions, getExportJob } from '#core/export'
-import { getWaveforms, mixerActions } from '#core/mixer'
+import { getLevels, mixerActions } from '#core/mixer'
 import { getTakesLoaded } from '#core/takes'
 import { readWav } from '#simulator/audio/wav.js'
 import { openWorld } from './phones.js'
 import { seedTake } from './seed-take.js'
 
-/** One phone, off the network, with a stored take open in the Mixer. Tracks are as `seedTake` takes them, less the name. */
-export async function openDesk (t, { name = 'Jam', seconds, tracks, os = 'ios', codec = 'aac', beforeOpening }) {
+/**
+ * One phone, off the network, with a stored take open in the Mixer. Tracks are as `seedTake` takes them, less the name.
+ * They play as captured, unless `isLevelled`.
+ */
+export async function openDesk (t, { name = 'Jam', seconds, tracks, os = 'ios', codec = 'aac', ...options }) {
+  const { isLevelled = false, beforeOpening } = options
   const world = await openWorld(t, [os], { relay: 'down' }, { codec })
   const [phone] = world.phones
   phone.setWifi(false)
   const named = tracks.map((track, index) => ({ memberName: `Player ${index + 1}`, ...track }))
   const take = await world.finish(seedTake(phone.device, { name, durationMs: seconds * 1000, tracks: named }))
+  const idOf = index => take.band[index].deviceId
   const job = () => getExportJob(phone.state())
 
   async function relaunch () {
     phone.launch()
     await world.runUntil(() => getTakesLoaded(phone.state()))
     phone.dispatch(mixerActions.opened(take.id))
-    await world.runUntil(() => Object.keys(getWaveforms(phone.state())).length > 0)
+    await world.runUntil(() => getLevels(phone.state(), take.id))
     await world.run(100)
   }
 
@@ -45,9 +50,11 @@ export async function openDesk (t, { name = 'Jam', seconds, tracks, os = 'ios', 
     return world.run(ms)
   }
 
-  const set = (index, settings) => phone.dispatch(mixerActions.stripChanged({ trackId: take.tracks[index].id, ...settings }))
+  const set = (index, settings) => phone.dispatch(mixerActions.stripChanged({ deviceId: idOf(index), ...settings }))
 
+  if (!isLevelled) phone.disk.setRecordText(`mix/${take.id}`, JSON.stringify({ version: 2, strips: {}, asCaptured: true }))
   beforeOpening?.(phone, take)
   await relaunch()
-  return { world, phone, take, job, relaunch, exportAs, exportWav, listen, play, set, positionMs: () => phone.app.services.player.positionMs() }
+  const positionMs = () => phone.app.services.player.positionMs()
+  return { world, phone, take, idOf, job, relaunch, exportAs, exportWav, listen, play, set, positionMs }
 }

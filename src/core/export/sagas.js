@@ -1,12 +1,12 @@
 import { buffers, channel } from 'redux-saga'
 import { call, cancel, fork, put, race, select, take, takeEvery } from 'redux-saga/effects'
-import { getMix, loadMix } from '#core/mixer'
+import { getMix, loadLevels, loadMix } from '#core/mixer'
 import { noticeActions } from '#core/notices'
 import { safeFileName } from '#core/profile'
-import { getTake, getTakesLoaded, takesActions } from '#core/takes'
-import { getDevice, until } from '#core/utils'
+import { takesActions } from '#core/takes'
+import { getDevice, until, watch } from '#core/utils'
 import { FORMATS, estimateExportBytes, formatMegabytes } from './formats.js'
-import { getExportJob } from './selectors.js'
+import { getExportJob, getExportSource } from './selectors.js'
 import { exportActions } from './slice.js'
 import { writeMix } from './write-mix.js'
 
@@ -28,41 +28,49 @@ const clearFolder = files => files.remove(FOLDER).catch(() => {})
 async function checkSpace (files, durationMs, format) {
   const missingBytes = estimateExportBytes(durationMs, format) + SPARE_BYTES - await files.freeBytes()
   if (missingBytes <= 0) return
-  throw new Refusal(`Not enough space. Free ${formatMegabytes(missingBytes)} on this phone${format === 'wav' ? ', or choose M4A' : ''}.`)
+  const otherWay = format === 'wav' ? ', or choose M4A' : ''
+  throw new Refusal(`Not enough space. Free ${formatMegabytes(missingBytes)} on this phone${otherWay}.`)
 }
 
 /** The file gets its name only when it is whole. */
 async function makeFile (device, options) {
   const { files } = device
-  const { take, format, isCancelled } = options
-  if (!take) throw new Refusal(NO_TAKE)
+  const { name, durationMs, format, isCancelled } = options
   await clearFolder(files)
-  await checkSpace(files, take.durationMs, format)
+  await checkSpace(files, durationMs, format)
   await files.makeFolder(FOLDER)
   const path = `${FOLDER}/unfinished.part`
-  const { unreadable, hasAudio } = await writeMix(device, { ...options, path })
+  const { damage, hasAudio } = await writeMix(device, { ...options, path })
   if (isCancelled()) return null
-  if (unreadable.length > 0 && !hasAudio) throw new Refusal(NO_AUDIO)
-  const outputPath = `${FOLDER}/${safeFileName(take.name)}.${format}`
+  if (Object.keys(damage).length > 0 && !hasAudio) throw new Refusal(NO_AUDIO)
+  const outputPath = `${FOLDER}/${safeFileName(name)}.${format}`
   await files.move(path, outputPath)
-  return { outputPath, unreadable }
+  return { outputPath, damage }
 }
 
-/** A cancelled job is left to stop by itself, so that no write is still under way when its file is removed. */
+/**
+ * Renders the job once, from the take as it now stands. If the take or its mix changes meanwhile, the job is left
+ * 'rendering', and so is run again. A run that is no longer wanted is left to stop by itself, so that no write is
+ * still under way when its file is removed.
+ */
 function * runJob ({ id, takeId, format }) {
   const device = yield getDevice()
   const progress = channel(buffers.sliding(1))
+  yield call(loadMix, takeId)
+  const source = yield select(getExportSource, takeId)
+  const isUnwanted = state => getExportJob(state)?.id !== id || getExportSource(state, takeId) !== source
   let isCancelled = false
   const followers = yield fork(function * () {
     yield takeEvery(progress, function * (part) { yield put(exportActions.progressed({ id, progress: part })) })
-    yield until(state => getExportJob(state)?.id !== id)
+    yield until(isUnwanted)
     isCancelled = true
   })
   try {
-    yield until(getTakesLoaded)
-    yield call(loadMix, takeId)
-    const source = { take: yield select(getTake, takeId), mix: yield select(getMix, takeId) }
-    const result = yield call(makeFile, device, { ...source, format, onProgress: progress.put, isCancelled: () => isCancelled })
+    if (!source.tracks) throw new Refusal(NO_TAKE)
+    const { parts } = yield call(loadLevels, takeId)
+    const mix = yield select(getMix, takeId)
+    const options = { ...source, parts, mix, format, onProgress: progress.put, isCancelled: () => isCancelled }
+    const result = isCancelled ? null : yield call(makeFile, device, options)
     if (isCancelled) yield call(clearFolder, device.files)
     else yield put(exportActions.finished({ id, ...result }))
   } catch (error) {
@@ -85,6 +93,18 @@ function * runJobs () {
   }
 }
 
+const getReadyJob = state => getExportJob(state)?.state === 'ready' && getExportJob(state)
+
+/** A finished file is never shared once its take or mix has changed. */
+function * expireExports () {
+  yield watch(getReadyJob, function * (job) {
+    if (!job) return
+    const source = yield select(getExportSource, job.takeId)
+    yield until(state => getExportSource(state, job.takeId) !== source)
+    yield put(exportActions.wentStale({ id: job.id }))
+  })
+}
+
 function * share () {
   yield takeEvery([exportActions.finished, exportActions.shareTapped], function * () {
     const device = yield getDevice()
@@ -98,4 +118,4 @@ function * share () {
   })
 }
 
-export const exportSagas = [runJobs, share]
+export const exportSagas = [runJobs, expireExports, share]

@@ -6,10 +6,10 @@ import { takesActions } from '#core/takes'
  * @property {number} id tells a job from the cancelled one before it, which may still be tidying up
  * @property {string} takeId
  * @property {'m4a' | 'wav'} format
- * @property {'rendering' | 'ready' | 'failed'} state
+ * @property {'rendering' | 'ready' | 'stale' | 'failed'} state 'stale' once the take or its mix has changed
  * @property {string | null} outputPath
  * @property {number} progress 0 to 1
- * @property {string[]} unreadable ids of tracks that are missing from the file, in whole or in part
+ * @property {Record<string, 'some' | 'all'>} damage by device id: how much of a member's audio could not be read
  * @property {string | null} problem why it failed, for the screen
  */
 
@@ -21,7 +21,8 @@ export const { actions: exportActions, reducer: exportReducer } = createSlice({
   reducers: {
     exportTapped (state, { payload: { takeId, format } }) {
       if (state.job?.state === 'rendering') return
-      state.job = { id: ++state.jobCount, takeId, format, state: 'rendering', outputPath: null, progress: 0, unreadable: [], problem: null }
+      const id = ++state.jobCount
+      state.job = { id, takeId, format, state: 'rendering', outputPath: null, progress: 0, damage: {}, problem: null }
     },
     cancelTapped (state) {
       state.job = null
@@ -29,6 +30,7 @@ export const { actions: exportActions, reducer: exportReducer } = createSlice({
     shareTapped () {},
     progressed: (state, { payload }) => update(state, payload),
     finished: (state, { payload }) => update(state, { ...payload, state: 'ready', progress: 1 }),
+    wentStale: (state, { payload }) => update(state, { ...payload, state: 'stale' }),
     failed: (state, { payload }) => update(state, { ...payload, state: 'failed' })
   },
   extraReducers: builder => builder.addCase(takesActions.deleted, (state, { payload: takeId }) => {

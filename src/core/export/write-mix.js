@@ -1,4 +1,4 @@
-import { openAlignedReader } from '#core/mixer'
+import { openMemberReader } from '#core/mixer'
 import { msToFrames } from '#core/utils'
 import { FORMATS } from './formats.js'
 import { LOOK_AHEAD_FRAMES, STEP_FRAMES, createLimiter } from './limiter.js'
@@ -10,39 +10,38 @@ const SLICE_FRAMES = 750 * STEP_FRAMES
 const TRACK_SLICES_PER_BLOCK = 40
 const MAX_SLICES_PER_BLOCK = 15
 
-/** Opens the tracks that can be heard, and keeps `findings` up to date as they are read. */
-async function openTracks (device, take, mix, findings) {
-  const tracks = await Promise.all(mix.filter(strip => strip.gain > 0).map(async strip => {
-    const noteDamage = () => { findings.unreadable.add(strip.trackId) }
-    const reader = await openAlignedReader(device, take.tracks.find(track => track.id === strip.trackId)).catch(noteDamage)
+/** Opens the members who can be heard. Each keeps `hasAudio` and `isDamaged` up to date as it is read. */
+function openMembers (device, parts, mix) {
+  return Promise.all(mix.filter(strip => strip.gain > 0).map(async strip => {
+    const reader = await openMemberReader(device, parts.find(part => part.deviceId === strip.deviceId).tracks)
+    const member = { ...strip, read, hasAudio: false, isDamaged: reader.isMissingTrack }
 
     async function read (fromFrame, samples) {
       const { hasAudio, isDamaged } = await reader.read(fromFrame, samples)
-      if (hasAudio) findings.hasAudio = true
-      if (isDamaged) noteDamage()
+      member.hasAudio ||= hasAudio
+      member.isDamaged ||= isDamaged
     }
 
-    return reader && { ...strip, read }
+    return member
   }))
-  return tracks.filter(Boolean)
 }
 
 /**
  * Renders a take's mix to a file, in memory that does not depend on its length. It stops early, leaving the file for
- * the caller to remove, once `isCancelled()`. `unreadable` lists the tracks that could not be read in full.
+ * the caller to remove, once `isCancelled()`. `damage` tells, by device id, who lost 'some' or 'all' of their audio.
  */
-export async function writeMix (device, { take, mix, format, path, onProgress, isCancelled }) {
-  const totalFrames = Math.max(1, Math.round(msToFrames(take.durationMs)))
-  const findings = { unreadable: new Set(), hasAudio: false }
-  const tracks = await openTracks(device, take, mix, findings)
-  const blockFrames = SLICE_FRAMES * Math.min(MAX_SLICES_PER_BLOCK, Math.ceil(TRACK_SLICES_PER_BLOCK / tracks.length))
+export async function writeMix (device, { parts, durationMs, mix, format, path, onProgress, isCancelled }) {
+  const totalFrames = Math.max(1, Math.round(msToFrames(durationMs)))
+  const members = await openMembers(device, parts, mix)
+  const blockFrames = SLICE_FRAMES * Math.min(MAX_SLICES_PER_BLOCK, Math.ceil(TRACK_SLICES_PER_BLOCK / members.length))
   const gainsFor = createLimiter()
   const writer = await FORMATS[format].openWriter(device, path, totalFrames)
 
   // Decoding and summing run off the JS thread, so the next block is under way while this one is written.
   function startBlock (fromFrame) {
     if (fromFrame >= totalFrames) return null
-    const rendering = renderBlock(device.audio, tracks, fromFrame, Math.min(blockFrames, totalFrames - fromFrame) + LOOK_AHEAD_FRAMES)
+    const frames = Math.min(blockFrames, totalFrames - fromFrame) + LOOK_AHEAD_FRAMES
+    const rendering = renderBlock(device.audio, members, fromFrame, frames)
     rendering.catch(() => {}) // awaited below, unless the export has ended by then
     return rendering
   }
@@ -68,5 +67,9 @@ export async function writeMix (device, { take, mix, format, path, onProgress, i
   } finally {
     await writer.close()
   }
-  return { ...findings, unreadable: [...findings.unreadable] }
+  const damaged = members.filter(member => member.isDamaged)
+  return {
+    hasAudio: members.some(member => member.hasAudio),
+    damage: Object.fromEntries(damaged.map(({ deviceId, hasAudio }) => [deviceId, hasAudio ? 'some' : 'all']))
+  }
 }

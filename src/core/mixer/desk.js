@@ -16,17 +16,17 @@ export function createDesk ({ context, clock, output }) {
     const channel = connectChannel(context, bus, strip)
     const gainTo = glide(channel.gain, strip.gain / HEADROOM)
     const panTo = glide(channel.pan, strip.pan)
-    channels.set(strip.trackId, { ...channel, gainTo, panTo })
+    channels.set(strip.deviceId, { ...channel, gainTo, panTo })
   }
 
   return {
-    channel: trackId => channels.get(trackId),
+    channel: deviceId => channels.get(deviceId),
 
     setMix (mix) {
       for (const strip of mix) {
-        if (!channels.has(strip.trackId)) addChannel(strip)
-        channels.get(strip.trackId).gainTo(strip.gain / HEADROOM)
-        channels.get(strip.trackId).panTo(strip.pan)
+        if (!channels.has(strip.deviceId)) addChannel(strip)
+        channels.get(strip.deviceId).gainTo(strip.gain / HEADROOM)
+        channels.get(strip.deviceId).panTo(strip.pan)
       }
     },
 

@@ -7,7 +7,7 @@ export const HEADROOM = 16
 export const CEILING = 0.891
 
 /**
- * One track's way into the mix. It is a plain chain because the library's nodes work in place on their input,
+ * One member's way into the mix. It is a plain chain because the library's nodes work in place on their input,
  * which spoils any signal that is sent two ways.
  */
 export function connectChannel (context, output, { gain, pan }) {

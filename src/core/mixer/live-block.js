@@ -24,18 +24,18 @@ function measureLevels (samples) {
 }
 
 /**
- * Loads the same span of every track. Muted ones too, since unmuting must be heard at once.
- * @param {{ trackId: string, read: Function }[]} readers
+ * Loads the same span of every member. Muted ones too, since unmuting must be heard at once.
+ * @param {{ deviceId: string, read: Function }[]} readers
  * @param {{ fromFrame: number, frames: number, fadesIn: boolean, fadesOut: boolean }} span
  */
 export function loadLiveBlock (context, readers, { fromFrame, frames, fadesIn, fadesOut }) {
-  return Promise.all(readers.map(async ({ trackId, read }) => {
+  return Promise.all(readers.map(async ({ deviceId, read }) => {
     const buffer = context.createBuffer(1, frames, SAMPLE_RATE)
     const samples = buffer.getChannelData(0)
     await read(fromFrame, samples)
     if (fadesIn) fadeInAt(samples, 0)
     if (fadesOut) fadeOutAt(samples, frames)
-    return { trackId, buffer, levels: measureLevels(samples) }
+    return { deviceId, buffer, levels: measureLevels(samples) }
   }))
 }
 

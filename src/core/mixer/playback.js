@@ -14,8 +14,8 @@ const FEED_MS = 100
 /**
  * One spell of playing, from Play or a seek until it is stopped or the take ends. All tracks are scheduled
  * together, block by block, on the audio clock; a block that comes late moves them all alike.
- * @param {{ readers: object[], mix: object[], endFrame: number, loop: null | { fromFrame: number, toFrame: number } }} session
- *   is read afresh for each block
+ * @param {{ readers: object[], mix: object[], endFrame: number, loop: null | object }} session is read afresh for
+ *   each block; a loop is `{ fromFrame, toFrame }`
  */
 export function startPlayback ({ context, clock, output, session, fromFrame, onEnd, onError }) {
   const desk = createDesk({ context, clock, output })
@@ -39,14 +39,17 @@ export function startPlayback ({ context, clock, output, session, fromFrame, onE
   }
 
   function schedule (span, tracks) {
-    const sources = tracks.map(({ trackId, buffer }) => connectSource(context, desk.channel(trackId), buffer))
+    // A member may have left the take while the block was loading.
+    const present = tracks.filter(({ deviceId }) => desk.channel(deviceId))
+    const sources = present.map(({ deviceId, buffer }) => connectSource(context, desk.channel(deviceId), buffer))
     const atFrame = Math.max(last ? endsAt(last) : 0, nowFrame() + START_LEAD_FRAMES)
     for (const source of sources) startAtFrame(source, atFrame)
     // A late source does not catch up, so a stall among those starts would leave the tracks apart.
     if (nowFrame() > atFrame) return stopSources({ sources }, 0)
     // Timers stop on a locked Android, but audio events go on.
     if (sources.length > 0) sources[0].onEnded = clock.wake
-    last = { ...span, atFrame, sources, levels: new Map(tracks.map(({ trackId, levels }) => [trackId, levels])) }
+    const levels = new Map(tracks.map(track => [track.deviceId, track.levels]))
+    last = { ...span, atFrame, sources, levels }
     blocks.push(last)
   }
 
@@ -98,11 +101,11 @@ export function startPlayback ({ context, clock, output, session, fromFrame, onE
       return last ? takeEndOf(last) : fromFrame
     },
 
-    /** A track's peak at the playhead, before its fader. */
-    level (trackId) {
+    /** A member's peak at the playhead, before its fader. */
+    level (deviceId) {
       const now = nowFrame()
       const block = blocks.find(block => endsAt(block) > now)
-      return block ? levelAt(block.levels.get(trackId), now - block.atFrame) : 0
+      return block ? levelAt(block.levels.get(deviceId), now - block.atFrame) : 0
     },
 
     stop () {

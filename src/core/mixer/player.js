@@ -6,6 +6,9 @@ import { connectSoftClipper } from './soft-clipper.js'
 const KEEP_AFTER_PAUSE_MS = 10000
 const KEEP_AFTER_CLOSE_MS = 100
 
+/** The system would not give the app its sound, as iOS does during a call. */
+export class SoundRefused extends Error {}
+
 const toFrame = ms => Math.round(msToFrames(ms))
 
 /** Plays the open take. The playhead and the meters are read from here each frame, and never enter the store. */
@@ -16,6 +19,7 @@ export function createPlayer ({ audio, clock, crashReports }) {
   let engine = null // { context, output }
   let playback = null
   let restFrame = 0
+  let awaitsLoopEnd = false
   let wish = null // the latest call of play(), until a pause
   let cancelRelease = () => {}
 
@@ -28,18 +32,20 @@ export function createPlayer ({ audio, clock, crashReports }) {
   }
 
   function begin () {
-    if (restFrame >= session.endFrame) restFrame = session.loop?.fromFrame ?? 0
+    const { loop, endFrame } = session
+    if (restFrame >= Math.min(endFrame, loop?.toFrame ?? endFrame)) restFrame = loop?.fromFrame ?? 0
     playback = startPlayback({ ...engine, clock, session, fromFrame: restFrame, onEnd: () => end(null), onError: end })
   }
 
   function end (error) {
     pause()
-    if (!error) restFrame = 0
+    // With A set, the playhead waits at the end, so that B can be set there.
+    if (!error && !awaitsLoopEnd) restFrame = 0
     stopped.emit(error)
   }
 
   async function wakeEngine () {
-    await audio.setPlaying(true)
+    await audio.setPlaying(true).catch(cause => { throw new SoundRefused(cause.message, { cause }) })
     if (!engine) {
       const context = audio.createContext()
       engine = { context, output: connectSoftClipper(context) }
@@ -90,8 +96,11 @@ export function createPlayer ({ audio, clock, crashReports }) {
     onStop: stopped.on,
     positionMs: () => framesToMs(positionFrame()),
 
-    /** A track's peak at the playhead, after its fader; 1 is full scale. */
-    level: trackId => playback ? playback.level(trackId) * (session.mix.find(strip => strip.trackId === trackId)?.gain ?? 0) : 0,
+    /** A member's peak at the playhead, after their trim and fader; 1 is full scale. */
+    level (deviceId) {
+      const gain = session.mix.find(strip => strip.deviceId === deviceId)?.gain
+      return playback && gain ? playback.level(deviceId) * gain : 0
+    },
 
     close () {
       pause()
@@ -100,7 +109,7 @@ export function createPlayer ({ audio, clock, crashReports }) {
       restFrame = 0
     },
 
-    setTracks (readers, durationMs) {
+    setReaders (readers, durationMs) {
       Object.assign(session, { readers, endFrame: toFrame(durationMs) })
       playback?.replan()
     },
@@ -110,10 +119,11 @@ export function createPlayer ({ audio, clock, crashReports }) {
       playback?.setMix(mix)
     },
 
-    /** @param {null | { fromMs: number, toMs: number }} loop */
+    /** @param {null | { fromMs: number, toMs: number | null }} loop */
     setLoop (loop) {
-      session.loop = loop && { fromFrame: toFrame(loop.fromMs), toFrame: toFrame(loop.toMs) }
-      if (loop) seek(loop.fromMs)
+      awaitsLoopEnd = loop?.toMs === null
+      session.loop = loop?.toMs ? { fromFrame: toFrame(loop.fromMs), toFrame: toFrame(loop.toMs) } : null
+      if (session.loop) seek(loop.fromMs)
       else playback?.replan()
     }
   }

@@ -1,56 +1,94 @@
 import { buffers, channel } from 'redux-saga'
 import { call, flush, put, select, take, takeEvery } from 'redux-saga/effects'
 import { noticeActions } from '#core/notices'
-import { takesActions } from '#core/takes'
-import { getDevice } from '#core/utils'
-import { getMixLoaded, getOpenTakeId, getSaveState, getSettings } from './selectors.js'
+import { getAllTakes, getTake, getTakesLoaded, takesActions } from '#core/takes'
+import { getDevice, until } from '#core/utils'
+import { getOpenTakeId, getSaveState, getSettings, getStoredState } from './selectors.js'
 import { mixerActions } from './slice.js'
 import { readMix, removeMix, writeMix } from './stored-mix.js'
 
-const NOT_READ = 'The saved mix could not be read, so every track is back at 100%.'
-const NOT_SAVED = 'The mix could not be saved. Your last saved mix is kept. Free some space, then tap Save.'
+const READ_PROBLEMS = {
+  unreadable: 'The saved mix could not be read just now, and is kept. Open the take again to retry.',
+  damaged: 'The saved mix is damaged, so everyone is back at 100%.',
+  later: 'This mix was saved by a newer version of the app. Update the app to hear or change it.'
+}
+const NOT_SAVED = 'The mix could not be saved. Your last saved mix is kept. Check the phone’s free space, then tap Save.'
 
+const complain = text => put(noticeActions.noticeRaised({ text, tone: 'bad' }))
+
+/** Reads a take's stored mix, once. A read that failed is tried again at the next call. */
 export function * loadMix (takeId) {
-  if (yield select(getMixLoaded, takeId)) return
-  let strips = {}
+  yield until(getTakesLoaded)
+  const take = yield select(getTake, takeId)
+  if (!take || !['unread', 'unreadable'].includes(yield select(getStoredState, takeId))) return
+  let result
   try {
-    strips = yield call(readMix, yield getDevice(), takeId)
+    result = yield call(readMix, yield getDevice(), take)
   } catch {
-    yield put(noticeActions.noticeRaised({ text: NOT_READ, tone: 'bad' }))
+    result = { found: 'unreadable' }
   }
-  yield put(mixerActions.mixLoaded({ takeId, strips }))
+  yield put(mixerActions.mixRead({ takeId, ...result }))
+}
+
+/** Loads the mix for the Mixer, and says if what it shows is not what was saved. */
+export function * openMix (takeId) {
+  yield call(loadMix, takeId)
+  const problem = READ_PROBLEMS[yield select(getStoredState, takeId)]
+  if (problem) yield complain(problem)
 }
 
 function * save (takeId, isAskedFor) {
   const stateBefore = yield select(getSaveState, takeId)
   if (stateBefore === 'saved' && !isAskedFor) return
-  yield call(loadMix, takeId)
-  const strips = yield select(getSettings, takeId)
-  try {
-    yield call(writeMix, yield getDevice(), takeId, strips)
-    const isLatest = strips === (yield select(getSettings, takeId))
-    yield put(mixerActions.saveEnded({ takeId, save: isLatest ? 'saved' : 'saving' }))
-    if (isAskedFor) yield put(noticeActions.noticeRaised({ text: 'Mix saved', tone: 'good' }))
-  } catch {
-    yield put(mixerActions.saveEnded({ takeId, save: 'failed' }))
-    if (isAskedFor || stateBefore !== 'failed') yield put(noticeActions.noticeRaised({ text: NOT_SAVED, tone: 'bad' }))
+
+  function * fail (text) {
+    yield put(mixerActions.saveFailed(takeId))
+    if (isAskedFor || stateBefore !== 'failed') yield complain(text)
   }
+
+  yield call(loadMix, takeId)
+  // What could not be read, or understood, is never written over.
+  const stored = yield select(getStoredState, takeId)
+  if (stored === 'later') return yield call(fail, READ_PROBLEMS.later)
+  if (stored === 'unread' || stored === 'unreadable') return yield call(fail, NOT_SAVED)
+  const settings = yield select(getSettings, takeId)
+  try {
+    yield call(writeMix, yield getDevice(), takeId, settings)
+  } catch {
+    return yield call(fail, NOT_SAVED)
+  }
+  yield put(mixerActions.saved({ takeId, isLatest: settings === (yield select(getSettings, takeId)) }))
+  if (isAskedFor) yield put(noticeActions.noticeRaised({ text: 'Mix saved', tone: 'good' }))
 }
 
 function * forget (takeId) {
   const device = yield getDevice()
-  // The take is gone either way, and a record left behind is never read.
-  yield call(() => removeMix(device, takeId).catch(() => {}))
+  yield call(() => removeMix(device, takeId).catch(device.crashReports.report))
+}
+
+/** A new take starts from each member's volume and pan in the room's last take. */
+function * carryMixOver ({ payload: { id: takeId, sessionId } }) {
+  const last = (yield select(getAllTakes)).find(take => take.sessionId === sessionId && take.id !== takeId)
+  if (!last) return
+  yield call(loadMix, last.id)
+  const { strips, keptVolumes, asCaptured } = yield select(getSettings, last.id)
+  // Faders that did the trims' work would be far out with trims.
+  if (keptVolumes || Object.keys(strips).length === 0) return
+  yield call(loadMix, takeId)
+  if ((yield select(getStoredState, takeId)) !== 'nothing') return
+  yield put(mixerActions.mixCarriedOver({ takeId, strips, asCaptured }))
 }
 
 /** Writes at once, with no timer for a kill to cut short. Changes made during a write share the next one. */
 export function * keepMixesStored () {
   const requests = channel(buffers.expanding())
-  const { stripChanged, undoTapped, saveTapped } = mixerActions
-  yield takeEvery([stripChanged, undoTapped, saveTapped], function * (action) {
+  const { stripChanged, levellingSwitched, undoTapped, saveTapped, mixCarriedOver } = mixerActions
+  yield takeEvery([stripChanged, levellingSwitched, undoTapped, saveTapped], function * (action) {
     const takeId = yield select(getOpenTakeId)
     if (takeId) requests.put({ takeId, isAskedFor: saveTapped.match(action) })
   })
+  yield takeEvery(takesActions.created, carryMixOver)
+  yield takeEvery(mixCarriedOver, ({ payload: { takeId } }) => requests.put({ takeId }))
   yield takeEvery(takesActions.deleted, ({ payload: takeId }) => requests.put({ takeId, isDeleted: true }))
   while (true) {
     const waiting = [yield take(requests), ...(yield flush(requests))]

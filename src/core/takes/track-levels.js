@@ -1,49 +1,92 @@
 import { SAMPLE_RATE, fromByteString } from '#core/utils'
+import { createLoudnessMeter } from './k-weighting.js'
 import { readWhole, trackPaths } from './track-files.js'
 
+export { createLoudnessMeter }
+
 export const FRAMES_PER_PEAK = SAMPLE_RATE * 60 / 200
+/** 400 ms, as BS.1770 has it. */
+export const FRAMES_PER_LOUDNESS = SAMPLE_RATE * 2 / 5
 
 /** The append-only files that describe a track's level, with the most bytes that each gains in a second. */
-export const LEVEL_FILES = { peaks: 4 }
+export const LEVEL_FILES = { peaks: 4, loudness: 3 }
 
-const peakByte = level => String.fromCharCode(Math.round(255 * Math.sqrt(Math.min(1, level))))
+const QUIETEST_LUFS = -120
 
-/** Grows a track's level files from its samples, as they are recorded. */
-export function createLevelsWriter (files, trackId) {
-  const append = bytes => bytes && files.append(trackPaths(trackId).file('peaks'), bytes)
+/** Half a decibel a step. 1 is silence; 0 is never written, so that a file zeroed by a power cut is known. */
+export const loudnessByte = lufs => Math.min(255, Math.max(1, Math.round(2 * (lufs - QUIETEST_LUFS))))
+export const lufsOfByte = byte => byte / 2 + QUIETEST_LUFS
+
+const peakByte = level => Math.round(255 * Math.sqrt(Math.min(1, level)))
+
+function createPeakMeter () {
   let peak = 0
-  let peakFrames = 0
-
-  function peaksOf (samples) {
-    let peaks = ''
-    for (let from = 0; from < samples.length;) {
-      const to = Math.min(samples.length, from + FRAMES_PER_PEAK - peakFrames)
+  return {
+    add (samples) {
       let high = peak
       let low = -peak
-      for (let at = from; at < to; at++) {
+      for (let at = 0, { length } = samples; at < length; at++) {
         const sample = samples[at]
         if (sample > high) high = sample
         else if (sample < low) low = sample
       }
       peak = Math.max(high, -low)
-      peakFrames += to - from
-      from = to
-      if (peakFrames === FRAMES_PER_PEAK) peaks += takePeak()
+    },
+    take () {
+      const taken = peak
+      peak = 0
+      return taken
     }
-    return peaks
   }
+}
 
-  function takePeak () {
-    const byte = peakFrames > 0 ? peakByte(peak) : ''
-    peak = peakFrames = 0
+/** Turns samples into one byte for each window of `windowFrames`. */
+function createSeries (windowFrames, meter, toByte) {
+  let frames = 0
+
+  function end () {
+    const byte = frames > 0 ? String.fromCharCode(toByte(meter.take())) : ''
+    frames = 0
     return byte
   }
 
-  return { add: samples => append(peaksOf(samples)), end: () => append(takePeak()) }
+  function add (samples) {
+    let bytes = ''
+    for (let from = 0; from < samples.length;) {
+      const to = Math.min(samples.length, from + windowFrames - frames)
+      meter.add(samples.subarray(from, to))
+      frames += to - from
+      from = to
+      if (frames === windowFrames) bytes += end()
+    }
+    return bytes
+  }
+
+  return { add, end }
+}
+
+/** Grows a track's level files from its samples, as they are recorded. */
+export function createLevelsWriter (files, trackId) {
+  const series = {
+    peaks: createSeries(FRAMES_PER_PEAK, createPeakMeter(), peakByte),
+    loudness: createSeries(FRAMES_PER_LOUDNESS, createLoudnessMeter(), loudnessByte)
+  }
+  const append = bytesOf => Promise.all(Object.keys(series).map(name => {
+    const bytes = bytesOf(series[name])
+    return bytes && files.append(trackPaths(trackId).file(name), bytes)
+  }))
+  return { add: samples => append(each => each.add(samples)), end: () => append(each => each.end()) }
 }
 
 /** One byte for each 0.3 s of the file, on a square-root scale with 255 at full scale. */
 export async function readPeaks (files, track) {
   const peaks = await readWhole(files, trackPaths(track.id).file('peaks'))
   return fromByteString(peaks.slice(0, Math.ceil(track.frameCount / FRAMES_PER_PEAK)))
+}
+
+/** A byte string of one `loudnessByte` for each 0.4 s of the file, as far as it is whole. */
+export async function readLoudness (files, track, name = 'loudness') {
+  const bytes = await readWhole(files, trackPaths(track.id).file(name))
+  const zeroAt = bytes.indexOf('\0')
+  return zeroAt < 0 ? bytes : bytes.slice(0, zeroAt)
 }

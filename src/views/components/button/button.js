@@ -1,13 +1,15 @@
 import { Pressable } from 'react-native'
 import { makeStyles, space } from '#styles'
 import { Icon } from '#views/components/icon'
+import { useShieldedPress } from '#views/components/tap-shield'
 import { Text } from '#views/components/text'
 
 const TONES = { main: 'onInk', danger: 'onInk', plain: 'text', link: 'accentInk', quiet: 'quiet' }
 
 /** `kind`: 'main' and 'danger' are filled, 'plain' is outlined, and 'link' and 'quiet' are bare. */
-export function Button ({ label, icon, kind = 'plain', disabled = false, maxFontSizeMultiplier, style, ...props }) {
+export function Button ({ label, icon, kind = 'plain', disabled = false, maxFontSizeMultiplier, style, onPress, ...props }) {
   const styles = useStyles()
+  const press = useShieldedPress(onPress)
   const tone = disabled ? 'quiet' : TONES[kind]
   const isFilled = TONES[kind] === 'onInk'
   const isBare = kind === 'link' || kind === 'quiet'
@@ -15,6 +17,7 @@ export function Button ({ label, icon, kind = 'plain', disabled = false, maxFont
     <Pressable
       role='button'
       disabled={disabled}
+      onPress={press}
       style={({ pressed }) => [
         styles.button,
         isBare ? styles.bare : styles[kind],

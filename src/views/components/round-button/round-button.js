@@ -1,16 +1,21 @@
 import { Pressable, View } from 'react-native'
 import { makeStyles } from '#styles'
+import { useShieldedPress } from '#views/components/tap-shield'
 
 const SIZE = 76
+// It is tapped in a hurry, with an instrument in the other hand.
+const SHIELD_MS = 1000
 
 /** The one main action of a room. `sign` is 'record' or 'stop'. */
-export function RoundButton ({ label, sign, disabled = false, ...props }) {
+export function RoundButton ({ label, sign, disabled = false, onPress, ...props }) {
   const styles = useStyles()
+  const press = useShieldedPress(onPress, SHIELD_MS)
   return (
     <Pressable
       role='button'
       aria-label={label}
       disabled={disabled}
+      onPress={press}
       android_disableSound
       style={({ pressed }) => [styles.button, disabled ? styles.disabled : styles.enabled, pressed && styles.pressed]}
       {...props}

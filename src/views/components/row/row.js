@@ -1,14 +1,16 @@
 import { Pressable, View } from 'react-native'
 import { makeStyles, space } from '#styles'
+import { useShieldedPress } from '#views/components/tap-shield'
 
 /** A line of a list, parted from the next by a hairline. `end` is a control of its own beside it. */
 export function Row ({ onPress, end, isActive = false, children, ...props }) {
   const styles = useStyles()
+  const press = useShieldedPress(onPress)
   const main = [styles.main, end && styles.besideEnd]
   return (
     <View style={[styles.row, isActive && styles.active]}>
       {onPress
-        ? <Pressable role='button' onPress={onPress} style={({ pressed }) => [main, pressed && styles.pressed]} {...props}>{children}</Pressable>
+        ? <Pressable role='button' onPress={press} style={({ pressed }) => [main, pressed && styles.pressed]} {...props}>{children}</Pressable>
         : <View accessible style={main} {...props}>{children}</View>}
       {end && <View style={styles.end}>{end}</View>}
     </View>

@@ -1,2 +1,2 @@
 export { Strip } from './strip.js'
-export { describeSilence, panLabel } from './words.js'
+export { SOME_DAMAGE, describeSilence, gainLabel, panLabel } from './words.js'

@@ -2,6 +2,9 @@ import { Pressable, View } from 'react-native'
 import { makeStyles, space, useTheme } from '#styles'
 import { Text } from '#views/components/text'
 
+// A little under the usual target, so that four strips fit a small phone.
+const TARGET = 44
+
 /** A desk's latching key: outlined when off, and filled with the theme's colour `tone` when on. */
 export function Toggle ({ text, label, tone, isOn, onChange }) {
   const styles = useStyles()
@@ -18,8 +21,8 @@ export function Toggle ({ text, label, tone, isOn, onChange }) {
 }
 
 const useStyles = makeStyles(theme => ({
-  target: { minHeight: space.target, justifyContent: 'center' },
-  key: { minWidth: 52, minHeight: 36, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.s, borderWidth: 1, borderRadius: space.corner, borderColor: theme.outline },
+  target: { minHeight: TARGET, justifyContent: 'center' },
+  key: { minWidth: 46, minHeight: 34, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs, borderWidth: 1, borderRadius: space.corner, borderColor: theme.outline },
   pressed: { opacity: 0.7, backgroundColor: theme.pressed },
   text: { fontWeight: '500' }
 }))

@@ -3,22 +3,26 @@ import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { makeStyles } from '#styles'
 
-const HEIGHT = 32
+const HEIGHT = 22
 
 // The bars are drawn once, and only the playhead moves.
-const Bars = memo(function Bars ({ bars }) {
+const Bars = memo(function Bars ({ bars, gain }) {
   const styles = useStyles()
-  return bars.map((level, index) => <View key={index} style={[styles.bar, { height: Math.max(1, level * HEIGHT) }]} />)
+  const heightOf = bar => Math.max(1, HEIGHT * Math.min(1, bar * Math.sqrt(gain)))
+  return bars.map((bar, index) => <View key={index} style={[styles.bar, { height: heightOf(bar) }]} />)
 })
 
-/** `bars` are levels from 0 to 1, or null while they load. `played` is a shared value, 0 to 1 across the take. */
-export function Waveform ({ bars, played, isDimmed }) {
+/**
+ * `bars` are the square roots of peaks, absent while they load, and are drawn as they sound after `gain`.
+ * `played` is a shared value, 0 to 1 across the take.
+ */
+export function Waveform ({ bars, gain, played, isDimmed }) {
   const styles = useStyles()
   const [width, setWidth] = useState(0)
   const playhead = useAnimatedStyle(() => ({ transform: [{ translateX: played.value * (width - 2) }] }))
   return (
     <View aria-hidden style={styles.waveform} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View style={[styles.bars, isDimmed && styles.dimmed]}>{bars && <Bars bars={bars} />}</View>
+      <View style={[styles.bars, isDimmed && styles.dimmed]}>{bars && <Bars bars={bars} gain={gain} />}</View>
       <Animated.View style={[styles.playhead, playhead]} />
     </View>
   )

@@ -5,7 +5,7 @@ import { Banner } from '#views/components/banner'
 import { FormatPicker } from '#views/components/format-picker'
 import { Heading } from '#views/components/heading'
 import { Mark } from '#views/components/mark'
-import { describeSilence, panLabel } from '#views/components/strip'
+import { SOME_DAMAGE, describeSilence, panLabel } from '#views/components/strip'
 import { Text } from '#views/components/text'
 import { formatTime } from '#views/components/time'
 import { Page } from '#views/layouts/page'
@@ -13,24 +13,27 @@ import { JobFoot } from './job-foot.js'
 
 function silenceWarning (rows) {
   const silent = rows.filter(row => row.silentBecause)
-  const soloed = rows.filter(row => row.solo).map(row => row.track.memberName)
+  const soloed = rows.filter(row => row.solo).map(row => row.displayName)
   if (silent.length === 0) return null
+  const some = `${silent.length} of ${rows.length} tracks ${silent.length === 1 ? 'is' : 'are'} silent`
   return {
-    text: silent.length === rows.length ? 'Every track is silent' : `${silent.length} of ${rows.length} tracks ${silent.length === 1 ? 'is' : 'are'} silent`,
+    text: silent.length === rows.length ? 'Every track is silent' : some,
     detail: soloed.length > 0 ? `Solo is on for ${soloed.join(', ')}.` : null
   }
 }
 
-function TrackRow ({ track, volume, pan, silentBecause }) {
+function TrackRow ({ deviceId, displayName, volume, pan, silentBecause, damage }) {
   const styles = useStyles()
+  const note = describeSilence(silentBecause) ?? (damage && SOME_DAMAGE)
+  const setting = silentBecause ? 'Silent' : `${Math.round(volume * 100)}% ${panLabel(Math.round(pan * 100))}`
   return (
     <View accessible style={styles.row}>
-      <Mark id={track.deviceId} size={28} />
+      <Mark id={deviceId} size={28} />
       <View style={styles.words}>
-        <Text tone={silentBecause ? 'quiet' : 'text'}>{track.memberName}</Text>
-        {silentBecause && <Text kind='tag' tone='badInk'>{describeSilence(silentBecause)}</Text>}
+        <Text tone={silentBecause ? 'quiet' : 'text'}>{displayName}</Text>
+        {note && <Text kind='tag' tone='badInk'>{note}</Text>}
       </View>
-      <Text kind='mono' tone='quiet' maxFontSizeMultiplier={1.4}>{silentBecause ? 'Silent' : `${Math.round(volume * 100)}% ${panLabel(Math.round(pan * 100))}`}</Text>
+      <Text kind='mono' tone='quiet' maxFontSizeMultiplier={1.4}>{setting}</Text>
     </View>
   )
 }
@@ -49,7 +52,7 @@ export function Export ({ take, rows, format, job, onBack, onFormat, ...actions 
       <Heading>Format</Heading>
       <FormatPicker label='Format' value={format} disabled={isRendering} onChange={onFormat} />
       <Heading>Tracks</Heading>
-      {rows.map(row => <TrackRow key={row.track.id} {...row} />)}
+      {rows.map(row => <TrackRow key={row.deviceId} {...row} />)}
     </Page>
   )
 }

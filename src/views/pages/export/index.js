@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { exportActions, getExportJob } from '#core/export'
-import { getMix, getUnreadable } from '#core/mixer'
+import { getDamage, getMix, getParts } from '#core/mixer'
 import { getProfile } from '#core/profile'
 import { getTake } from '#core/takes'
 import { MissingTake } from '#views/components/missing-take'
@@ -12,19 +12,22 @@ export function ExportPage ({ navigation, route }) {
   const dispatch = useDispatch()
   const take = useSelector(state => getTake(state, takeId))
   const mix = useSelector(state => getMix(state, takeId))
-  const unreadable = useSelector(getUnreadable)
+  const parts = useSelector(state => getParts(state, takeId))
+  const damageHeard = useSelector(getDamage)
   const job = useSelector(getExportJob)
   const [format, setFormat] = useState(useSelector(getProfile).defaultFormat)
   const cancel = () => { dispatch(exportActions.cancelTapped()) }
 
-  // A share sheet must not spring up over some other screen, and the mix may change before the next visit.
+  // A share sheet must not spring up over some other screen.
   useEffect(() => cancel, [])
 
   if (!take) return <MissingTake onBack={() => navigation.goBack()} />
 
-  const rows = take.tracks.map((track, index) => {
-    const isUnreadable = unreadable[track.id] || job?.unreadable.includes(track.id)
-    return { track, ...mix[index], silentBecause: mix[index].silentBecause ?? (isUnreadable ? 'unreadable' : null) }
+  const shownJob = job?.takeId === takeId && job.format === format ? job : null
+  const rows = parts.map((part, index) => {
+    const damage = shownJob?.damage[part.deviceId] ?? damageHeard[part.deviceId]
+    const silentBecause = mix[index].silentBecause ?? (damage === 'all' ? 'unreadable' : null)
+    return { ...mix[index], displayName: part.displayName, damage, silentBecause }
   })
 
   return (
@@ -32,7 +35,7 @@ export function ExportPage ({ navigation, route }) {
       take={take}
       rows={rows}
       format={format}
-      job={job?.takeId === takeId && job.format === format ? job : null}
+      job={shownJob}
       onBack={() => navigation.goBack()}
       onFormat={setFormat}
       onExport={() => dispatch(exportActions.exportTapped({ takeId, format }))}

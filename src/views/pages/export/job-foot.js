@@ -24,7 +24,8 @@ export function JobFoot ({ job, canExport, onExport, onShare, onCancel }) {
     <>
       {job?.state === 'failed' && <Banner text='Export failed' detail={job.problem} />}
       <View style={styles.foot}>
-        {isReady && <Text kind='small' tone='goodInk' numberOfLines={2}>Ready: {job.outputPath.split('/').pop()}</Text>}
+        {isReady && <Text kind='small' tone='goodInk'>Ready: {job.outputPath.split('/').pop()}</Text>}
+        {job?.state === 'stale' && <Text kind='small' tone='quiet'>The take has changed since you exported it.</Text>}
         <Button kind='main' icon='ios-share' label={isReady ? 'Share' : 'Export and share'} disabled={!canExport} onPress={isReady ? onShare : onExport} />
       </View>
     </>

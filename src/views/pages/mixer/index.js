@@ -1,6 +1,8 @@
 import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { getIsPlaying, getLastChange, getLoop, getSaveState, mixerActions } from '#core/mixer'
+import {
+  getIsPlaying, getLastChange, getLevels, getLoop, getParts, getSaveState, getSettings, mixerActions
+} from '#core/mixer'
 import { getRoom } from '#core/room'
 import { getTake } from '#core/takes'
 import { MissingTake } from '#views/components/missing-take'
@@ -12,6 +14,9 @@ export function MixerPage ({ navigation, route }) {
   const dispatch = useDispatch()
   const { player } = useServices()
   const take = useSelector(state => getTake(state, takeId))
+  const parts = useSelector(state => getParts(state, takeId))
+  const settings = useSelector(state => getSettings(state, takeId))
+  const levels = useSelector(state => getLevels(state, takeId))
   const saveState = useSelector(state => getSaveState(state, takeId))
   const lastChange = useSelector(getLastChange)
   const isPlaying = useSelector(getIsPlaying)
@@ -43,6 +48,9 @@ export function MixerPage ({ navigation, route }) {
   return (
     <Mixer
       take={take}
+      parts={parts}
+      settings={settings}
+      levels={levels}
       saveState={saveState}
       lastChange={lastChange}
       played={played}
@@ -50,6 +58,7 @@ export function MixerPage ({ navigation, route }) {
       onBack={() => navigation.goBack()}
       onUndo={() => dispatch(mixerActions.undoTapped())}
       onSave={() => dispatch(mixerActions.saveTapped())}
+      onLevelling={isOn => dispatch(mixerActions.levellingSwitched(isOn))}
       onRecordAnother={isHosting ? () => navigation.popTo('Room') : null}
     />
   )

@@ -1,29 +1,33 @@
 import { useCallback } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { getMix, getMixLoaded, getUnreadable, getWaveforms, mixerActions } from '#core/mixer'
+import { getDamage, getLevels, getMix, getMixLoaded, getSettings, mixerActions } from '#core/mixer'
+import { describeSync } from '#core/sound-check'
 import { Strip } from '#views/components/strip'
 import { useServices } from '#views/hooks'
 
 /** Connected apart from the page, since it changes on every step of a drag. */
-export function Strips ({ take, played }) {
+export function Strips ({ takeId, parts, played }) {
   const dispatch = useDispatch()
   const { player } = useServices()
-  const isLoaded = useSelector(state => getMixLoaded(state, take.id))
-  const mix = useSelector(state => getMix(state, take.id))
-  const waveforms = useSelector(getWaveforms)
-  const unreadable = useSelector(getUnreadable)
+  const isLoaded = useSelector(state => getMixLoaded(state, takeId))
+  const mix = useSelector(state => getMix(state, takeId))
+  const levels = useSelector(state => getLevels(state, takeId))
+  const showsTrim = useSelector(state => !getSettings(state, takeId).asCaptured && !getSettings(state, takeId).keptVolumes)
+  const damage = useSelector(getDamage)
   const onDrag = useCallback(change => dispatch(mixerActions.stripDragged(change)), [dispatch])
   const onChange = useCallback(change => dispatch(mixerActions.stripChanged(change)), [dispatch])
 
   // Faders that first showed their defaults would jump.
   if (!isLoaded) return null
-  return take.tracks.map((track, index) => (
+  return parts.map(part => (
     <Strip
-      key={track.id}
-      {...mix[index]}
-      track={track}
-      bars={waveforms[track.id]}
-      isUnreadable={unreadable[track.id]}
+      key={part.deviceId}
+      {...mix.find(strip => strip.deviceId === part.deviceId)}
+      part={part}
+      syncLabel={parts.length > 1 && part.tracks.length > 0 ? describeSync(part.tracks).label : null}
+      levels={levels?.members[part.deviceId]}
+      showsTrim={showsTrim}
+      damage={damage[part.deviceId]}
       played={played}
       readLevel={player.level}
       onDrag={onDrag}

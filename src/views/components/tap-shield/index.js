@@ -1,0 +1,1 @@
+export { TapShield, useShieldedPress } from './tap-shield.js'
