@@ -25,15 +25,17 @@ export function createConnection (socket, clock) {
     finish()
   }
 
-  function onWritten () {
-    if (--unwritten === 0 && state === 'closing') destroy()
-  }
-
-  function write (bytes) {
+  /** `onSent` is called when the system has taken the bytes, and never if they are dropped. */
+  function write (bytes, onSent) {
     // iOS never confirms an empty write.
     if (state !== 'open' || bytes === '' || socket.destroyed) return
     unwritten++
-    socket.write(btoa(bytes), 'base64', onWritten)
+    socket.write(btoa(bytes), 'base64', () => {
+      unwritten--
+      onSent?.()
+      if (unwritten === 0 && state === 'closing') destroy()
+      clock.wake()
+    })
   }
 
   /** The library drops queued writes when it closes, so they are waited for. */
