@@ -1,5 +1,4 @@
-import { addressOf, createDialler } from '#core/link'
-import { looksLikeHotspot } from '#core/link/addresses.js'
+import { addressOf, createDialler, looksLikeHotspot } from '#core/link'
 import { MAX_SEATS, seatsOf } from './rules.js'
 
 // The member dials first. The host's dial is for when that cannot work.

@@ -1,4 +1,4 @@
-import { USUAL_PORT, nearestAddresses, toEndpoint } from '#core/link/addresses.js'
+import { USUAL_PORT, nearestAddresses, toEndpoint } from '#core/link'
 
 const DIALS_PER_STEP = 8
 const STEP_MS = 40
