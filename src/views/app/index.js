@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
 import { useTheme } from '#styles'
+import { TapShield } from '#views/components/tap-shield'
 import { AppContext } from '#views/hooks'
 import { SafetyNet } from './safety-net.js'
 import { Shell } from './shell.js'
@@ -19,7 +20,7 @@ export function App ({ app }) {
           <AppContext value={app}>
             <Provider store={app.store}>
               <SafetyNet onError={error => app.device.crashReports.report(error)}>
-                <Shell />
+                <TapShield><Shell /></TapShield>
               </SafetyNet>
             </Provider>
           </AppContext>
