@@ -1,6 +1,8 @@
+import { forgetRounds } from './clock-fit.js'
 import { fitEpochs, mergeEpochs } from './epochs.js'
 
 const KEPT_ROUNDS = 500
+const FORGOTTEN_TOGETHER = 100
 // A young fit is redone at every round. An old one hardly moves, so it waits until this share of its rounds is new.
 const STALE_SHARE = 0.05
 
@@ -12,10 +14,14 @@ export function createPingHistory (ownClockId) {
 
   function forgetOldest () {
     let extra = epochs.reduce((sum, epoch) => sum + epoch.rounds.length, 0) - KEPT_ROUNDS
+    if (extra < FORGOTTEN_TOGETHER) return
     while (extra > 0) {
-      extra -= epochs[0].rounds.splice(0, extra).length
+      const count = Math.min(extra, epochs[0].rounds.length)
+      epochs[0] = { ...epochs[0], rounds: forgetRounds(epochs[0].rounds, count) }
       if (epochs[0].rounds.length === 0) epochs.shift()
+      extra -= count
     }
+    fit = null
   }
 
   function merge (more) {
