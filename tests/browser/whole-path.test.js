@@ -41,7 +41,7 @@ test('on the page of `npm start`, three phones go from first launch to a WAV tha
   }
   const code = await createRoom(ana)
   for (const member of members) await joinRoom(member, code)
-  for (const name of NAMES) await seesInRow(ana, name, 'Sound-checked')
+  for (const name of NAMES) await seesInRow(ana, name, 'In sync')
   const health = await (await fetch(`${relayUrl.replace('ws', 'http')}/health`)).json()
   assert.equal(health.rooms, 1, 'the room is on the real relay')
 
@@ -52,6 +52,7 @@ test('on the page of `npm start`, three phones go from first launch to a WAV tha
   await ana.tap('Save and mix')
   for (const member of members) await member.sees('waiting for host')
 
+  await ana.role('switch', 'Auto level').click()
   const { name, bytes } = await sharedFile(() => exportWav(ana))
   assert.equal(name, 'First song.wav')
   const { channels, sampleRate } = readWav(bytes)

@@ -21,13 +21,14 @@ export class NotTakenError extends Error {
 /** A member's side of the link to the host, for sending tracks. */
 export function createUploader ({ device: { clock, files }, services: { peers }, store }) {
   let lastChunkAtMs = -Infinity
-  let liveWaiting = 0
+  let liveSends = 0
 
   const isTakeRunning = () => getRoom(store.getState()).state === 'recording'
 
   /** One try at a take, which ends with `close()`. Chunks of the take being recorded go before those of earlier ones. */
   function open (hostId, takeId, { isLive = false } = {}) {
     let isOpen = true
+    if (isLive) liveSends++
 
     async function ask (type, body, outcomes, payload) {
       const reply = isOpen ? await peers.request(hostId, type, { ...body, takeId }, { payload }) : null
@@ -36,10 +37,8 @@ export function createUploader ({ device: { clock, files }, services: { peers },
     }
 
     async function waitForTurn () {
-      const mustWait = () => isOpen && isTakeRunning() && (clock.nowMs() - lastChunkAtMs < CHUNK_EVERY_MS || (!isLive && liveWaiting > 0))
-      if (isLive) liveWaiting++
+      const mustWait = () => isOpen && isTakeRunning() && (clock.nowMs() - lastChunkAtMs < CHUNK_EVERY_MS || (!isLive && liveSends > 0))
       while (mustWait()) await wait(clock, TURN_POLL_MS)
-      if (isLive) liveWaiting--
       lastChunkAtMs = clock.nowMs()
     }
 
@@ -72,7 +71,12 @@ export function createUploader ({ device: { clock, files }, services: { peers },
       }
     }
 
-    return { ask, sendTrack, sendTracks, close () { isOpen = false } }
+    function close () {
+      isOpen = false
+      if (isLive) liveSends--
+    }
+
+    return { ask, sendTrack, sendTracks, close }
   }
 
   return { open }

@@ -22,7 +22,7 @@ export const TakeRow = memo(function TakeRow ({ take, isActive, onOpen, onMore }
     >
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text kind='strong' numberOfLines={3} style={styles.name}>{name}</Text>
+          <Text kind='strong' style={styles.name}>{name}</Text>
           <Text kind='mono' maxFontSizeMultiplier={1.4}>{formatTime(durationMs)}</Text>
         </View>
         <View style={[styles.line, styles.facts]}>
