@@ -136,3 +136,14 @@ test('the app starts, and a band gathers, though the gateway lookup is rejected'
   await gatherBand(world)
   assert.equal(world.phones[0].device.network.latest().gateway, null)
 })
+
+test('a scan knows at once what was found just ahead of it, but not what was found long ago', async t => {
+  const world = await openWorld(t, ['ios', 'ios'])
+  const [host, member] = world.phones
+  host.device.discovery.publish({ id: 'room', port: 7000 })
+  member.device.discovery.scanAhead()
+  await world.run(3000)
+  assert.deepEqual(scanFrom(member).found, [{ id: 'room', address: host.address(), port: 7000 }])
+  await world.run(15000)
+  assert.deepEqual(scanFrom(member).found, [])
+})

@@ -7,6 +7,7 @@ const SERVICE = ['syncedband', 'tcp', 'local.']
 const FIRST_RESCAN_MS = 1500
 const LONGEST_RESCAN_MS = 30000
 const RESCAN_AFTER_FAILURE_MS = 200
+const SCAN_AHEAD_MS = 15000
 const SCAN_FAILED = /^(Starting service discovery failed|Exception During Scan)/
 const DISCARD_PORT = 9
 
@@ -15,6 +16,8 @@ export function createDiscovery (Zeroconf, { app, clock, network, os, random }) 
   const zeroconf = new Zeroconf()
   const scanners = new Set()
   const withdrawn = new Set()
+  const foundAhead = new Map()
+  let stopScanningAhead = () => {}
   let isAllowed = !network.needsAndroidPermission
   let stopRescanning = () => {}
   let nextRescanMs = FIRST_RESCAN_MS
@@ -101,10 +104,27 @@ export function createDiscovery (Zeroconf, { app, clock, network, os, random }) 
     }
   }
 
-  const scan = onFound => listen('resolved', ({ addresses = [], port, txt }) => {
-    const address = [...addresses, txt?.address].find(isUsableAddress)
-    if (address && txt?.id) onFound({ id: txt.id, address, port })
-  })
+  /** Calls back with `{ id, address, port }` for each room. Returns the function that stops. */
+  function scan (onFound) {
+    foundAhead.forEach(service => onFound(service))
+    return listen('resolved', ({ addresses = [], port, txt }) => {
+      const address = [...addresses, txt?.address].find(isUsableAddress)
+      if (address && txt?.id) onFound({ id: txt.id, address, port })
+    })
+  }
+
+  /** Scans for a short while, as the user types a code, so that a `scan` in that time knows the rooms at once. */
+  function scanAhead () {
+    stopScanningAhead()
+    const stops = [
+      scan(service => foundAhead.set(service.id, service)),
+      clock.after(SCAN_AHEAD_MS, () => stopScanningAhead())
+    ]
+    stopScanningAhead = () => {
+      for (const stop of stops) stop()
+      foundAhead.clear()
+    }
+  }
 
   /** Publishes a service with no id, and calls back if this phone can see it. Returns the function that stops. */
   function lookForSelf (onSeen) {
@@ -116,5 +136,5 @@ export function createDiscovery (Zeroconf, { app, clock, network, os, random }) 
     }
   }
 
-  return { publish, scan, lookForSelf, allow }
+  return { publish, scan, scanAhead, lookForSelf, allow }
 }
