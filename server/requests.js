@@ -42,11 +42,12 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
 
   /** A host brings a room that has its code already: after a restart, a dropped socket, or a start without the relay. */
   function register (client, { room, token, ageMs }) {
-    if (room.state === 'closed' || room.expired || ageMs >= rules.ROOM_LIFE_MS) return 'expired'
     const entry = directory.find(room.code)
-    if (entry?.isMirror && isSameRoom(entry.room, room) && token === rules.tokenOf(entry.room, room.hostDeviceId)) {
-      return welcome(client, entry, room.hostDeviceId, room)
-    }
+    const isItsHost = entry?.isMirror && isSameRoom(entry.room, room) && token === rules.tokenOf(entry.room, room.hostDeviceId)
+    // A host that closed its room with no network says so later.
+    if (isItsHost && room.state === 'closed') seating.setRoom(entry, room)
+    if (room.state === 'closed' || room.expired || ageMs >= rules.ROOM_LIFE_MS) return 'expired'
+    if (isItsHost) return welcome(client, entry, room.hostDeviceId, room)
     // Learning that a code is taken is as good as guessing it.
     if (!newRooms.spend(client.source)) return 'rate_limited'
     if (entry) return 'code_taken'
@@ -56,7 +57,7 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
   function rejoinMirror (client, entry, { deviceId, token }) {
     const { room } = entry
     if (!token || token !== rules.tokenOf(room, deviceId)) return 'not_found'
-    if (!rules.seatOf(room, deviceId)) client.send({ type: 'error', code: 'removed', seq: room.seq })
+    if (!rules.seatOf(room, deviceId)) client.send({ type: 'error', code: 'removed', seq: room.seq, proofs: room.proofs })
     else if (room.state === 'closed') client.send(membersMessage(room))
     else welcome(client, entry, deviceId, room)
   }

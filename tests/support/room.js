@@ -1,5 +1,12 @@
 import { getProfile } from '#core/profile'
 import { getRoom, roomActions } from '#core/room'
+import { openWorld } from './phones.js'
+
+/** A world in a build with no relay address, as the app ships, unless the scenario says how the relay is. */
+export function openRoomWorld (t, phones, scenario = {}, options = {}) {
+  const { relay, ...rest } = scenario
+  return relay ? openWorld(t, phones, scenario, options) : openWorld(t, phones, rest, { relayUrl: null, ...options })
+}
 
 export const roomOf = phone => getRoom(phone.state())
 export const idOf = phone => getProfile(phone.state()).deviceId

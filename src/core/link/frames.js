@@ -1,5 +1,5 @@
 // A frame is a mark, two 3-byte lengths, a JSON message and a raw payload. All of it is sliced and joined as
-// byte strings, so a payload costs no JS work per byte.
+// byte strings, so a payload costs no JS work per byte. A record is a frame with no message and a sealed payload.
 
 const MARK = '\xb5'
 const HEAD_BYTES = 7
@@ -14,10 +14,12 @@ const readLength = (bytes, at) => bytes.charCodeAt(at) << 16 | bytes.charCodeAt(
 const BEYOND_ASCII = /[\u0080-\uffff]/g
 const escapeCharacter = character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
 
-export function encodeFrame (type, body, payload = '') {
-  const json = JSON.stringify([type, body]).replace(BEYOND_ASCII, escapeCharacter)
-  return MARK + writeLength(json.length) + writeLength(payload.length) + json + payload
-}
+export const toAsciiJson = value => JSON.stringify(value).replace(BEYOND_ASCII, escapeCharacter)
+
+const join = (json, payload) => MARK + writeLength(json.length) + writeLength(payload.length) + json + payload
+
+export const encodeFrame = (type, body, payload = '') => join(toAsciiJson([type, body]), payload)
+export const encodeRecord = sealed => join('', sealed)
 
 function parseMessage (json) {
   try {
@@ -32,7 +34,7 @@ function parseMessage (json) {
  * Turns a stream, cut anywhere, back into frames. After `onFault` it ignores the rest.
  * `maxBytes()` bounds a frame, and is asked before any of that frame is held.
  */
-export function createFrameReader ({ maxBytes, onFrame, onFault }) {
+export function createFrameReader ({ maxBytes, onFrame, onRecord, onFault }) {
   let held = []
   let heldBytes = 0
   let neededBytes = HEAD_BYTES
@@ -54,7 +56,9 @@ export function createFrameReader ({ maxBytes, onFrame, onFault }) {
       if (bytes[at] !== MARK || neededBytes > maxBytes()) return fail()
       if (bytes.length - at < neededBytes) return at
 
-      if (neededBytes > HEAD_BYTES) {
+      if (jsonBytes === 0 && payloadBytes > 0 && onRecord) {
+        onRecord(bytes.slice(at + HEAD_BYTES, at + neededBytes))
+      } else if (neededBytes > HEAD_BYTES) {
         const payloadAt = at + HEAD_BYTES + jsonBytes
         const message = parseMessage(bytes.slice(at + HEAD_BYTES, payloadAt))
         if (!message) return fail()

@@ -2,16 +2,27 @@ import * as v from 'valibot'
 import { createEmitter } from '#core/utils'
 import { USUAL_PORT, checkEndpoint, fingerprintOf, toEndpoint } from './addresses.js'
 import { createChannel } from './channel.js'
+import { proofSchema } from './handshake.js'
 import { sign } from './proofs.js'
 
+/** The version of the relay's messages. Those between phones have their own. */
 export const PROTOCOL = 1
+export const LINK_PROTOCOL = 2
+
+const MAX_GOODBYES = 48
 
 const DIAL_TIMEOUT_MS = 2000
 const STRANGERS_PER_ADDRESS = 8
 const MAX_STRANGERS = 64
 
-const word = v.pipe(v.string(), v.maxLength(64))
-const helloSchema = v.object({ nonce: word, tag: word, hosting: v.nullable(v.pipe(v.string(), v.uuid())), hostAddress: v.nullable(word) })
+const uuid = v.pipe(v.string(), v.uuid())
+const helloSchema = v.object({
+  nonce: uuid,
+  tag: proofSchema,
+  hosting: v.nullable(uuid),
+  hostAddress: v.nullable(v.pipe(v.string(), v.maxLength(64))),
+  goodbyes: v.pipe(v.array(proofSchema), v.maxLength(MAX_GOODBYES))
+})
 
 /**
  * Another phone, after both have said hello.
@@ -20,6 +31,7 @@ const helloSchema = v.object({ nonce: word, tag: word, hosting: v.nullable(v.pip
  * @property {string | null} endpoint what was dialled, or null if the other phone dialled
  * @property {string | null} hosting the session that it hosts
  * @property {string | null} hostAddress where its own host is, if it is a member
+ * @property {string[]} goodbyes its proofs that it has left or closed a room
  * @property {string} ownNonce
  * @property {string} theirNonce
  * @property {(deviceId: string) => boolean} isDevice recognises a known phone; a stranger learns no lasting id
@@ -27,39 +39,55 @@ const helloSchema = v.object({ nonce: word, tag: word, hosting: v.nullable(v.pip
 
 /**
  * What this phone is doing on the network.
- * @typedef {{ hosting?: string, hostAddress?: () => string, onMeeting: (meeting: Meeting) => void, onOtherProtocol?: () => void }} Role
+ * @typedef {object} Role
+ * @property {(meeting: Meeting) => void} onMeeting takes the channel, or closes it
+ * @property {string} [hosting]
+ * @property {() => string} [hostAddress]
+ * @property {(hello: { isOlder: boolean, isHost: boolean }) => void} [onOtherProtocol]
  */
 const BYSTANDER = { onMeeting: ({ channel }) => channel.close() }
 
 /** This phone's place on the local network: its one listener, its dialling, and the hello that both lead to. */
 export function createLan ({ clock, random, sockets }, getDeviceId) {
   const moved = createEmitter()
+  const met = createEmitter()
   const strangers = new Set()
+  let goodbyes = []
   let network = { kind: 'none', address: null, mask: null, gateway: null }
   let role = BYSTANDER
   let opening = null
   let port = null
   let lastHostToDial = null
 
+  function refuseProtocol (channel, hello) {
+    role.onOtherProtocol?.({ isOlder: !(hello?.protocol > LINK_PROTOCOL), isHost: Boolean(hello?.hosting) })
+    channel.refuse('unsupported_protocol', { protocol: LINK_PROTOCOL })
+  }
+
   function greet (connection, endpoint) {
     const channel = createChannel(connection, clock)
     const ownNonce = random.uuid()
     channel.handle({
       onMessage (type, body) {
-        if (type === 'hello' && body?.protocol !== PROTOCOL) {
-          role.onOtherProtocol?.()
-          return channel.refuse('unsupported_protocol', { protocol: PROTOCOL })
-        }
-        const { success, output: hello } = v.safeParse(helloSchema, body)
+        if (type === 'hello' && body?.protocol !== LINK_PROTOCOL) return refuseProtocol(channel, body)
+        const { success, output } = v.safeParse(helloSchema, body)
         if (type !== 'hello' || !success) return channel.refuse('bad_message')
-        const { hosting, hostAddress, nonce: theirNonce, tag } = hello
-        if (hosting && !endpoint) lastHostToDial = toEndpoint(channel.remoteAddress)
+        const { nonce: theirNonce, tag, ...hello } = output
+        if (hello.hosting && !endpoint) lastHostToDial = toEndpoint(channel.remoteAddress)
+        const isDevice = deviceId => tag === sign(deviceId, theirNonce)
+        const meeting = { ...hello, channel, endpoint, ownNonce, theirNonce, isDevice }
         channel.handle({})
-        role.onMeeting({ channel, endpoint, hosting, hostAddress, ownNonce, theirNonce, isDevice: deviceId => tag === sign(deviceId, theirNonce) })
+        met.emit(meeting)
+        role.onMeeting(meeting)
       }
     })
     channel.send('hello', {
-      protocol: PROTOCOL, nonce: ownNonce, tag: sign(getDeviceId(), ownNonce), hosting: role.hosting ?? null, hostAddress: role.hostAddress?.() ?? null
+      protocol: LINK_PROTOCOL,
+      nonce: ownNonce,
+      tag: sign(getDeviceId(), ownNonce),
+      hosting: role.hosting ?? null,
+      hostAddress: role.hostAddress?.() ?? null,
+      goodbyes
     })
     return channel
   }
@@ -87,7 +115,7 @@ export function createLan ({ clock, random, sockets }, getDeviceId) {
 
   const lanAddress = () => port && toEndpoint(network.address, port)
 
-  /** Resolves when the call has failed or its handshake is over. */
+  /** Resolves when the dial has failed or its handshake is over. */
   async function dial (endpoint) {
     const target = checkEndpoint(endpoint, network.address, network.mask)
     if (!target || endpoint === lanAddress()) return
@@ -108,6 +136,9 @@ export function createLan ({ clock, random, sockets }, getDeviceId) {
     setNetwork,
     /** `fn({ hasNewAddress })`, when the way to this phone has changed. A new address kills every connection. */
     onMove: moved.on,
+    /** `fn(meeting)` for every phone that says hello, before the role gets it. */
+    onHello: met.on,
+    setGoodbyes (proofs) { goodbyes = proofs.slice(0, MAX_GOODBYES) },
     /** @param {Role | null} next */
     setRole (next) { role = next ?? BYSTANDER },
     port: () => port,

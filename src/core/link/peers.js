@@ -15,7 +15,8 @@ export function createLinks (device, messageTable, getOwnId) {
 
   /** A phone may write to itself, so that the host takes part in a sound check as any member does. */
   function send (deviceId, type, body, payload) {
-    if (deviceId !== getOwnId()) return channels.get(deviceId)?.send(type, body, payload) ?? false
+    const keepsOrder = Boolean(payload || messageTable[type]?.reply)
+    if (deviceId !== getOwnId()) return channels.get(deviceId)?.send(type, body, payload, keepsOrder) ?? false
     Promise.resolve().then(() => receive(type, { from: deviceId, body, payload, receivedAtMs: device.clock.nowMs() }))
     return true
   }

@@ -19,5 +19,9 @@ export function createRateLimit ({ count, periodMs }, clock) {
     return true
   }
 
-  return { allows, spend }
+  function refund (source) {
+    if (paidOffAtMs.has(source)) paidOffAtMs.set(source, paidOffAtMs.get(source) - costMs)
+  }
+
+  return { allows, spend, refund }
 }

@@ -10,7 +10,7 @@ import { roomActions } from './slice.js'
 export function * noteNetwork (network) {
   const { room } = yield getServices()
   room.setNetwork(network)
-  yield put(roomActions.networkRead(network.kind))
+  yield put(roomActions.networkRead({ kind: network.kind, address: network.address }))
 }
 
 const askMicrophone = async ({ permissions }) => await permissions.microphone() === 'granted' ? null : 'microphone_denied'
@@ -24,7 +24,7 @@ function * checkPhone () {
   return yield askMicrophone(device)
 }
 
-/** Uses the time that the typing takes. A host may already call, and so tell a hotspot's owner where it is. */
+/** Uses the time that the typing takes. A host may already dial, and so tell a hotspot's owner where it is. */
 function * prepareToJoin () {
   const device = yield getDevice()
   const { room } = yield getServices()
@@ -51,7 +51,9 @@ function * join (text) {
   if (!code) return 'bad_code'
   const wasRefused = (yield select(getRoom)).problem?.code === 'local_network_denied'
   yield put(roomActions.attemptBegan('joining'))
-  const problem = (yield call(checkPhone)) ?? (wasRefused ? yield askLocalNetwork(device) : null)
+  // Android's question covers the screen, and the search's time must not run out beneath it.
+  const asksFirst = wasRefused || device.network.needsAndroidPermission
+  const problem = (yield call(checkPhone)) ?? (asksFirst ? yield askLocalNetwork(device) : null)
   if (problem) return problem
   // A member that cannot listen can still dial.
   yield room.listen()

@@ -1,7 +1,7 @@
 import * as rules from './rules.js'
 
 export { roomActions, roomReducer } from './slice.js'
-export { getNetwork, getRoom } from './selectors.js'
+export { getIsHotspot, getNetwork, getRoom } from './selectors.js'
 export { roomSagas } from './sagas.js'
 export { roomMessages } from './messages.js'
 export { createRoomServices } from './services.js'

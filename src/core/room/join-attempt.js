@@ -1,4 +1,3 @@
-import { isProofOf } from './handshake.js'
 import { searchForHost } from './host-search.js'
 import { isProblem } from './problems.js'
 
@@ -6,27 +5,29 @@ const SEARCH_MS = 6000
 // The relay's "no" is not final, since a room made without it may have this code. But that is rare, so it gets less time.
 const SEARCH_AFTER_REFUSAL_MS = 3000
 const ASK_AGAIN_MS = 2000
+// Each handshake lets a false host test one guess at the code, so an attempt tries only this many.
+const MAX_WRONG_HOSTS = 12
 
 /**
  * From a code to a seat. The relay only gives directions; the host's answer on the local link decides.
- * Ends in `onSeated({ room, meeting })` or `onFailed(kind)`. `onHeld` tells of a recording that it is waiting out.
+ * Ends in `onSeated({ room, key, meeting })` or `onFailed(kind)`. `onHeld` tells of a recording that it is waiting out.
  * Returns the function that gives up.
  */
 export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed }) {
-  const { device: { clock, config }, lan, self } = phone
+  const { device: { clock }, lan, self } = phone
   const otherRooms = new Set()
+  let wrongHosts = 0
   let relayVerdict = null
   let localVerdict = null
   let stopDeadline = () => {}
   let stopAsking = () => {}
 
-  const request = () => ({ code, ...self.introduce() })
-  const askRelay = () => relay.enter('join_room', request())
+  const askRelay = () => relay.enter('join_room', { code, ...self.introduce() })
 
   function likeliestProblem () {
-    const wasTurnedAway = localVerdict !== null && localVerdict !== 'not_found'
-    if (wasTurnedAway && relayVerdict !== 'not_found') return localVerdict
-    return relayVerdict ?? localVerdict ?? (config.relayUrl ? 'relay_down_joining' : 'not_found')
+    if (localVerdict) return localVerdict
+    if (relayVerdict && relayVerdict !== 'not_found') return relayVerdict
+    return search.hasMetHost() ? 'not_found' : 'no_host'
   }
 
   function allow (ms) {
@@ -65,26 +66,40 @@ export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed })
     } else if (isProblem(reply.code)) {
       if (relayVerdict !== reply.code) allow(SEARCH_AFTER_REFUSAL_MS)
       relayVerdict = reply.code
+      if (relayVerdict === 'not_found') localVerdict = null
     }
   }
 
+  /** A host that turns this phone away unheard may be another band's. The relay's "no such room" is then likelier. */
+  function turnedAway (kind) {
+    if (relayVerdict !== 'not_found') localVerdict = kind
+  }
+
   const search = searchForHost(phone, {
-    wants: sessionId => !otherRooms.has(sessionId),
-    ask: ({ hosting }) => ['join_room', { ...request(), token: self.tokenFor(hosting) }],
-    onJoined (meeting, { room, proof }) {
-      if (room.sessionId !== meeting.hosting || !isProofOf(proof, 'joined', self.tokenFor(room.sessionId), meeting)) return meeting.channel.close()
+    wants: sessionId => wrongHosts < MAX_WRONG_HOSTS && !otherRooms.has(sessionId),
+    getSecret: () => ({ code }),
+    ask: ({ hosting }) => ['join_room', { ...self.introduce(), token: self.tokenFor(hosting) }],
+    onJoined (meeting, seat) {
       stop()
-      onSeated({ room, meeting })
+      onSeated({ ...seat, meeting })
     },
-    onRefused ({ hosting }, { code: kind }) {
-      if (kind === 'recording_in_progress') return hold()
-      if (['room_full', 'different_network', 'seat_taken'].includes(kind)) return fail(kind)
+    onRefused (meeting, kind) {
+      if (kind === 'recording_in_progress') hold()
+      else fail(isProblem(kind) ? kind : 'not_understood')
+    },
+    onUnproved ({ hosting }, reason) {
       otherRooms.add(hosting)
-      if (isProblem(kind)) localVerdict = kind
+      if (reason === 'wrong_code') wrongHosts++
+      if (reason === 'locked' || reason === 'rate_limited') turnedAway(reason)
     }
   })
 
-  lan.setRole({ onMeeting: search.meet, onOtherProtocol: () => { localVerdict = 'unsupported_protocol' } })
+  lan.setRole({
+    onMeeting: search.meet,
+    onOtherProtocol ({ isHost, isOlder }) {
+      if (isHost) turnedAway(isOlder ? 'host_is_older' : 'host_is_newer')
+    }
+  })
   allow(SEARCH_MS)
   relay.follow({ onOpen: askRelay, onReply })
   return stop

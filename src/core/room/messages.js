@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import { proofSchema } from '#core/link'
 import { codeSchema, displayNameSchema } from '#core/profile'
 import { MAX_SEATS, MAX_TOKENS } from './rules.js'
 
@@ -12,6 +13,7 @@ const token = v.pipe(v.string(), v.regex(/^[0-9a-f]{32}$/))
 // A take's id names its folder, so it can hold nothing that a path would read.
 const takeId = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,64}$/))
 const listOf = (item, limit) => v.pipe(v.array(item), v.maxLength(limit))
+const proofs = listOf(proofSchema, 2 * MAX_SEATS)
 
 const REPORTED = ['joined', 'ready', 'recording', 'sending', 'done']
 
@@ -50,7 +52,8 @@ const snapshot = {
 const isWhole = v.check(room => room.members[0]?.deviceId === room.hostDeviceId && (room.take !== null || ['open', 'closed'].includes(room.state)))
 
 export const snapshotSchema = v.pipe(v.object(snapshot), isWhole)
-export const roomSchema = v.pipe(v.object({ ...snapshot, tokens: listOf(v.object({ deviceId: uuid, token }), MAX_TOKENS) }), isWhole)
+const tokens = listOf(v.object({ deviceId: uuid, token }), MAX_TOKENS)
+export const roomSchema = v.pipe(v.object({ ...snapshot, tokens, proofs: v.optional(proofs) }), isWhole)
 
 const message = (type, entries) => v.object({ type: v.literal(type), ...entries })
 
@@ -63,7 +66,7 @@ const commandSchema = v.variant('type', [
   command('start', { startAtHostMs: number, clockId: v.optional(text), takeId: v.optional(takeId), memberIds: v.optional(listOf(text, MAX_SEATS)) }),
   command('stop', { stopAtHostMs: number, stopClockId: maybeText, takeId: v.optional(takeId) }),
   command('remove', { deviceId: text }),
-  command('leave'),
+  command('leave', { proof: v.optional(proofSchema) }),
   command('close')
 ])
 
@@ -82,18 +85,18 @@ export const requestSchema = v.variant('type', [
 /** From the relay to a phone. */
 export const replySchema = v.variant('type', [
   message('joined', { code: codeSchema, hostAddress: maybeText, sameNetwork: v.optional(v.boolean()) }),
-  message('members', snapshot),
-  message('error', { code: text, seq: v.optional(number) }),
+  message('members', { ...snapshot, proofs: v.optional(proofs, []) }),
+  message('error', { code: text, proofs: v.optional(proofs, []) }),
   message('knock', { lanAddress: maybeText }),
   message('forwarded', { from: text, command: commandSchema })
 ])
 
-/** From phone to phone, in the handshake. */
+/** From phone to phone, once the channel is secure and until the seat is given. */
 export const linkSchemas = {
-  join_room: v.object({ ...entrant, deviceId: uuid, code: codeSchema, token }),
-  rejoin: v.object({ deviceId: uuid, lanAddress: maybeText, proof: token, report: commandSchema }),
-  joined: v.object({ room: snapshotSchema, proof: token }),
-  error: v.object({ code: text, proof: v.optional(token) })
+  join_room: v.object({ ...entrant, deviceId: uuid, token }),
+  rejoin: v.object({ lanAddress: maybeText, report: commandSchema }),
+  joined: v.object({ room: snapshotSchema }),
+  error: v.object({ code: text })
 }
 
 /** The room's rows in the table of link messages. */

@@ -22,9 +22,13 @@ const PROBLEMS = {
   },
   cannot_listen: { message: 'This phone can’t open a room', detail: 'Turn its Wi-Fi off and on, or let someone else host.' },
   relay_down: { message: RETRY_MESSAGE, detail: 'You can record without it, as long as everyone is on this Wi-Fi.', first: stayLocal },
-  relay_down_joining: { code: 'relay_down', message: RETRY_MESSAGE, detail: 'No room with this code answered on this Wi-Fi either. Check the code, and that you are on the host’s Wi-Fi.' },
   relay_busy: { message: 'The server has no room to spare. Try again later.', detail: 'You can record without it, as long as everyone is on this Wi-Fi.', first: stayLocal },
   not_found: { message: 'Room not found', detail: 'Check the code on the host’s screen.' },
+  no_host: {
+    code: 'not_found',
+    message: 'Room not found',
+    detail: 'No host answered on this Wi-Fi. Check that both phones are on the same one. If they are, turn on one phone’s hotspot and connect the others to it.'
+  },
   different_network: { message: 'This room is on a different Wi-Fi. Connect to the same network.' },
   room_full: { message: 'This room is full', detail: `A room holds ${MAX_SEATS} phones. Ask the host to remove one.` },
   recording_in_progress: { message: 'A recording is already in progress', detail: 'Stay on this screen and you will be let in when it ends.', only: [stopWaiting] },
@@ -34,7 +38,18 @@ const PROBLEMS = {
   },
   seat_taken: { message: 'Another phone is in this room as you', detail: 'Ask the host to open a new room.' },
   rate_limited: { message: 'Too many wrong codes', detail: 'Wait a minute, and check the code on the host’s screen.' },
-  unsupported_protocol: { message: 'This room needs another version of the app', detail: 'Update the app on every phone.' }
+  locked: {
+    message: 'A room nearby has had too many wrong codes',
+    detail: 'If it is your band’s, ask the host to tap “Allow joining”.'
+  },
+  host_is_newer: { code: 'unsupported_protocol', message: 'Update this app to join', detail: 'A host nearby has a newer version.' },
+  host_is_older: {
+    code: 'unsupported_protocol',
+    message: 'The host needs to update the app',
+    detail: 'A host nearby has an older version, which this one can’t join.'
+  },
+  unsupported_protocol: { message: 'The server needs another version of the app', detail: 'Update the app on every phone.' },
+  not_understood: { message: 'The host could not understand this phone', detail: 'Update the app on every phone.' }
 }
 
 export const isProblem = kind => Object.keys(PROBLEMS).includes(kind)
@@ -42,7 +57,7 @@ export const isProblem = kind => Object.keys(PROBLEMS).includes(kind)
 /** What the screen shows. `retry` is the action that began the attempt. */
 export function describeProblem (kind, retry) {
   const { code = kind, message, detail = null, first, only } = PROBLEMS[kind]
-  return { code, message, detail, nextSteps: only ?? [first, { label: 'Try again', action: retry }].filter(Boolean) }
+  return { kind, code, message, detail, nextSteps: only ?? [first, { label: 'Try again', action: retry }].filter(Boolean) }
 }
 
 /** What a member is told when its membership ends by no choice of its own. */

@@ -64,6 +64,7 @@ export function createRelayClient ({ clock, config, random, webSocket }) {
 
   return {
     send,
+    isOpen: () => isOpen,
     /** Sends `create_room` or `join_room`, which carry the protocol's version. */
     enter: (type, fields) => send({ type, protocol: PROTOCOL, ...fields }),
     /** Hands the connection to `{ onOpen, onReply, onDown }`, and makes one if there is none. */

@@ -76,16 +76,23 @@ export function join (room, joiner) {
   const isImpostor = (tokenOf(room, deviceId) ?? token) !== token
   const error = codeRefusal(room, joiner) ?? (isImpostor ? 'seat_taken' : seatRefusal(room, deviceId))
   if (error) return { error }
-  if (seatOf(room, deviceId)) return { room: reseat(room, joiner) }
 
   const others = room.members.filter(row => row.deviceId !== deviceId)
   const name = uniqueName(joiner.displayName, others.map(row => row.displayName), DISPLAY_NAME_LIMIT)
+  const seat = seatOf(room, deviceId)
+  if (seat) {
+    const isSameName = [seat.displayName, seat.displayName.replace(/ \(\d+\)$/, '')].includes(joiner.displayName)
+    return { room: changeSeat(reseat(room, joiner), deviceId, isSameName ? {} : { displayName: name }) }
+  }
+
   const tokens = room.tokens.filter(entry => entry.deviceId !== deviceId)
   const forgotten = tokens.length >= MAX_TOKENS && tokens.find(entry => !seatOf(room, entry.deviceId))
   return {
     room: revise(room, { members: [...others, seatFor(joiner, name)], tokens: [...tokens.filter(entry => entry !== forgotten), { deviceId, token }] })
   }
 }
+
+export const changeCode = (room, code) => revise(room, { code })
 
 export const expire = room => room.expired ? room : revise(room, { expired: true })
 

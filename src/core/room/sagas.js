@@ -1,25 +1,13 @@
-import { call, put, select, takeEvery } from 'redux-saga/effects'
-import { getProfile } from '#core/profile'
-import { getDevice, getServices, listen, until, watch } from '#core/utils'
+import { takeEvery } from 'redux-saga/effects'
+import { getDevice, getServices, listen, watch } from '#core/utils'
 import { enterRooms, noteNetwork } from './entry-sagas.js'
-import { getReport, getRoom } from './selectors.js'
+import { resumeMembership } from './resume-sagas.js'
+import { getReport } from './selectors.js'
 import { roomActions } from './slice.js'
 
 function * followNetwork () {
   const { network } = yield getDevice()
   yield listen(network.onChange, noteNetwork)
-}
-
-function * resumeMembership () {
-  const { network } = yield getDevice()
-  const { room } = yield getServices()
-  const seat = yield room.loadSeat()
-  const { displayName } = yield until(state => getProfile(state).loaded && getProfile(state))
-  if (seat?.isHotspot) yield put(roomActions.hotspotClaimed())
-  yield call(noteNetwork, yield network.read())
-  if ((yield select(getRoom)).phase !== 'starting') return
-  if (seat && displayName) room.resume(seat)
-  else yield put(roomActions.noSeatFound())
 }
 
 function * passOnEvents () {
@@ -30,6 +18,7 @@ function * passOnEvents () {
   yield on(roomActions.takeStopped, ({ id, ...stop }) => room.command({ type: 'stop', takeId: id, ...stop }))
   yield on(roomActions.gatheringEnded, () => room.command({ type: 'status', state: 'open' }))
   yield on(roomActions.memberRemoved, deviceId => room.command({ type: 'remove', deviceId }))
+  yield on(roomActions.joiningAllowed, room.unlock)
   yield on(roomActions.leaveConfirmed, room.leave)
   yield on(roomActions.settingsTapped, () => permissions.openSettings())
   yield watch(getReport, room.report)

@@ -7,7 +7,7 @@ export const getReport = state => state.room.report
 export const getIsHotspot = state => state.room.isHotspot
 
 /** A hotspot's owner cannot be told from a phone on mobile data, or in a basement from one with no network, so it has to say so itself. */
-export const getNetwork = createSelector([state => state.room.networkKind, getIsHotspot], (kind, isHotspot) => {
+export const getNetwork = createSelector([state => state.room.network.kind, getIsHotspot], (kind, isHotspot) => {
   const usable = kind === 'wifi' || isHotspot
   const lacksWifi = !usable && kind !== null
   return { usable, mayBeHotspot: lacksWifi, banner: lacksWifi ? NO_WIFI : null }

@@ -2,7 +2,8 @@ import { createLinks, createLan, sign } from '#core/link'
 import { noticeActions } from '#core/notices'
 import { getProfile } from '#core/profile'
 import { attemptCreate, openLocalRoom } from './create-attempt.js'
-import { createHost, resumeRoom } from './host.js'
+import { createGoodbyes } from './goodbyes.js'
+import { closingGoodbye, createHost, resumeRoom } from './host.js'
 import { attemptJoin } from './join-attempt.js'
 import { createMember } from './member.js'
 import { ENDINGS, describeProblem } from './problems.js'
@@ -20,6 +21,7 @@ const TICK_MS = 1000
  * @property {() => void} tick
  * @property {(report: object) => void} report
  * @property {(command: object) => void} [command] the host's alone
+ * @property {() => void} [unlock] the host's alone: lets phones try codes again
  * @property {() => void} leave
  * @property {() => object} view for the store
  * @property {() => object} record for storage
@@ -32,6 +34,7 @@ export function createRoomServices ({ device, store, linkMessages }) {
   const lan = createLan(device, () => profile().deviceId)
   const relay = createRelayClient(device)
   const seats = createSeatStore(device)
+  const goodbyes = createGoodbyes(device, lan)
   let membership = null
   let stopAttempt = null
 
@@ -48,30 +51,41 @@ export function createRoomServices ({ device, store, linkMessages }) {
 
   const saveSeat = () => seats.save({ ...membership.record(), isHotspot: getIsHotspot(store.getState()) })
 
+  const tell = (notice, showWhile) => store.dispatch(noticeActions.noticeRaised(notice, { showWhile }))
+
+  function onChange () {
+    if (!membership) return
+    saveSeat()
+    store.dispatch(roomActions.roomChanged(membership.view()))
+  }
+
+  function onNewCode (code) {
+    const text = `Another band nearby had the same code, so yours is now ${code}`
+    tell({ text, isSticky: true }, state => getRoom(state).code === code && getRoom(state).state === 'open')
+  }
+
   function beginMembership (createMembership, start) {
     stopAttempt = null
+    goodbyes.withdraw(start.room.sessionId)
     const stopTicking = device.clock.every(TICK_MS, () => {
       if (seats.isStale()) saveSeat()
       membership.tick()
     })
-    membership = createMembership(describePhone(), relay, start, {
-      onChange () {
-        saveSeat()
-        store.dispatch(roomActions.roomChanged(membership.view()))
-      },
-      onEnd (reason) {
-        membership = null
-        stopTicking()
-        relay.close()
-        lan.setRole(null)
-        seats.save(null)
-        links.dropAll()
-        store.dispatch(roomActions.roomEnded({ reason }))
-        if (!ENDINGS[reason]) return
-        const showWhile = state => getRoom(state).phase !== 'inside'
-        store.dispatch(noticeActions.noticeRaised({ text: ENDINGS[reason], tone: 'bad', isSticky: true }, { showWhile }))
-      }
-    })
+
+    function onEnd (reason, goodbye) {
+      membership = null
+      stopTicking()
+      relay.close()
+      lan.setRole(null)
+      if (goodbye) goodbyes.add(goodbye)
+      seats.save(null)
+      links.dropAll()
+      store.dispatch(roomActions.roomEnded({ reason }))
+      if (!ENDINGS[reason]) return
+      tell({ text: ENDINGS[reason], tone: 'bad', isSticky: true }, state => getRoom(state).phase !== 'inside')
+    }
+
+    membership = createMembership(describePhone(), relay, start, { onChange, onEnd, onNewCode })
     membership.begin()
   }
 
@@ -94,7 +108,10 @@ export function createRoomServices ({ device, store, linkMessages }) {
     })
   })
 
-  const create = () => attempt((enterAs, onFailed) => attemptCreate(describePhone(), relay, { onOpened: room => enterAs(createHost)({ room }), onFailed }))
+  const create = () => attempt((enterAs, onFailed) => attemptCreate(describePhone(), relay, {
+    onOpened: room => enterAs(createHost)({ room }),
+    onFailed
+  }))
 
   const join = code => attempt((enterAs, onFailed) => attemptJoin(describePhone(), relay, code, {
     onSeated: enterAs(createMember),
@@ -102,10 +119,27 @@ export function createRoomServices ({ device, store, linkMessages }) {
     onFailed
   }))
 
-  function resume ({ isHost, room, awayMs, ageMs, silentMs, hostAddress }) {
-    if (isHost) beginMembership(createHost, { room: resumeRoom(room, device.clock.dateMs()), ageMs: ageMs + awayMs })
-    else beginMembership(createMember, { room, hostAddress, silentMs: silentMs + awayMs })
+  /** Says whether this phone is back in the stored seat. */
+  function resume (seat) {
+    const { isHost, room, awayMs } = seat
+    const hasLeft = goodbyes.has(room.sessionId)
+    if (hasLeft || seat.isOver) {
+      if (isHost && !hasLeft) goodbyes.add(closingGoodbye(room, seat.keys))
+      seats.save(null)
+      return false
+    }
+    cancel()
+    if (isHost) beginMembership(createHost, { ...seat, room: resumeRoom(room, device.clock.dateMs()), ageMs: seat.ageMs + awayMs })
+    else beginMembership(createMember, { ...seat, silentMs: seat.silentMs + awayMs })
     lan.open()
+    return true
+  }
+
+  async function loadSeat () {
+    const seat = await seats.load()
+    // Without its goodbyes this phone loses nothing, and the others only wait longer.
+    await goodbyes.resume().catch(error => device.crashReports.breadcrumb('room', `Goodbyes lost: ${error.name}`))
+    return seat
   }
 
   return {
@@ -113,7 +147,8 @@ export function createRoomServices ({ device, store, linkMessages }) {
     room: {
       listen: lan.open,
       setNetwork: lan.setNetwork,
-      loadSeat: seats.load,
+      loadSeat,
+      forgetSeat: () => seats.save(null),
       resume,
       create,
       createLocally: () => beginMembership(createHost, { room: openLocalRoom(describePhone()) }),
@@ -121,6 +156,7 @@ export function createRoomServices ({ device, store, linkMessages }) {
       cancel,
       report: report => membership?.report(report),
       command: command => membership?.command?.(command),
+      unlock: () => membership?.unlock?.(),
       leave: () => membership?.leave()
     }
   }

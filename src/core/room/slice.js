@@ -10,10 +10,14 @@ const OUTSIDE = {
   state: 'open',
   expired: false,
   hostReachable: false,
+  isLocked: false,
   members: [],
   take: null,
   problem: null
 }
+
+// Another network is the cure for these, so they go when the phone changes network.
+const NETWORK_PROBLEMS = ['no_wifi', 'different_network', 'host_unreachable', 'cannot_listen', 'no_host']
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b)
 const isEntering = ({ current }) => !['starting', 'inside'].includes(current.phase)
@@ -27,7 +31,12 @@ const event = () => {}
 
 export const { actions: roomActions, reducer: roomReducer } = createSlice({
   name: 'room',
-  initialState: { current: { ...OUTSIDE, phase: 'starting' }, report: FIRST_REPORT, networkKind: null, isHotspot: false },
+  initialState: {
+    current: { ...OUTSIDE, phase: 'starting' },
+    report: FIRST_REPORT,
+    network: { kind: null, address: null },
+    isHotspot: false
+  },
   reducers: {
     createTapped: event,
     localRoomChosen: event,
@@ -35,21 +44,27 @@ export const { actions: roomActions, reducer: roomReducer } = createSlice({
     codeEntered: event,
     settingsTapped: event,
     memberRemoved: event,
+    joiningAllowed: event,
     leaveConfirmed: event,
     takeStarted: event,
     takeStopped: event,
     gatheringEnded: event,
 
-    networkRead (state, { payload: kind }) {
-      state.networkKind = kind
+    networkRead (state, { payload: { kind, address } }) {
+      const isNewWifi = kind === 'wifi' && address !== state.network.address
+      if (isNewWifi && NETWORK_PROBLEMS.includes(state.current.problem?.kind)) state.current.problem = null
       if (kind === 'wifi') state.isHotspot = false
+      Object.assign(state.network, { kind, address })
     },
     hotspotClaimed (state) {
-      state.isHotspot = true
-      if (state.current.problem?.code === 'no_wifi') state.current.problem = null
+      state.isHotspot = state.network.kind !== 'wifi'
+      if (state.current.problem?.kind === 'no_wifi') state.current.problem = null
+    },
+    hotspotUnclaimed (state) {
+      state.isHotspot = false
     },
     noSeatFound (state) {
-      state.current.phase = 'outside'
+      if (state.current.phase === 'starting') state.current.phase = 'outside'
     },
     /** The payload is the phase: 'creating' or 'joining'. */
     attemptBegan (state, { payload: phase }) {
@@ -64,9 +79,9 @@ export const { actions: roomActions, reducer: roomReducer } = createSlice({
     },
     attemptCancelled: backOutside,
     /** Whatever has not changed keeps its identity, so that `take` can be watched. */
-    roomChanged ({ current }, { payload: { room, isHost, hostReachable } }) {
+    roomChanged ({ current }, { payload: { room, ...standing } }) {
       const { code, sessionId, hostDeviceId, state, expired, members, take } = room
-      Object.assign(current, { phase: 'inside', problem: null, isHost, hostReachable, code, sessionId, hostDeviceId, state, expired })
+      Object.assign(current, standing, { phase: 'inside', problem: null, code, sessionId, hostDeviceId, state, expired })
       if (!isSame(current.take, take)) current.take = take
       if (!isSame(current.members, members)) current.members = members
     },

@@ -1,52 +1,72 @@
 import * as v from 'valibot'
-import { read, roomSchema, snapshotSchema } from './messages.js'
+import { keySchema } from '#core/link'
+import { roomSchema, snapshotSchema } from './messages.js'
 import { ROOM_LIFE_MS } from './rules.js'
+import { createStoredRecord } from './stored-record.js'
 
-const KEY = 'room'
-const VERSION = 1
+const VERSION = 2
 
-// The record's date tells the next launch how long the app was gone, so it is kept fresh.
+// A reboot hides how long the room ran after the last save, so the record is kept fresh.
 const REFRESH_MS = 60_000
 
-const common = { version: v.literal(VERSION), savedAtMs: v.number(), isHotspot: v.boolean() }
-const recordSchema = v.union([
-  v.object({ ...common, isHost: v.literal(true), room: roomSchema, ageMs: v.number() }),
-  v.object({ ...common, isHost: v.literal(false), room: snapshotSchema, silentMs: v.number(), hostAddress: v.nullable(v.string()) })
+// Version 1 had only the date, and no keys. Its members get keys by joining with the code again, unasked.
+const common = {
+  version: v.picklist([1, VERSION]),
+  savedAtMs: v.number(),
+  savedAtUptimeMs: v.optional(v.number()),
+  isHotspot: v.boolean()
+}
+const recordSchema = v.variant('isHost', [
+  v.object({
+    ...common,
+    isHost: v.literal(true),
+    room: roomSchema,
+    ageMs: v.number(),
+    keys: v.optional(v.array(v.object({ deviceId: v.string(), key: keySchema })), []),
+    wrongCodes: v.optional(v.number(), 0)
+  }),
+  v.object({
+    ...common,
+    isHost: v.literal(false),
+    room: snapshotSchema,
+    silentMs: v.number(),
+    hostAddress: v.nullable(v.string()),
+    key: v.nullish(keySchema, null)
+  })
 ])
 
-/** The seat that this phone takes again after a relaunch. A room works without it, so a failed write is only tried again. */
-export function createSeatStore ({ clock, storage }) {
-  let wanted = null
-  let isWriting = false
-  let savedAtMs = -Infinity
+/**
+ * The least time that has surely passed. The date can be set, so uptime decides. It stops in sleep and starts again
+ * at a reboot, and both only make this shorter than the truth.
+ */
+function leastAwayMs ({ savedAtUptimeMs }, uptimeMs) {
+  return uptimeMs >= savedAtUptimeMs ? uptimeMs - savedAtUptimeMs : uptimeMs
+}
 
-  async function write () {
-    isWriting = true
-    let written
-    while (written !== wanted) {
-      written = wanted
-      await (written ? storage.set(KEY, written) : storage.remove([KEY])).catch(() => {})
-    }
-    isWriting = false
-  }
+/** The seat that this phone takes again after a relaunch. */
+export function createSeatStore (device) {
+  const { clock } = device
+  const record = createStoredRecord(device, 'room', recordSchema)
+  let savedAtUptimeMs = -Infinity
 
-  /** Null forgets the seat. Of several saves during one write, the last wins. */
+  /** Null forgets the seat. */
   function save (seat) {
-    savedAtMs = clock.dateMs()
-    wanted = seat && { version: VERSION, savedAtMs, ...seat }
-    if (!isWriting) write()
+    savedAtUptimeMs = clock.nowMs()
+    record.save(seat && { version: VERSION, savedAtMs: clock.dateMs(), savedAtUptimeMs, ...seat })
   }
 
-  /** The stored seat with `awayMs`, or null if there is none that could still be alive. */
+  /**
+   * The stored seat or null, with `awayMs`, `isOver` if the room cannot still be alive, and `seemsOld` if only the
+   * date says so. Rejects if the record cannot be read.
+   */
   async function load () {
-    const record = read(recordSchema, await storage.get(KEY).catch(() => null))
-    if (!record) return null
-    const awayMs = Math.max(0, clock.dateMs() - record.savedAtMs)
-    const isSpent = record.isHost && record.room.state === 'open' && record.ageMs + awayMs >= ROOM_LIFE_MS
-    if (awayMs < ROOM_LIFE_MS && !isSpent) return { ...record, awayMs }
-    save(null)
-    return null
+    const seat = await record.load()
+    if (!seat) return null
+    const awayByDateMs = Math.max(0, clock.dateMs() - seat.savedAtMs)
+    const awayMs = seat.savedAtUptimeMs === undefined ? awayByDateMs : leastAwayMs(seat, clock.nowMs())
+    const hasExpired = seat.isHost && seat.room.state === 'open' && seat.ageMs + awayMs >= ROOM_LIFE_MS
+    return { ...seat, awayMs, isOver: hasExpired || awayMs >= ROOM_LIFE_MS, seemsOld: awayByDateMs >= ROOM_LIFE_MS }
   }
 
-  return { load, save, isStale: () => Math.abs(clock.dateMs() - savedAtMs) >= REFRESH_MS }
+  return { load, save, isStale: () => clock.nowMs() - savedAtUptimeMs >= REFRESH_MS }
 }
