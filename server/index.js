@@ -28,7 +28,8 @@ export async function startRelay (settings = {}) {
   const limits = { ...defaults.limits, ...settings.limits }
   const sourceOf = createSourceReader(trustedProxies)
 
-  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: REQUEST_TIMEOUT_MS }, (request, response) => {
+  const timeouts = { requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: REQUEST_TIMEOUT_MS }
+  const server = createServer(timeouts, (request, response) => {
     const isHealth = request.url.split('?')[0] === '/health'
     response.writeHead(isHealth ? 200 : 404, { 'content-type': 'application/json', 'cache-control': 'no-store' })
     response.end(JSON.stringify(isHealth ? { status: 'ok', ...relay.counts() } : { error: 'not_found' }))
@@ -50,7 +51,8 @@ export async function startRelay (settings = {}) {
   }
 
   const bound = server.address()
-  return { url: `ws://${bound.family === 'IPv6' ? `[${bound.address}]` : bound.address}:${bound.port}`, port: bound.port, close }
+  const hostname = bound.family === 'IPv6' ? `[${bound.address}]` : bound.address
+  return { url: `ws://${hostname}:${bound.port}`, port: bound.port, close }
 }
 
 /** The `relay` command: settings from the environment, until SIGINT or SIGTERM. */

@@ -20,7 +20,9 @@ function dropWhenDead (socket, clock) {
 
 /** Carries the relay's messages as text frames on an HTTP server. Returns the function that stops. */
 export function serveWebSockets (server, { relay, clock, limits, sourceOf, log }) {
-  const sockets = new WebSocketServer({ noServer: true, maxPayload: limits.maxMessageBytes, closeTimeout: CLOSE_WAIT_MS })
+  const sockets = new WebSocketServer({
+    noServer: true, maxPayload: limits.maxMessageBytes, closeTimeout: CLOSE_WAIT_MS
+  })
 
   /** A fault costs one client its socket, never the others their relay. */
   const guarded = (socket, handle) => (...values) => {

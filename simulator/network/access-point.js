@@ -4,7 +4,7 @@ const BYTES_PER_MS = 5000
 const FIRST_LEASE = 20
 const LEASES = 230
 
-/** One Wi-Fi network: a /24 under `prefix`, whose phones share 5 MB/s. `number` tells networks apart on the internet. */
+/** One Wi-Fi network: a /24 under `prefix`, whose phones share 5 MB/s. `number` ends its public address. */
 export function createAccessPoint (scheduler, number, settings) {
   const { prefix, isolated = false, internet = true, multicast = true, isHotspot } = settings
   const powerChanged = createEmitter()

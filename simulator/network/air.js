@@ -28,7 +28,8 @@ function createServices () {
     withdraw: service => services.delete(service),
     watch (radio, onService) {
       function offer (service) {
-        if (service.radio === radio || (reaches(radio, service.radio) && radio.network().passesMulticast)) onService(service)
+        const isHeard = reaches(radio, service.radio) && radio.network().passesMulticast
+        if (isHeard || service.radio === radio) onService(service)
       }
       services.forEach(offer)
       return announced.on(offer)
@@ -83,16 +84,16 @@ export function createAir ({ scheduler, scenario, random }) {
       })
     }
 
-    function knock () {
+    function sendSyn () {
       if (!isWanted || !isStillHere()) return
       const to = radios.find(radio => radio.address() === address && reaches(from, radio))
       if (to) return connect(to)
-      if (address !== network.gateway) return scheduler.after(SYN_RETRY_MS, knock)
+      if (address !== network.gateway) return scheduler.after(SYN_RETRY_MS, sendSyn)
       const [there, back] = lanesBetween(from, ROUTER, isStillHere)
       there(() => back(() => isWanted && onAnswer(null)))
     }
 
-    knock()
+    sendSyn()
     return () => { isWanted = false }
   }
 

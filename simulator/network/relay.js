@@ -53,7 +53,8 @@ export function createRelay (options) {
       listeners.onClose()
     }
     open.add(drop)
-    if (running) socket = running.connect(url, source, { ...listeners, onMessage: text => open.has(drop) && listeners.onMessage(text), onClose: drop })
+    const onMessage = text => open.has(drop) && listeners.onMessage(text)
+    if (running) socket = running.connect(url, source, { ...listeners, onMessage, onClose: drop })
     else drop()
     return { send: text => open.has(drop) && socket.send(text), close: drop }
   }

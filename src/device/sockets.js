@@ -80,7 +80,8 @@ export function createSockets (TcpSocket, { app, clock, network, os }) {
         })
       }
 
-      // Android may send a dial over mobile data when the Wi-Fi has no internet. A hotspot's owner has no Wi-Fi to name.
+      // Android may send a dial over mobile data when the Wi-Fi has no internet.
+      // A hotspot's owner has no Wi-Fi to name.
       connect(os === 'android' && network.latest().kind === 'wifi' ? { interface: 'wifi' } : {})
     })
   }

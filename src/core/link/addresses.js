@@ -53,14 +53,17 @@ export function nearestAddresses ({ address, mask }) {
   const own = toNumber(address)
   const numbers = []
   for (let distance = 1; distance <= SEARCHED_ADDRESSES; distance++) numbers.push(own - distance, own + distance)
-  return numbers.filter(number => number >= subnet.first && number <= subnet.last).slice(0, SEARCHED_ADDRESSES).map(toAddress)
+  const inSubnet = numbers.filter(number => number >= subnet.first && number <= subnet.last)
+  return inSubnet.slice(0, SEARCHED_ADDRESSES).map(toAddress)
 }
 
 /**
  * False for a gateway that looks like a router's. A hotspot is at 172.20.10.1 on iOS, at 192.168.43.1 on an older
  * Android, and on a newer one at a random address that does not end in 1.
  */
-export const looksLikeHotspot = gateway => ['172.20.10.1', '192.168.43.1'].includes(gateway) || !/\.(1|254)$/.test(gateway)
+export function looksLikeHotspot (gateway) {
+  return ['172.20.10.1', '192.168.43.1'].includes(gateway) || !/\.(1|254)$/.test(gateway)
+}
 
 /** The same for every phone on one subnet behind one gateway, or null when this phone cannot tell. */
 export function fingerprintOf ({ address, mask, gateway }) {

@@ -28,7 +28,15 @@ export function Page ({ title, onBack, action, foot, overlay, scroll = false, ch
           {action}
         </View>
         {scroll
-          ? <ScrollView style={styles.fill} contentContainerStyle={[styles.scrolled, clearOfHomeBar]} keyboardShouldPersistTaps='handled'>{children}</ScrollView>
+          ? (
+            <ScrollView
+              style={styles.fill}
+              contentContainerStyle={[styles.scrolled, clearOfHomeBar]}
+              keyboardShouldPersistTaps='handled'
+            >
+              {children}
+            </ScrollView>
+            )
           : <View style={[styles.fill, clearOfHomeBar]}>{children}</View>}
         {foot && <View style={[styles.foot, { paddingBottom: insets.bottom }]}>{foot}</View>}
       </View>
@@ -40,7 +48,14 @@ export function Page ({ title, onBack, action, foot, overlay, scroll = false, ch
 const useStyles = makeStyles(theme => ({
   page: { flex: 1, backgroundColor: theme.ground },
   fill: { flex: 1 },
-  head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: theme.hairline, backgroundColor: theme.head },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+    borderColor: theme.hairline,
+    backgroundColor: theme.head
+  },
   title: { flex: 1, minHeight: HEAD_HEIGHT, justifyContent: 'center', paddingHorizontal: space.xs },
   titleAtEdge: { paddingLeft: space.m },
   scrolled: { flexGrow: 1 },
