@@ -17,7 +17,7 @@ async function seedTakes ({ world, seedTake }, { names, seconds }) {
   phone.launch()
 }
 
-const storedFiles = ({ world }) => world.phones[0].disk.paths()
+const storedFiles = ({ world }) => world.phones[0].disk.paths().filter(path => !path.startsWith('profile/'))
 const peakOf = samples => samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0)
 
 test('acceptance 10: deleting the only take, once confirmed, shows the empty state and removes its files', async t => {
@@ -50,6 +50,7 @@ test('acceptance 12: in airplane mode a saved take plays in the Mixer and export
   await ana.tap('Takes')
   await ana.text('Jam').click()
 
+  await ana.role('switch', 'Auto level').click()
   await run(({ world }) => { window.tap = world.phones[0].truth.tapOutput() })
   await ana.tap('Play')
   for (const name of ['Pause', 'Play']) await ana.role('button', name).waitFor()

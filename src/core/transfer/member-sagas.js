@@ -36,7 +36,7 @@ function * attempt (hostId, takeId, job, options) {
 const pause = () => race([sleep(RETRY_MS), take(transferActions.summaryHeard)])
 
 function * persist (...args) {
-  while (!(yield call(attempt, ...args))) yield sleep(RETRY_MS)
+  while (!(yield call(attempt, ...args))) yield pause()
 }
 
 /** Sends each chunk of the running take when it is full, and each tie when it is found. */
@@ -52,7 +52,7 @@ function * sendLive (hostId, takeId) {
     const track = yield until(state => getTake(state, takeId)?.tracks.find(isDue))
     const isSent = yield call(attempt, hostId, takeId, link => link.sendTrack(planLive(track)), { isLive: true })
     if (isSent) sent.add(track)
-    else yield sleep(RETRY_MS)
+    else yield pause()
   }
 }
 
