@@ -13,7 +13,8 @@ const MINUTE_MS = 60_000
 async function openRoom (t, phones, scenario) {
   const world = await openWorld(t, phones, scenario, { relayUrl: null })
   await gatherBand(world, { phones: [world.phones[0]] })
-  await world.run(1500)
+  // A new host first searches the subnet itself, for rooms with its code, and would find the joiner.
+  await world.run(4000)
   return world
 }
 

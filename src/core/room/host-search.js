@@ -14,13 +14,12 @@ const SILENCE_WITH_ADDRESS_MS = 2500
  * gateway, and dials from the host itself. When those are silent it searches the subnet. Each wanted host goes to
  * the join queue.
  *
- * @param {object} request what the join queue takes, and:
- * @param {(meeting: object) => void} [request.onOther] a phone that hosts no wanted room
+ * @param {object} request what the join queue takes
  */
 export function searchForHost (phone, request) {
   const { device, lan } = phone
   const { clock } = device
-  const { wants, onOther } = request
+  const { wants } = request
   const queue = createJoinQueue(phone, request)
   // The session that each endpoint is known to host, or null while that is unknown.
   const sessionAt = new Map()
@@ -62,7 +61,6 @@ export function searchForHost (phone, request) {
     channel.close()
     // On a member's hotspot, where zeroconf fails, that member is everyone's gateway and can point the way.
     if (!sessionAt.has(hostAddress)) follow(hostAddress)
-    onOther?.(meeting)
   }
 
   function stop () {

@@ -1,7 +1,7 @@
 import { createAdmission } from './admission.js'
 import { createCodeCheck } from './code-check.js'
 import { randomCode } from './create-attempt.js'
-import { createCalls } from './host-calls.js'
+import { createAdvertiser } from './advertiser.js'
 import { reportCommand } from './messages.js'
 import { endingProof, provesEnding, removalProofs, seatedKeys, signRoom } from './proofs.js'
 import {
@@ -48,7 +48,7 @@ export function createHost (phone, relay, start, { onChange, onEnd, onNewCode })
   const openedAtMs = clock.nowMs() - (start.ageMs ?? 0)
   const heardAtMs = new Map(room.members.map(({ deviceId }) => [deviceId, clock.nowMs()]))
   const getRoom = () => room
-  const calls = createCalls(phone, getRoom)
+  const advertiser = createAdvertiser(phone, getRoom)
   const admission = createAdmission(phone, start, { getRoom, setRoom, onChange })
   const codeCheck = createCodeCheck(phone, getRoom, replaceCode)
   const getAgeMs = () => clock.nowMs() - openedAtMs
@@ -96,7 +96,7 @@ export function createHost (phone, relay, start, { onChange, onEnd, onNewCode })
   }
 
   function onReply (reply) {
-    if (reply.type === 'knock') calls.onKnock(reply.lanAddress)
+    if (reply.type === 'knock') advertiser.onKnock(reply.lanAddress)
     else if (reply.type === 'forwarded') onForwarded(reply)
     else if (reply.type === 'error') relay.retryLater()
   }
@@ -108,9 +108,9 @@ export function createHost (phone, relay, start, { onChange, onEnd, onNewCode })
   }
 
   const stops = [
-    calls.stop,
+    advertiser.stop,
     codeCheck.stop,
-    links.onRedial(calls.hurry),
+    links.onRedial(advertiser.hurry),
     links.peers.on('command', ({ from, body }) => obeyMember(from, body)),
     links.onChange((deviceId, atMs) => {
       heardAtMs.set(deviceId, atMs)
@@ -122,7 +122,7 @@ export function createHost (phone, relay, start, { onChange, onEnd, onNewCode })
       if (hasNewAddress) links.dropAll()
       if (hasNewAddress && room.members.length === 1) codeCheck.start()
       if (!room.expired) relay.reconnect()
-      calls.hurry()
+      advertiser.hurry()
     })
   ]
 

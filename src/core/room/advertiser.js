@@ -15,7 +15,7 @@ const SLOW_REDIAL_MS = 30_000
  * How a host makes itself found: it advertises an opaque id, and dials phones that knocked at the relay, members
  * out of reach, and its own gateway, which may be a member's hotspot.
  */
-export function createCalls ({ device: { clock, discovery }, links, lan }, getRoom) {
+export function createAdvertiser ({ device: { clock, discovery }, links, lan }, getRoom) {
   const knockedAtMs = new Map()
   let eagerUntilMs = clock.nowMs() + JOINING_TIME_MS
   let unpublish = null
@@ -23,7 +23,8 @@ export function createCalls ({ device: { clock, discovery }, links, lan }, getRo
   const missingSeats = () => seatsOf(getRoom()).filter(seat => !seat.reachable)
 
   function endpoints () {
-    const knockers = [...knockedAtMs.keys()].filter(endpoint => clock.nowMs() - knockedAtMs.get(endpoint) >= HEAD_START_MS)
+    const hasWaited = endpoint => clock.nowMs() - knockedAtMs.get(endpoint) >= HEAD_START_MS
+    const knockers = [...knockedAtMs.keys()].filter(hasWaited)
     const unlinked = [...knockers, lan.gatewayEndpoint()].filter(endpoint => !links.hasLivePeerAt(addressOf(endpoint)))
     return [...missingSeats().map(seat => seat.lanAddress), ...unlinked]
   }
