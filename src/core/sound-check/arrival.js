@@ -1,13 +1,13 @@
 import { framesToMs } from '#core/utils'
 import { FRAMES_PER_POINT } from './matched-filter.js'
 
-// All are ratios of power. Noise alone passes HEARD in both sweeps at one point about once in a million calls.
+// All are ratios of power. Noise alone passes HEARD in both sweeps at one point about once in a million chirps.
 const HEARD = 6
 const SURELY_HEARD = 20
 const CLEARLY_HEARD = 60
 // An arrival this far under the strongest is taken for a ripple of the filter.
 const FAINTEST_SHARE = 1 / 25
-// An arrival this strong in a clear call is too far above every threshold to be missed the other way round.
+// An arrival this strong in a clear chirp is too far above every threshold to be missed the other way round.
 const CLEAR_SHARE = 1 / 3
 // A phone's own sweep stands this far above the mean of the whole response. Nothing else is so sharp.
 const OWN_SHARPNESS = 100
@@ -36,7 +36,7 @@ function centreOf (powers, point) {
 }
 
 /**
- * Finds the first arrival of a call, which is not always the loudest, in the responses to its two sweeps.
+ * Finds the first arrival of a chirp, which is not always the loudest, in the responses to its two sweeps.
  *
  * @returns {null | { frame: number, leadMs: number, isClear: boolean }} `frame` counts from the window's start, and `leadMs`
  *   is how long before the strongest arrival it came. Null unless both sweeps show it.

@@ -3,17 +3,17 @@ import { findArrival, findOwnSweep } from './arrival.js'
 import { SEARCH_FRAMES, WINDOW_FRAMES, createMatchedFilter } from './matched-filter.js'
 import { SECOND_SWEEP_FRAME } from './sweep.js'
 
-// A call may seem to arrive before it was made, by the difference between two phones' input latencies.
+// A chirp may seem to arrive before it was made, by the difference between two phones' input latencies.
 const EARLY_FRAMES = msToFrames(90)
 const OWN_WINDOWS = 4
 const OWN_STEP_FRAMES = SEARCH_FRAMES - msToFrames(5)
 
-/** From a call's start to the end of the last window that listens for it. The next call must wait that long. */
+/** From a chirp's start to the end of the last window that listens for it. The next chirp must wait that long. */
 export const LISTEN_MS = framesToMs(SECOND_SWEEP_FRAME + WINDOW_FRAMES - EARLY_FRAMES)
-/** The longest that a phone listens for its own call. */
+/** The longest that a phone listens for its own chirp. */
 export const OWN_LISTEN_MS = framesToMs((OWN_WINDOWS - 1) * OWN_STEP_FRAMES + WINDOW_FRAMES)
 
-/** Finds calls in the input. Each window is filtered as it comes in, so the work is spread over many turns. */
+/** Finds chirps in the input. Each window is filtered as it comes in, so the work is spread over many turns. */
 export function createEar (recentAudio) {
   let filter = null
 
@@ -25,7 +25,7 @@ export function createEar (recentAudio) {
     return samples && prepare()(samples, direction)
   }
 
-  /** The rough frame of the call that this phone has just been told to play, whose speaker's latency is unknown; or null. */
+  /** The rough frame of the chirp that this phone has just been told to play, whose speaker's latency is unknown; or null. */
   async function findOwn (playedAtFrame) {
     for (let index = 0; index < OWN_WINDOWS; index++) {
       const fromFrame = playedAtFrame + index * OWN_STEP_FRAMES
@@ -37,7 +37,7 @@ export function createEar (recentAudio) {
     return null
   }
 
-  /** The exact arrival of a call that was made near this frame, or null. */
+  /** The exact arrival of a chirp that was made near this frame, or null. */
   async function hear (nearFrame) {
     const fromFrame = Math.round(nearFrame - EARLY_FRAMES)
     const rising = await respond(fromFrame, 'rising')

@@ -1,7 +1,13 @@
 import * as v from 'valibot'
-import { hearingsSchema, idSchema, msSchema } from './hearings.js'
+import { hearingsSchema, idSchema, inputFields, msSchema } from './hearings.js'
 
-const heard = v.object({ opening: v.nullable(idSchema), hearings: hearingsSchema })
+const heard = v.object({
+  opening: v.nullable(idSchema),
+  ...inputFields,
+  hasHeadphones: v.boolean(),
+  isPlaying: v.boolean(),
+  hearings: hearingsSchema
+})
 
 export const soundCheckMessages = {
   // From the host.

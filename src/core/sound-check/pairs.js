@@ -1,7 +1,7 @@
-import { callOf } from './hearings.js'
+import { chirpOf } from './hearings.js'
 
 /**
- * @typedef {{ from: string, to: string, ms: number, rounds: number, isClear: boolean }} Pair By how much the input latency of
+ * @typedef {{ from: string, to: string, ms: number, passes: number, isClear: boolean }} Pair By how much the input latency of
  *   `to` exceeds that of `from`. Each end is one opening of one phone's microphone.
  */
 
@@ -20,29 +20,29 @@ export function median (values) {
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2
 }
 
-/** What one round says of phones A and B, from the four hearings of their two calls. Distance and speaker latency cancel. */
+/** What one pass says of phones A and B, from the four hearings of their two chirps. Distance and speaker latency cancel. */
 function figureOf ({ aHearsA, aHearsB, bHearsA, bHearsB }) {
   if (aHearsA.opening !== aHearsB.opening || bHearsA.opening !== bHearsB.opening) return null
-  const callOfAMs = bHearsA.atHostMs - aHearsA.atHostMs
-  const callOfBMs = bHearsB.atHostMs - aHearsB.atHostMs
-  const flightMs = (callOfAMs - callOfBMs) / 2
+  const chirpOfAMs = bHearsA.atHostMs - aHearsA.atHostMs
+  const chirpOfBMs = bHearsB.atHostMs - aHearsB.atHostMs
+  const flightMs = (chirpOfAMs - chirpOfBMs) / 2
   if (flightMs < MIN_FLIGHT_MS || flightMs > MAX_FLIGHT_MS) return null
   // Nothing reaches a microphone ahead of its own phone's speaker, so an earlier arrival there was noise.
   if (Math.max(aHearsA.leadMs, bHearsB.leadMs) > LEAD_TOLERANCE_MS) return null
   const isClear = [aHearsA, aHearsB, bHearsA, bHearsB].every(hearing => hearing.isClear)
   if (!isClear && Math.abs(aHearsB.leadMs - bHearsA.leadMs) > LEAD_TOLERANCE_MS) return null
-  return { ms: (callOfAMs + callOfBMs) / 2, isClear }
+  return { ms: (chirpOfAMs + chirpOfBMs) / 2, isClear }
 }
 
 function figuresByPair (hearingsByDevice) {
   const heard = new Map(Object.entries(hearingsByDevice).map(([deviceId, hearings]) =>
-    [deviceId, new Map(hearings.map(hearing => [callOf(hearing), hearing]))]))
+    [deviceId, new Map(hearings.map(hearing => [chirpOf(hearing), hearing]))]))
   const pairs = new Map()
   for (const [a, hearings] of Object.entries(hearingsByDevice)) {
     for (const aHearsB of hearings) {
       const { round, from: b } = aHearsB
       if (b <= a) continue
-      const find = (listener, from) => heard.get(listener)?.get(callOf({ round, from }))
+      const find = (listener, from) => heard.get(listener)?.get(chirpOf({ round, from }))
       const four = { aHearsA: find(a, a), aHearsB, bHearsA: find(b, a), bHearsB: find(b, b) }
       const figure = Object.values(four).every(Boolean) && figureOf(four)
       if (!figure) continue
@@ -55,12 +55,13 @@ function figuresByPair (hearingsByDevice) {
   return [...pairs.values()]
 }
 
-/** Most of a pair's rounds must agree. */
+/** Most of a pair's passes must agree. */
 function agreedPair ({ from, to, figures }) {
   const middleMs = median(figures.map(figure => figure.ms))
   const agreed = figures.filter(figure => Math.abs(figure.ms - middleMs) <= AGREEMENT_MS / 2)
   if (agreed.length * 2 <= figures.length) return []
-  return [{ from, to, ms: median(agreed.map(figure => figure.ms)), rounds: agreed.length, isClear: agreed.some(figure => figure.isClear) }]
+  const ms = median(agreed.map(figure => figure.ms))
+  return [{ from, to, ms, passes: agreed.length, isClear: agreed.some(figure => figure.isClear) }]
 }
 
 /** @param {Pair[]} pairs @returns {Map<string, Map<string, Pair>>} each node's pairs, turned to start from it */
@@ -84,7 +85,7 @@ function isBorneOut (pair, links) {
     else if (!pair.isClear || (first.isClear && second.isClear)) open++
   }
   if (closed + open > 0) return closed >= open
-  return pair.isClear || pair.rounds > 1
+  return pair.isClear || pair.passes > 1
 }
 
 /** @returns {Pair[]} the pairs that can be trusted. A wrong figure is worse than none. */

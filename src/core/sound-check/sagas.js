@@ -3,7 +3,7 @@ import { getRoomKey } from '#core/clock'
 import { getRoom } from '#core/room'
 import { watch } from '#core/utils'
 import { conduct } from './conductor.js'
-import { takePart } from './player.js'
+import { takePart } from './participant.js'
 import { soundCheckActions } from './slice.js'
 
 function * checkEachRoom () {

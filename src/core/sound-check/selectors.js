@@ -5,3 +5,4 @@ export const getIsRecording = state => getRoom(state).state === 'recording'
 export const getStatus = state => state.soundCheck.status
 /** On the host: whether the sound check still needs the microphones. */
 export const getIsSoundChecking = state => state.soundCheck.isUnderWay
+export const getIsPlaying = state => state.soundCheck.isPlaying

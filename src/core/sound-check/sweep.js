@@ -8,10 +8,10 @@ export const SWEEP_MS = framesToMs(SWEEP_FRAMES)
 const FADE_FRAMES = 240
 const LEVEL = 0.9
 
-// A phone's call is one sweep up and then one down. They are two separate measurements, which no note or drum fools
+// A phone's chirp is one sweep up and then one down. They are two separate measurements, which no note or drum fools
 // alike, and a difference in the phones' sample rates shifts them in opposite directions.
 export const SECOND_SWEEP_FRAME = SWEEP_FRAMES + 1536
-export const CALL_MS = framesToMs(SECOND_SWEEP_FRAME + SWEEP_FRAMES)
+export const CHIRP_MS = framesToMs(SECOND_SWEEP_FRAME + SWEEP_FRAMES)
 
 export function risingSweep () {
   const samples = new Float32Array(SWEEP_FRAMES)
@@ -23,7 +23,7 @@ export function risingSweep () {
   return samples
 }
 
-export function callSamples () {
+export function chirpSamples () {
   const sweep = risingSweep()
   const samples = new Float32Array(SECOND_SWEEP_FRAME + SWEEP_FRAMES)
   samples.set(sweep)

@@ -1,25 +1,163 @@
-import { solveLatencies } from './solve.js'
+import { current, isDraft } from '@reduxjs/toolkit'
+import { toMicroseconds } from '#core/time-map'
+import { countPhones, groupOpenings, inputsOf } from './groups.js'
+import { IN_SYNC_MS } from './label.js'
+import { median, nodeOf, trustedPairs } from './pairs.js'
+import { musicPaths, sweepPaths } from './paths.js'
+import { placeBySound } from './place-by-sound.js'
 
-/** A phone's hearings up to its track's own opening. Later ones count only if there is nothing else. */
-function hearingsFor (hearings, tracks) {
-  const openings = new Set(tracks.map(track => track.opening))
-  const last = hearings.findLastIndex(hearing => openings.has(hearing.opening))
+/** @typedef {import('./place-by-sound.js').Placing} Placing */
+
+const REPORT_ERROR_MS = 2.5
+const REPORTS_MS = { least: 0.5, most: 150 }
+
+const plain = value => isDraft(value) ? current(value) : value
+const nodeOfTrack = track => nodeOf(track.deviceId, track.opening)
+
+/** A phone's hearings up to its tracks' last opening, so that a later opening never changes a finished take. */
+function hearingsUpTo (hearings, tracks) {
+  const last = hearings.findLastIndex(hearing => tracks.some(track => track.opening === hearing.opening))
   return last < 0 ? hearings : hearings.slice(0, last + 1)
 }
 
-/**
- * The input latency of each of a take's tracks, in their order, and where it came from.
- * @returns {{ latencyMs: number, latencySource: string, soundChecked: boolean }[]}
- */
-export function solveTrackLatencies ({ hearings }, tracks) {
-  const tracksOf = deviceId => tracks.filter(track => track.deviceId === deviceId)
-  const entries = Object.entries(hearings).map(([deviceId, heard]) => [deviceId, hearingsFor(heard, tracksOf(deviceId))])
-  const deviceIds = [...new Set([...Object.keys(hearings), ...tracks.map(track => track.deviceId)])]
-  const latencies = solveLatencies(Object.fromEntries(entries), deviceIds)
-  return tracks.map(track => {
-    const { latencyMs, checked, opening } = latencies[track.deviceId]
-    if (track.opening === null && track.soundChecked) return {}
-    const latencySource = !checked ? 'others' : opening === track.opening ? 'sweeps' : 'other_opening'
-    return { latencyMs, latencySource, soundChecked: checked && track.timing === 'fitted' }
+/** Tracks from 1.0.0 that were checked keep their latencies, and so are tied to each other by them. */
+function keptPairs (tracks) {
+  const [first, ...others] = tracks.filter(track => track.keptMs !== undefined)
+  return others.map(track => ({ from: nodeOfTrack(first), to: nodeOfTrack(track), ms: track.keptMs - first.keptMs, isClear: true }))
+}
+
+/** The paths, with each phone's openings within a group taken as one, since the phone is likely to lie where it lay. */
+function pathsByPhone (groups, inputs, paths) {
+  const standIns = new Map(groups.flatMap(group => [...group].map(([node, { ms }]) => {
+    const first = [...group.keys()].find(other => inputs.get(other).deviceId === inputs.get(node).deviceId)
+    return [node, { node: first, ms: ms - group.get(first).ms }]
+  })))
+  return paths.map(path => {
+    const [from, to] = [standIns.get(path.from), standIns.get(path.to)]
+    return { ...path, from: from.node, to: to.node, ms: path.ms - to.ms + from.ms }
   })
+}
+
+/** With no two tracks joined by sweeps, the one that shares most sound with the others is the best to measure from. */
+function anchorFirst (groups, paths) {
+  const isAnswered = path => paths.some(back => back.from === path.to && back.to === path.from)
+  const scoreOf = group => paths.filter(path => group.has(path.from)).reduce((sum, path) => sum + (isAnswered(path) ? 10 : 1), 0)
+  return [...groups].sort((a, b) => scoreOf(b) - scoreOf(a))
+}
+
+/** Where each group's reports would put it, if they can be a latency at all. */
+function reportedShiftOf (group, inputs) {
+  const shiftsMs = [...group].flatMap(([node, { ms }]) => {
+    const reportedMs = inputs.get(node).reportedLatencyMs
+    return reportedMs >= REPORTS_MS.least && reportedMs <= REPORTS_MS.most ? [reportedMs - ms] : []
+  })
+  return shiftsMs.length > 0 ? median(shiftsMs) : undefined
+}
+
+/** A report places a group that nothing else does, and sharpens a vague placing that it agrees with. */
+function withReports (placings, reportsMs) {
+  const zeros = placings
+    .flatMap((placing, index) => placing && reportsMs[index] !== undefined ? [{ ...placing, ms: reportsMs[index] - placing.shiftMs }] : [])
+  const leastErrorMs = Math.min(...zeros.map(zero => zero.errorMs))
+  const sureMs = zeros.filter(zero => zero.errorMs <= Math.max(REPORT_ERROR_MS, leastErrorMs)).map(zero => zero.ms)
+  const knownMs = reportsMs.filter(ms => ms !== undefined)
+  if (knownMs.length === 0) return placings
+  // With no phone both placed and reporting, the reporting phones are taken to be like the placed ones.
+  const zeroMs = median(sureMs.length > 0 ? sureMs : knownMs)
+
+  return placings.map((placing, index) => {
+    if (reportsMs[index] === undefined) return placing
+    const reported = { shiftMs: reportsMs[index] - zeroMs, errorMs: REPORT_ERROR_MS, source: 'reported' }
+    if (!placing) return reported
+    const isSharper = placing.errorMs > REPORT_ERROR_MS && placing.errorMs > leastErrorMs
+    return isSharper && Math.abs(reported.shiftMs - placing.shiftMs) <= placing.errorMs + REPORT_ERROR_MS ? reported : placing
+  })
+}
+
+/**
+ * A track with no evidence takes the median. So does one whose coarse evidence cannot tell it from a band of like
+ * phones: the clocks alone line those up better than any coarse source could.
+ */
+function settle (estimates) {
+  const known = estimates.filter(Boolean)
+  const exact = known.filter(each => each.errorMs <= IN_SYNC_MS)
+  const usualMs = known.length > 0 ? median((exact.length > 0 ? exact : known).map(each => each.ms)) : 0
+  const isUsual = each => Math.abs(each.ms - usualMs) <= Math.max(IN_SYNC_MS, each.errorMs)
+  const areAlike = known.filter(isUsual).length > Math.max(1, known.length / 2)
+  return estimates.map(each => {
+    if (!each) return { ms: usualMs, errorMs: null, source: 'others' }
+    if (each.errorMs <= IN_SYNC_MS || !areAlike || !isUsual(each)) return each
+    return { ...each, ms: usualMs, errorMs: each.errorMs + Math.abs(each.ms - usualMs) }
+  })
+}
+
+function estimate (allHearings, lags, tracks) {
+  const hearings = Object.fromEntries(Object.entries(allHearings).map(([deviceId, heard]) =>
+    [deviceId, hearingsUpTo(heard, tracks.filter(track => track.deviceId === deviceId))]))
+  const inputs = inputsOf(hearings, tracks)
+  const nodes = tracks.map(nodeOfTrack)
+  let groups = groupOpenings([...trustedPairs(hearings), ...keptPairs(tracks)], inputs, nodes)
+  const isChecked = countPhones(groups[0].keys(), inputs) > 1
+  if (isChecked && nodes.every(node => groups[0].has(node))) return nodes.map(node => groups[0].get(node))
+
+  const nodesByTrack = new Map(tracks.map(track => [track.id, nodeOfTrack(track)]))
+  const paths = pathsByPhone(groups, inputs, [...sweepPaths(hearings), ...musicPaths(lags, nodesByTrack)])
+  if (!isChecked) groups = anchorFirst(groups, paths)
+  const bySound = placeBySound(groups, paths)
+  if (!isChecked) {
+    // The phone that the others were measured from is as sure as the surest of them.
+    const [surest] = bySound.slice(1).filter(Boolean).sort((a, b) => a.errorMs - b.errorMs)
+    bySound[0] = surest && { ...surest, shiftMs: 0, errorMs: Math.min(surest.errorMs, REPORT_ERROR_MS) }
+  }
+  const placings = withReports(bySound, groups.map(group => reportedShiftOf(group, inputs)))
+
+  return nodes.map(node => {
+    const index = groups.findIndex(group => group.has(node))
+    const [placing, within] = [placings[index], groups[index].get(node)]
+    if (!placing) return undefined
+    return { ms: placing.shiftMs + within.ms, errorMs: Math.hypot(placing.errorMs, within.errorMs), source: placing.source ?? within.source }
+  })
+}
+
+function solve (hearings, lags, tracks) {
+  const estimates = settle(estimate(hearings, lags, tracks))
+  const kept = tracks.findIndex(track => track.keptMs !== undefined)
+  const zeroMs = kept < 0 ? Math.min(...estimates.map(each => each.ms)) : estimates[kept].ms - tracks[kept].keptMs
+  return tracks.map((track, index) => {
+    if (track.keptMs !== undefined) return {}
+    const { ms, source } = estimates[index]
+    const errorMs = track.timing === 'fitted' ? estimates[index].errorMs : null
+    return {
+      latencyMs: toMicroseconds(ms - zeroMs),
+      latencySource: source,
+      errorMs: errorMs && toMicroseconds(errorMs),
+      soundChecked: errorMs !== null && errorMs <= IN_SYNC_MS
+    }
+  })
+}
+
+// A reducer asks again at every chunk of a growing track, with the same evidence.
+const answers = new WeakMap()
+
+/**
+ * The input latency of each of a take's tracks, in their order and counted from the lowest, by the best source that it has.
+ * `errorMs` is how far that may be off, or null if nothing says. A track that 1.0.0 checked gets `{}`, and stays as it is.
+ * @returns {{ latencyMs: number, latencySource: string, errorMs: number | null, soundChecked: boolean }[]}
+ */
+export function solveTrackLatencies (evidence, tracks) {
+  if (tracks.length === 0) return []
+  const hearings = plain(evidence.hearings)
+  const lags = plain(evidence.music)?.lags ?? []
+  const asked = tracks.map(({ id, deviceId, opening, route, reportedLatencyMs, timing, soundChecked, latencyMs }) => ({
+    id,
+    deviceId,
+    opening: opening ?? hearings[deviceId]?.at(-1)?.opening ?? null,
+    route,
+    reportedLatencyMs,
+    timing,
+    keptMs: opening === null && soundChecked ? latencyMs : undefined
+  }))
+  const question = JSON.stringify([asked, lags])
+  if (answers.get(hearings)?.question !== question) answers.set(hearings, { question, answer: solve(hearings, lags, asked) })
+  return answers.get(hearings).answer
 }

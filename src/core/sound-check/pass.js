@@ -2,7 +2,7 @@ import { all, call } from 'redux-saga/effects'
 import { getDevice, getServices, sleep } from '#core/utils'
 import { LISTEN_MS, OWN_LISTEN_MS } from './ear.js'
 
-// A phone may start its call only this soon after the host asks. Record may be tapped just after the asking and the
+// A phone may start its chirp only this soon after the host asks. Record may be tapped just after the asking and the
 // news be held up, but a take starts 1500 ms after the tap: that leaves 800 ms for the speaker's latency and the echo.
 export const PLAY_WITHIN_MS = 300
 const REPLY_MS = 1000
@@ -21,7 +21,7 @@ function * askToPlay (deviceId) {
 }
 
 /** On the host: each caller plays in turn while the others listen, and then all report. Returns who did not hear themselves. */
-export function * conductRound (callers) {
+export function * conductPass ({ callers, listeners }) {
   const { clock, random } = yield getDevice()
   const { peers } = yield getServices()
   const round = random.uuid().slice(0, 8)
@@ -35,9 +35,9 @@ export function * conductRound (callers) {
       mute.push(from)
       continue
     }
-    for (const deviceId of callers) peers.send(deviceId, 'check_listen', { round, from, atHostMs })
+    for (const deviceId of listeners) peers.send(deviceId, 'check_listen', { round, from, atHostMs })
     yield sleep(Math.min(LISTEN_MS, atHostMs + LISTEN_MS - clock.nowMs()))
   }
-  yield all(callers.map(deviceId => peers.request(deviceId, 'check_report', null, { withinMs: REPLY_MS })))
+  yield all(listeners.map(deviceId => peers.request(deviceId, 'check_report', null, { withinMs: REPLY_MS })))
   return mute
 }
