@@ -6,8 +6,8 @@ import { SAMPLE_RATE, framesToMs, msToFrames } from '#core/utils'
 import { readWav } from '#simulator/audio/wav.js'
 import { exportTake, gatherBand, gatherTake, recordTake, startTake, stopTake } from '#simulator/band.js'
 import { createEventScheduler } from '#simulator/events.js'
-import { randomBand } from '../bench/sync/bands.js'
-import { idOf, spreadOf, takeMsAt } from '../bench/sync/scoring.js'
+import { randomBand, withDifferences } from '#simulator/trials/bands.js'
+import { gapFramesOf, spreadOf, watchTracks, worstPairOf } from '#simulator/trials/truth.js'
 import { openWorld } from './support/phones.js'
 
 const LOBBY_MS = 20000
@@ -41,7 +41,7 @@ test('acceptance 6: three phones record a common click for 30 s, and its onsets 
 
   const onsets = []
   for (const { id } of tracks) {
-    const strips = tracks.map(track => ({ trackId: track.id, solo: track.id === id }))
+    const strips = tracks.map(track => ({ deviceId: track.deviceId, solo: track.id === id }))
     onsets.push(onsetsOf(readWav(host.disk.read(await exportTake(world, takeId, 'wav', { strips }))).channels[0]))
   }
   assert.deepEqual(onsets.map(each => each.length), [30, 30, 30])
@@ -49,43 +49,21 @@ test('acceptance 6: three phones record a common click for 30 s, and its onsets 
   assert.ok(worstMs < 1, `${worstMs} ms`)
 })
 
-/** Records a take through these events, and gives the worst distance between the host's stored tracks by the simulator's truth. */
-async function worstPairAfter (t, { seconds, events = [], lobbyMs = LOBBY_MS }) {
-  const band = randomBand(11, 3)
+/** Records a take through these events. Gives the host's stored tracks, and their worst distance by the simulator's truth. */
+async function recordThrough (t, { seconds, events = [], lobbyMs = LOBBY_MS, band = withDifferences(randomBand(11, 3)) }) {
   const world = await openWorld(t, band.phones, band)
-  const [host] = world.phones
+  const truthOf = watchTracks(world)
   await gatherBand(world)
   await world.scheduler.runTo(lobbyMs)
   const { startMs } = await startTake(world)
-  const openings = world.phones.map(phone => phone.truth.openings.at(-1))
-  const firstFrames = world.phones.map(phone => noteFirstFrame(phone))
   const schedule = createEventScheduler(world)
   for (const event of events) schedule(event, startMs + event.atSeconds * 1000)
   await world.scheduler.runTo(startMs + seconds * 1000)
   await stopTake(world)
   const takeId = await gatherTake(world, { withinMs: 600000 })
-  const { tracks } = getTake(host.state(), takeId)
-
-  const errorsMs = world.phones.map((phone, index) => {
-    const { timeMap, frameCount, latencyMs } = tracks.find(track => track.deviceId === idOf(phone))
-    return Array.from({ length: seconds }, (_, second) => {
-      const frame = msToFrames(second * 1000 + 500)
-      if (frame >= frameCount) return NaN
-      return takeMsAt(timeMap, frame) - latencyMs - openings[index].roomMsOfFrame(firstFrames[index]() + frame)
-    })
-  })
-  return Math.max(...errorsMs[0].map((_, second) => spreadOf(errorsMs.map(each => each[second]).filter(Number.isFinite))))
-}
-
-/** Which frame of the microphone's became the track's first. */
-function noteFirstFrame ({ app: { services: { timing } } }) {
-  const { follow } = timing
-  let firstFrame
-  timing.follow = track => {
-    firstFrame = track.firstFrame
-    return follow(track)
-  }
-  return () => firstFrame
+  const take = getTake(world.phones[0].state(), takeId)
+  const worstMs = worstPairOf(take.tracks.map(track => ({ ...track, ...truthOf(take, track) })), seconds * 1000)
+  return { tracks: take.tracks, worstMs }
 }
 
 const at = (atSeconds, phone, what, ms) => ({ atSeconds, phone, do: what, ms })
@@ -96,11 +74,16 @@ for (const [name, take] of Object.entries({
   'a member killed': { seconds: 40, events: [at(25, 2, 'kill', 3000)] },
   'the host killed': { seconds: 120, events: [at(8, 0, 'kill', 3000)] },
   'every screen locked': { seconds: 60, events: [0, 1, 2].map(phone => at(2, phone, 'lock', 50000)) },
+  'events that reach JavaScript later from some moment on': { seconds: 40, events: [at(10, 1, 'slow', 4), at(25, 0, 'slow', 12)] },
+  'another microphone, plugged in mid-take': { seconds: 30, events: [at(10, 1, 'change-input', 80)] },
   'a lobby of ten minutes': { seconds: 10, lobbyMs: 600000 },
   'a take of two seconds': { seconds: 2 }
 })) {
   test(`tracks stay within 1 ms through ${name}`, async t => {
-    const worstMs = await worstPairAfter(t, take)
+    const { tracks, worstMs } = await recordThrough(t, take)
+    const lost = take.events?.filter(event => event.do === 'drop-audio') ?? []
+    assert.equal(tracks.flatMap(track => gapFramesOf(track.timeMap)).length, lost.length)
+    assert.ok(tracks.every(track => track.soundChecked))
     t.diagnostic(`${worstMs.toFixed(2)} ms`)
     assert.ok(worstMs < 1, `${worstMs} ms`)
   })

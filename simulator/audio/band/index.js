@@ -1,6 +1,7 @@
 import { SAMPLE_RATE, msToFrames } from '#core/utils'
 import { createRandom } from '../../random.js'
 import { pathBetween } from '../room/acoustics.js'
+import { playInRoom } from './live-room.js'
 import { PARTS } from './parts.js'
 import { composeSong } from './song.js'
 
@@ -36,19 +37,9 @@ function peakOf (samples) {
   return peak
 }
 
-/**
- * Eight bars of a song made from the seed, as each phone hears them: its own part close, and the others later and
- * fainter by their distance. Phone N lies by `BAND_PARTS[N]`.
- * @param {{ seed: number, phones: { at?: [number, number] }[] }} band
- * @returns {Float32Array[]} one loop of 48 kHz samples for each phone
- */
-export function synthesiseBand ({ seed, phones }) {
-  if (phones.length > PARTS.length) throw new RangeError(`The built-in band has ${PARTS.length} parts, not ${phones.length}`)
-  const random = createRandom(`band ${seed}`)
-  const song = composeSong(random.fork('song'))
-  const played = phones.map((_, index) => playPart(PARTS[index], song, random.fork(PARTS[index].name)))
+/** A room with no walls: each phone's own part close, and the others later and fainter by their distance. */
+function playInOpenAir (played, phones) {
   const nearest = pathBetween([0, 0], [ELBOW_ROOM_METRES, 0])
-
   return phones.map(({ at }, listener) => {
     const heard = played[listener].slice()
     played.forEach((samples, player) => {
@@ -57,7 +48,27 @@ export function synthesiseBand ({ seed, phones }) {
       const { delayMs, gain } = path.gain < nearest.gain ? path : nearest
       addLooped(heard, samples, Math.round(msToFrames(delayMs)), gain * OWN_METRES)
     })
+    return heard
+  })
+}
+
+/**
+ * Eight bars of a song made from the seed, as each phone hears them. Phone N lies by `BAND_PARTS[N]`.
+ * @param {{ seed: number, phones: { at?: [number, number] }[] }} band
+ * @param {import('./live-room.js').LiveRoom} [room] with this the music echoes, and players stand apart from their phones
+ * @returns {Float32Array[]} one loop of 48 kHz samples for each phone
+ */
+export function synthesiseBand ({ seed, phones }, room) {
+  if (phones.length > PARTS.length) throw new RangeError(`The built-in band has ${PARTS.length} parts, not ${phones.length}`)
+  const random = createRandom(`band ${seed}`)
+  const song = composeSong(random.fork('song'))
+  const played = phones.map((_, index) => playPart(PARTS[index], song, random.fork(PARTS[index].name)))
+  const sounds = room
+    ? playInRoom(room, played, phones.map(phone => phone.at), { gain: OWN_METRES, random: random.fork('room') })
+    : playInOpenAir(played, phones)
+
+  return sounds.map(heard => {
     const gain = Math.min(1, LOUDEST_PEAK / peakOf(heard))
-    return heard.map(sample => sample * gain)
+    return gain < 1 ? heard.map(sample => sample * gain) : heard
   })
 }

@@ -76,6 +76,3 @@ export function fitClock (epochs) {
     shiftsMs
   }
 }
-
-/** The host's own clock needs no fit. */
-export const SAME_CLOCK = { toHostMs: ms => ms, toLocalMs: ms => ms, shiftsMs: [0] }

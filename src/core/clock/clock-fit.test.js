@@ -41,6 +41,14 @@ test('a step is still allowed for long after the rounds before it are forgotten'
   assert.ok(Math.abs(errorAt(fitClock([kept]), 900000)) < 0.4)
 })
 
+test('the drift over a long silence is no step, and a step during one is no drift', () => {
+  fc.assert(fc.property(fc.nat(), fc.constantFrom(0, 30), (seed, extraMs) => {
+    const after = roundsOf(seed + 1, { fromMs: 320000, toMs: 330000, extraMsAt: () => [extraMs, 0] })
+    const fit = fitClock([[...roundsOf(seed, { toMs: 20000 }), ...after]])
+    for (const localMs of [20000, 170000, 320000]) assert.ok(Math.abs(errorAt(fit, localMs)) < 0.7)
+  }), { seed: 1, numRuns: 20 })
+})
+
 test('each epoch\'s shift is how far the host\'s clock jumped', () => {
   const later = [{ fromMs: 40000, toMs: 60000, jumpMs: -6e8 }, { fromMs: 65000, toMs: 90000, jumpMs: 250 }]
   const { shiftsMs } = fitClock([roundsOf(1, { toMs: 30000 }), [], ...later.map(span => roundsOf(2, span))])

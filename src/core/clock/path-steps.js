@@ -1,4 +1,5 @@
-import { fitSlope, heightsOf, sliceSide, spreadOf } from './envelope.js'
+import { searchSorted } from './curve.js'
+import { fitSlope, floorAt, heightsOf, sliceSide, spreadOf } from './envelope.js'
 
 // Clocks do not step. When the floor of the pings' delay steps in one direction, the path or its load has changed.
 // Left in, half of the step would go into the offset.
@@ -15,6 +16,7 @@ const BLUNT_SPREADS = 1.5
 const DOUBTFUL_ROUNDS = 3
 const SIZING_ROUNDS = 150
 const BLOCK_ROUNDS = 20
+const SILENCE_MS = 10000
 const MAX_DRIFT = 150e-6
 
 const lowest = heights => Math.min.apply(null, heights)
@@ -33,6 +35,38 @@ function roughSlope (sides) {
   }
   const possible = ascending(slopes.filter(slope => Math.abs(slope) < MAX_DRIFT))
   return possible[possible.length >> 1]
+}
+
+/**
+ * Over a long silence the clocks drift by an amount that is not yet known, and it would pass for a step. Drift leaves
+ * the round trip as it was, so each silence is cut out with all but the change in the round trip.
+ */
+function withoutSilences (sides, slope) {
+  const closed = sides.map(side => sliceSide(side, 0, side.xs.length))
+  const [{ xs }] = sides
+  for (let at = 1; at < xs.length; at++) {
+    const silenceMs = xs[at] - xs[at - 1]
+    if (silenceMs < SILENCE_MS) continue
+    let end = at + 1
+    while (end < at + COMPARED_ROUNDS && xs[end] - xs[end - 1] < SILENCE_MS) end++
+    // The round that the silence fell in may have one trip on each side of it.
+    const firsts = sides.map(side => searchSorted(side.xs, xs[at] - silenceMs / 2))
+    // With nothing to compare, the rounds after the silence must not be read as a step either.
+    if (firsts.some(first => first === 0 || first >= end)) return null
+    const [upMs, downMs] = closed.map((side, index) => {
+      const first = firsts[index]
+      const floorOf = (from, to) => floorAt(sliceSide(side, from, to), slope, side.xs[first])
+      return floorOf(first, end) - floorOf(Math.max(0, first - COMPARED_ROUNDS), first)
+    })
+    const driftMs = slope * silenceMs + (Math.abs(upMs) < Math.abs(downMs) ? upMs : -downMs)
+    closed.forEach((side, index) => {
+      for (let later = firsts[index]; later < xs.length; later++) {
+        side.xs[later] -= silenceMs
+        side.ys[later] -= side.sign * driftMs
+      }
+    })
+  }
+  return closed
 }
 
 /** The chance that so many of the rounds before would lie under all of those after, if nothing had changed. */
@@ -111,14 +145,16 @@ function lowered (side, runs, liftsMs) {
  */
 export function levelPathSteps (sides, usualSlope) {
   const rough = roughSlope(sides)
-  const runs = sides.map(side => runsOf(side, rough))
+  const unbroken = withoutSilences(sides, rough)
+  if (!unbroken) return sides
+  const runs = unbroken.map(side => runsOf(side, rough))
 
   function slopeNear (at) {
-    const parts = sides.flatMap((side, index) => runs[index].map(run => partNear(side, run, at)))
+    const parts = unbroken.flatMap((side, index) => runs[index].map(run => partNear(side, run, at)))
     const telling = parts.filter(part => part.xs.length >= LEAST_ROUNDS)
     return telling.length > 0 ? fitSlope(telling, usualSlope) : rough
   }
 
   return sides.map((side, index) =>
-    runs[index].length > 1 ? lowered(side, runs[index], liftsOf(side, runs[index], slopeNear)) : side)
+    runs[index].length > 1 ? lowered(side, runs[index], liftsOf(unbroken[index], runs[index], slopeNear)) : side)
 }

@@ -15,8 +15,8 @@ const getUsableOpening = state => getInput(state).isOpen && getClockGate(state) 
 
 /** Every phone's part, the host's included, for as long as it is in this room. */
 export function * takePart () {
-  const { clock, crashReports, microphone, speaker } = yield getDevice()
-  const { hostClock, peers, timing, soundCheck: { ear, recentAudio } } = yield getServices()
+  const { clock, crashReports, speaker } = yield getDevice()
+  const { hostClock, input, peers, timing, soundCheck: { ear, recentAudio } } = yield getServices()
   const { hostDeviceId } = yield select(getRoom)
   const fromHost = (type, saga) => listen(emit => peers.on(type, ({ from, body, reply }) => {
     if (from === hostDeviceId) emit(body, reply)
@@ -28,8 +28,8 @@ export function * takePart () {
   let listening = Promise.resolve()
 
   function report () {
-    const input = { opening, ...microphone.describe() }
-    peers.send(hostDeviceId, 'check_heard', { ...input, hasHeadphones, isPlaying, hearings: timing.marks() })
+    const state = { opening, ...input.describe(), hasHeadphones, isPlaying }
+    peers.send(hostDeviceId, 'check_heard', { ...state, hearings: timing.marks() })
   }
 
   /** Whatever goes wrong with the volume or the outputs, the chirp may still be heard. */
@@ -66,7 +66,7 @@ export function * takePart () {
     const arrival = await ear.hear(nowFrame + msToFrames(atHostMs - hostMsAt(nowFrame)))
     if (!arrival || opening !== heardIn) return
     const { frame, leadMs, isClear } = arrival
-    timing.mark({ round, from, opening, ...microphone.describe(), leadMs, isClear }, frame)
+    timing.mark({ round, from, opening, ...input.describe(), leadMs, isClear }, frame)
   }
 
   yield fromHost('check_play', play)

@@ -1,4 +1,3 @@
-import { current, isDraft } from '@reduxjs/toolkit'
 import { toMicroseconds } from '#core/time-map'
 import { countPhones, groupOpenings, inputsOf } from './groups.js'
 import { IN_SYNC_MS } from './label.js'
@@ -11,19 +10,12 @@ import { placeBySound } from './place-by-sound.js'
 const REPORT_ERROR_MS = 2.5
 const REPORTS_MS = { least: 0.5, most: 150 }
 
-const plain = value => isDraft(value) ? current(value) : value
 const nodeOfTrack = track => nodeOf(track.deviceId, track.opening)
 
 /** A phone's hearings up to its tracks' last opening, so that a later opening never changes a finished take. */
 function hearingsUpTo (hearings, tracks) {
   const last = hearings.findLastIndex(hearing => tracks.some(track => track.opening === hearing.opening))
   return last < 0 ? hearings : hearings.slice(0, last + 1)
-}
-
-/** Tracks from 1.0.0 that were checked keep their latencies, and so are tied to each other by them. */
-function keptPairs (tracks) {
-  const [first, ...others] = tracks.filter(track => track.keptMs !== undefined)
-  return others.map(track => ({ from: nodeOfTrack(first), to: nodeOfTrack(track), ms: track.keptMs - first.keptMs, isClear: true }))
 }
 
 /** The paths, with each phone's openings within a group taken as one, since the phone is likely to lie where it lay. */
@@ -96,7 +88,7 @@ function estimate (allHearings, lags, tracks) {
     [deviceId, hearingsUpTo(heard, tracks.filter(track => track.deviceId === deviceId))]))
   const inputs = inputsOf(hearings, tracks)
   const nodes = tracks.map(nodeOfTrack)
-  let groups = groupOpenings([...trustedPairs(hearings), ...keptPairs(tracks)], inputs, nodes)
+  let groups = groupOpenings(trustedPairs(hearings), inputs, nodes)
   const isChecked = countPhones(groups[0].keys(), inputs) > 1
   if (isChecked && nodes.every(node => groups[0].has(node))) return nodes.map(node => groups[0].get(node))
 
@@ -119,45 +111,22 @@ function estimate (allHearings, lags, tracks) {
   })
 }
 
-function solve (hearings, lags, tracks) {
-  const estimates = settle(estimate(hearings, lags, tracks))
-  const kept = tracks.findIndex(track => track.keptMs !== undefined)
-  const zeroMs = kept < 0 ? Math.min(...estimates.map(each => each.ms)) : estimates[kept].ms - tracks[kept].keptMs
-  return tracks.map((track, index) => {
-    if (track.keptMs !== undefined) return {}
-    const { ms, source } = estimates[index]
-    const errorMs = track.timing === 'fitted' ? estimates[index].errorMs : null
-    return {
-      latencyMs: toMicroseconds(ms - zeroMs),
-      latencySource: source,
-      errorMs: errorMs && toMicroseconds(errorMs),
-      soundChecked: errorMs !== null && errorMs <= IN_SYNC_MS
-    }
-  })
-}
-
-// A reducer asks again at every chunk of a growing track, with the same evidence.
-const answers = new WeakMap()
-
 /**
- * The input latency of each of a take's tracks, in their order and counted from the lowest, by the best source that it has.
- * `errorMs` is how far that may be off, or null if nothing says. A track that 1.0.0 checked gets `{}`, and stays as it is.
+ * The input latency of each of a take's tracks, in their order and counted from the lowest, by the best source that
+ * it has. `errorMs` is how far that may be off, or null if nothing says.
  * @returns {{ latencyMs: number, latencySource: string, errorMs: number | null, soundChecked: boolean }[]}
  */
-export function solveTrackLatencies (evidence, tracks) {
+export function solveTrackLatencies ({ hearings, music }, tracks) {
   if (tracks.length === 0) return []
-  const hearings = plain(evidence.hearings)
-  const lags = plain(evidence.music)?.lags ?? []
-  const asked = tracks.map(({ id, deviceId, opening, route, reportedLatencyMs, timing, soundChecked, latencyMs }) => ({
-    id,
-    deviceId,
-    opening: opening ?? hearings[deviceId]?.at(-1)?.opening ?? null,
-    route,
-    reportedLatencyMs,
-    timing,
-    keptMs: opening === null && soundChecked ? latencyMs : undefined
-  }))
-  const question = JSON.stringify([asked, lags])
-  if (answers.get(hearings)?.question !== question) answers.set(hearings, { question, answer: solve(hearings, lags, asked) })
-  return answers.get(hearings).answer
+  const estimates = settle(estimate(hearings, music?.lags ?? [], tracks))
+  const lowestMs = Math.min(...estimates.map(each => each.ms))
+  return estimates.map(({ ms, errorMs, source }, index) => {
+    const isKnown = errorMs !== null && tracks[index].timing === 'fitted'
+    return {
+      latencyMs: toMicroseconds(ms - lowestMs),
+      latencySource: source,
+      errorMs: isKnown ? toMicroseconds(errorMs) : null,
+      soundChecked: isKnown && errorMs <= IN_SYNC_MS
+    }
+  })
 }
