@@ -62,6 +62,22 @@ test('acceptance 12: in airplane mode a saved take plays in the Mixer and export
   for (const peak of [heardPeak, peakOf(left)]) assert.ok(Math.abs(peak - 0.5 * Math.SQRT1_2) < 0.05, `a peak of ${peak}`)
 })
 
+test('Android’s Back on an edited name asks before the name is dropped', async t => {
+  const { phones: [ana], run } = await openSimulator(t, { phones: [{ os: 'android' }], options: { codec: 'blank' } })
+  await run(seedTakes, { names: ['Jam'], seconds: 1 })
+  await ana.tap('Takes')
+  await ana.tap('Rename or delete Jam')
+  await ana.tap('Rename')
+  await ana.type('Take name', 'Half typ')
+  await ana.control('System back').click()
+  await ana.tap('Keep editing')
+  assert.equal(await ana.role('textbox', 'Take name').inputValue(), 'Half typ')
+  await ana.control('System back').click()
+  await ana.tap('Discard')
+  await ana.screen.getByRole('dialog').waitFor({ state: 'detached' })
+  await ana.sees('Jam')
+})
+
 test('Takes lists the newest first with its date, length and tracks, and renames', async t => {
   const { phones: [ana], run } = await openSimulator(t, { options: { codec: 'blank' } })
   await run(seedTakes, { names: ['Jam', 'Ballad'], seconds: 2 })

@@ -8,7 +8,7 @@ import { useFrameState } from '#views/hooks'
 // The wait for the shared start is counted in like a song: 3, 2, 1.
 const BEAT_MS = 500
 /** After a sleep or a reboot, until another phone has told this one the time. */
-const UNKNOWN_TIME = '-:--'
+const UNKNOWN_TIME = '--:--'
 
 /** The count-in, then the timer. Both are read off the shared start on every frame, so all phones turn over together. */
 export function TakeClock ({ readElapsedMs, children }) {
