@@ -49,9 +49,9 @@ function withoutSilences (sides, slope) {
     if (silenceMs < SILENCE_MS) continue
     let end = at + 1
     while (end < at + COMPARED_ROUNDS && xs[end] - xs[end - 1] < SILENCE_MS) end++
-    // The round that the silence fell in may have one trip on each side of it.
+    // The round that a silence fell in may have one trip on each side of it.
     const firsts = sides.map(side => searchSorted(side.xs, xs[at] - silenceMs / 2))
-    // With nothing to compare, the rounds after the silence must not be read as a step either.
+    // Timing files from 1.0.0 may hold such a round alone. Better no levelling than drift taken for a step.
     if (firsts.some(first => first === 0 || first >= end)) return null
     const [upMs, downMs] = closed.map((side, index) => {
       const first = firsts[index]

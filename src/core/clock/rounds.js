@@ -2,6 +2,7 @@ export const PINGS_PER_ROUND = 10
 // No two crystals part faster than this, and no timestamp is coarser than this.
 const MAX_DRIFT = 0.0003
 const SLACK_MS = 1
+const LONGEST_ROUND_MS = 10000
 
 /** t0 member send, t1 host receive, t2 host send, t3 member receive. The offset is host time less member time. */
 export const measurePing = ({ t0, t1, t2, t3 }) => ({ offsetMs: ((t1 - t0) + (t2 - t3)) / 2, rttMs: (t3 - t0) - (t2 - t1) })
@@ -38,6 +39,8 @@ export function createRounds ({ onRound, onJump }) {
       return onJump([t0, upMs, t3, downMs])
     }
 
+    // A round's two trips must lie on the same side of a silence.
+    if (count > 0 && t3 - round[0] > LONGEST_ROUND_MS) count = 0
     if (count++ === 0) {
       round = [t0, upMs, t3, downMs]
       best = measured
