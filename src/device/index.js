@@ -22,6 +22,8 @@ export function createDevice (libraries) {
   const clock = createClock(libraries)
   const random = createRandomSource(libraries.crypto)
   const app = createAppState(libraries)
+  // The date may have been set back in Settings, which holds up iOS's timers.
+  app.onForeground(clock.wake)
   const files = createFiles(libraries.fs)
   const network = createNetwork(libraries, { app, clock })
   const discovery = createDiscovery(libraries.Zeroconf, { app, clock, network, os, random })
