@@ -163,7 +163,7 @@ test('what a phone records into a take that is long over, and cannot place, neve
   bo.reboot()
   bo.setWifi(true)
   bo.launch()
-  await world.runUntil(() => !takesOn(bo)[0].unsent)
+  await world.runUntil(() => takesOn(bo)[0]?.unsent === false)
   assertSpans(ana, takeId, bo, [[0, 2.7]])
   assert.ok(takesOn(bo)[0].tracks.some(track => track.timing === 'none' && track.durationMs > 3000))
 })
