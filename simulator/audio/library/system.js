@@ -3,6 +3,12 @@ import { createEmitter } from '#core/utils'
 /** Without `defaultToSpeaker`, a recording iPhone plays through its earpiece. */
 const EARPIECE_GAIN = 0.1
 
+function refusalForCall () {
+  const nativeCode = 561017449
+  const error = new Error(`[InsufficientPriority] Failed to activate audio session, code: ${nativeCode}`)
+  return Object.assign(error, { name: 'SessionActivationError', nativeErrorInfo: { nativeCode } })
+}
+
 /** What the phone's system does to one launch's audio, and the library's two managers that speak to it. */
 export function createSystem ({ hardware, process }) {
   const isIos = hardware.os === 'ios'
@@ -18,7 +24,6 @@ export function createSystem ({ hardware, process }) {
 
   const send = (name, event) => process.deliver(() => events[name].emit(event))
   const isCutOff = () => !isIos && hardware.isLocked() && !hasService
-  const refuse = message => process.answer(Promise.reject(new Error(message)))
 
   function interruptEngine () {
     isInterrupted = true
@@ -79,7 +84,7 @@ export function createSystem ({ hardware, process }) {
       session = options
     },
     setAudioSessionActivity (isActive) {
-      if (isIos && isActive && hardware.isInCall()) return refuse('Session activation failed: insufficient priority')
+      if (isIos && isActive && hardware.isInCall()) return process.answer(Promise.reject(refusalForCall()))
       return process.answer()
     },
     observeAudioInterruptions (wanted) {

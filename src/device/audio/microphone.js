@@ -5,6 +5,8 @@ import { createReportedLatency } from './reported-latency.js'
 // Each size is a whole number of the usual hardware blocks, so that a buffer seldom waits for one.
 const BUFFER_FRAMES = { ios: 2 * 1024, android: 10 * 192 }
 const LONGEST_ROUTE = 64
+/** What iOS refuses the session with while a call has it. */
+const INSUFFICIENT_PRIORITY = 561017449
 
 function assertSuccess (result) {
   if (result.status !== 'success') throw new Error(`The microphone did not start: ${result.message}`)
@@ -29,6 +31,7 @@ export function createMicrophone ({ AudioRecorder }, { session, service, keepSpe
   let handlers = null // null while closed
   let stream = null // the system's input stream that gave the latest buffer
   let isNewRecording = true
+  let wasRefusedForCall = false
 
   // Our patch adds the fields after `buffer`. They come with the audio, so a change of stream is never out of order.
   const receive = asHandler(({ buffer, capturedAtMs, streamId, route, latencyMs }) => {
@@ -58,10 +61,25 @@ export function createMicrophone ({ AudioRecorder }, { session, service, keepSpe
     await recorder.stop()
   }
 
+  /** iOS reports neither end of a call that began before the app had the session, so its answers stand for them. */
+  async function claimSession () {
+    try {
+      await session.claim('microphone')
+    } catch (error) {
+      if (error.nativeErrorInfo?.nativeCode === INSUFFICIENT_PRIORITY) {
+        wasRefusedForCall = true
+        handlers.onInterruption('began')
+      }
+      throw error
+    }
+    if (wasRefusedForCall) handlers.onInterruption('ended')
+    wasRefusedForCall = false
+  }
+
   /** Keeps the session and the service, which neither system would grant again behind a locked screen. */
   async function restart () {
     await stopRecorder()
-    await session.claim('microphone')
+    await claimSession()
     await startRecorder()
   }
 
@@ -69,7 +87,7 @@ export function createMicrophone ({ AudioRecorder }, { session, service, keepSpe
     // Before the claim, which is when Android reports a call that is already going on.
     undoSteps.push(session.onInterruption(type => handlers.onInterruption(type)))
     undoSteps.push(() => session.release('microphone'))
-    await session.claim('microphone')
+    await claimSession()
 
     if (service) {
       undoSteps.push(service.stop)
@@ -92,7 +110,7 @@ export function createMicrophone ({ AudioRecorder }, { session, service, keepSpe
 
   /**
    * While it is open, opening again restarts the recorder. Even if that fails, it stays to be closed.
-   * During a call iOS refuses, and Android opens, reports the interruption and gives digital silence.
+   * During a call it reports the interruption. iOS then refuses, and Android opens and gives digital silence.
    * @param {MicrophoneHandlers} given
    */
   const open = given => inTurn(async () => {

@@ -144,16 +144,20 @@ test('ios: a microphone closed during a call stays closed', async () => {
   assert.deepEqual(await next(3000), [])
 })
 
-test('ios: opening during a call is refused, and works after it', async () => {
+test('ios: opening during a call is refused as an interruption, and works after it', async () => {
   const rig = createRig()
   const [phone] = rig.phones
+  const events = []
   phone.call(1000)
-  await assert.rejects(rig.listen(phone), /insufficient priority/)
+  const opening = phone.microphone.open({ ...handlers, onInterruption: type => events.push(type) })
+  await assert.rejects(rig.finish(opening), /InsufficientPriority/)
+  assert.deepEqual(events, ['began'])
   assert.ok(!phone.holdsAudio())
   await rig.run(1000)
   const heard = await rig.listen(phone)
   await rig.run(1000)
   assert.ok(heard.buffers.length > 10)
+  assert.deepEqual(heard.events, ['ended'])
 })
 
 test('android: opening during a call reports the interruption before any of its silence, and then its end', async () => {
