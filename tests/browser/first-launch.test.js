@@ -28,6 +28,7 @@ test('Settings changes the name and the default format for good, and shows the l
   await phone.tap('Change your name, Ana')
   await phone.type('Your name', '<b>José 李')
   await phone.control('System back').click()
+  await phone.tap('Keep editing')
   assert.equal(await phone.role('textbox', 'Your name').inputValue(), '<b>José 李', 'the back button keeps what was typed')
   await phone.tap('Save')
   await phone.screen.getByRole('radio', { name: 'WAV' }).click()

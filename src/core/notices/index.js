@@ -1,3 +1,3 @@
 export { noticeActions, noticesReducer } from './slice.js'
-export { getDialog, getNotice } from './selectors.js'
+export { getDialog, getIsTipDue, getNotice } from './selectors.js'
 export { noticesSagas } from './sagas.js'

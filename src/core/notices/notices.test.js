@@ -8,7 +8,7 @@ import { getDialog, getNotice, noticeActions, noticesReducer, noticesSagas } fro
 /** The notices beside one more piece of state, `place`, which stands for any cause. */
 function openStore () {
   const clock = createManualClock()
-  const sagas = createSagaMiddleware({ context: { device: { clock } } })
+  const sagas = createSagaMiddleware({ context: { device: { clock, storage: { get: async () => null } } } })
   const place = (state = 'lobby', action) => action.type === 'moved' ? action.to : state
   const store = configureStore({ reducer: { notices: noticesReducer, place }, middleware: () => [sagas] })
   for (const saga of noticesSagas) sagas.run(saga)

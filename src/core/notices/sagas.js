@@ -2,6 +2,7 @@ import { put, select, take, takeEvery, takeLatest } from 'redux-saga/effects'
 import { sleep, until } from '#core/utils'
 import { getDialog, hasDialog, hasNotice } from './selectors.js'
 import { noticeActions } from './slice.js'
+import { rememberTips } from './tip-sagas.js'
 
 const NOTICE_MS = 3000
 const BAD_NOTICE_MS = 8000
@@ -41,4 +42,4 @@ function * followChoices () {
   }
 }
 
-export const noticesSagas = [timeOutNotices, followCauses, followChoices]
+export const noticesSagas = [timeOutNotices, followCauses, followChoices, rememberTips]

@@ -11,7 +11,7 @@ const withCause = (payload, { showWhile } = {}) => ({ payload, meta: { showWhile
 
 export const { actions: noticeActions, reducer: noticesReducer } = createSlice({
   name: 'notices',
-  initialState: { dialogs: [], passing: null, sticky: [] },
+  initialState: { dialogs: [], passing: null, sticky: [], shownTips: null },
   reducers: {
     /** `dialogRaised(Dialog, Cause)`. Dialogs queue, so that one question never hides another. */
     dialogRaised: {
@@ -39,6 +39,12 @@ export const { actions: noticeActions, reducer: noticesReducer } = createSlice({
     noticeCleared (state) {
       if (state.passing) state.passing = null
       else state.sticky.shift()
+    },
+    tipsLoaded (state, { payload: names }) {
+      state.shownTips = names
+    },
+    tipShown (state, { payload: name }) {
+      if (!state.shownTips.includes(name)) state.shownTips.push(name)
     },
     noticeWithdrawn (state, { payload: text }) {
       if (state.passing?.text === text) state.passing = null

@@ -9,8 +9,12 @@ function toLatinDigit (character) {
   return zero === undefined ? character : String(point - zero)
 }
 
-/** @returns {{ code: string } | { error: string }} */
+/**
+ * Takes a code alone, however it is spaced, or a sentence whose only digits are one code.
+ * @returns {{ code: string } | { error: string }}
+ */
 export function checkCode (text) {
-  const code = typeof text === 'string' ? Array.from(text.normalize('NFKC').replace(SEPARATORS, ''), toLatinDigit).join('') : ''
-  return /^\d{4}$/.test(code) ? { code } : { error: 'Enter the 4-digit code' }
+  const plain = typeof text === 'string' ? Array.from(text.normalize('NFKC').replace(SEPARATORS, ''), toLatinDigit).join('') : ''
+  const [, code] = /^\D*(\d{4})\D*$/.exec(plain) ?? []
+  return code ? { code } : { error: 'Enter the 4-digit code' }
 }

@@ -77,11 +77,11 @@ test('codes keep their leading zeros', () => {
 })
 
 test('a pasted code may be spaced, dashed or in other digits', () => {
-  for (const text of ['12 34', '12-34', '１２３４', '١٢٣٤', '۱۲۳۴', '\u200e1234\n', '12–34']) assert.deepEqual(checkCode(text), { code: '1234' }, text)
+  for (const text of ['12 34', '12-34', '１２３４', '١٢٣٤', '۱۲۳۴', '\u200e1234\n', '12–34', 'Room code 1234']) assert.deepEqual(checkCode(text), { code: '1234' }, text)
 })
 
 test('anything but four digits asks for the code', () => {
-  for (const text of ['12345', '12a4', '123', '', '1e10', 1234, null]) assert.deepEqual(checkCode(text), { error: 'Enter the 4-digit code' })
+  for (const text of ['12345', '12a4', 'Room 1234 at 8', '123', '', '1e10', 1234, null]) assert.deepEqual(checkCode(text), { error: 'Enter the 4-digit code' })
 })
 
 test('a name that was accepted once is accepted unchanged by the next phone', () => {

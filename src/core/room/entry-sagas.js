@@ -29,6 +29,7 @@ function * prepareToJoin () {
   const device = yield getDevice()
   const { room } = yield getServices()
   yield room.listen()
+  device.discovery.scanAhead()
   return (yield askMicrophone(device)) ?? (yield askLocalNetwork(device))
 }
 

@@ -5,22 +5,27 @@ import { Icon } from '#views/components/icon'
 import { Text } from '#views/components/text'
 import { useAnnouncement } from '#views/hooks'
 
+const ICONS = { bad: 'error-outline', quiet: 'info-outline' }
+// A banner in a page's foot never scrolls away, so it must leave room for the page.
+const PINNED_FONT_SCALE = 1.3
+
 /**
  * A full-width strip that stays while something is amiss. `tone` is 'bad' or 'quiet'; `steps` is `[{ label, onPress }]`.
  * A screen reader says it at once, unless `isSilent`: its voice would be recorded into a take.
  */
-export function Banner ({ text, detail, tone = 'bad', icon = tone === 'bad' ? 'error-outline' : 'info-outline', steps = [], isSilent = false }) {
+export function Banner ({ text, detail, tone = 'bad', icon = ICONS[tone], steps = [], isSilent = false, isPinned = false }) {
+  const scaling = isPinned ? { maxFontSizeMultiplier: PINNED_FONT_SCALE } : {}
   const styles = useStyles()
   useAnnouncement(!isSilent && text)
   return (
     <View role='alert' style={[styles.banner, styles[tone], steps.length > 0 && styles.withSteps]}>
       <Icon name={icon} size={22} tone={tone === 'bad' ? 'badInk' : 'quiet'} />
       <View style={styles.words}>
-        <Text kind='strong'>{text}</Text>
-        {detail && <Text kind='small' tone='quiet'>{detail}</Text>}
+        <Text kind='strong' {...scaling}>{text}</Text>
+        {detail && <Text kind='small' tone='quiet' {...scaling}>{detail}</Text>}
         {steps.length > 0 && (
           <View style={styles.steps}>
-            {steps.map(({ label, onPress }) => <Button key={label} kind='link' label={label} onPress={onPress} style={styles.step} />)}
+            {steps.map(step => <Button key={step.label} kind='link' {...step} {...scaling} style={styles.step} />)}
           </View>
         )}
       </View>

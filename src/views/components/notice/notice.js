@@ -7,8 +7,8 @@ import { HEAD_HEIGHT } from '#views/layouts/page'
 
 const ICONS = { good: 'check', bad: 'error-outline' }
 
-/** A passing message. It hangs under the head, where it hides no transport and no Stop button. */
-export function Notice ({ text, tone, onDismiss }) {
+/** A short message. It hangs under the head, where it hides no transport and no Stop button. */
+export function Notice ({ text, tone, isSticky, onDismiss }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
@@ -20,6 +20,7 @@ export function Notice ({ text, tone, onDismiss }) {
     >
       <Icon name={ICONS[tone] ?? 'info-outline'} size={20} tone='onInk' />
       <Text kind='small' tone='onInk' style={styles.text}>{text}</Text>
+      {isSticky && <Icon name='close' size={20} tone='onInk' />}
     </Pressable>
   )
 }

@@ -1,1 +1,1 @@
-export { Problem } from './problem.js'
+export { NextSteps, Problem } from './problem.js'

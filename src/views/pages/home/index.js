@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useDispatch, useSelector } from 'react-redux'
 import { getProfile } from '#core/profile'
-import { getNetwork, getRoom, roomActions } from '#core/room'
+import { getIsHotspot, getNetwork, getRoom, roomActions } from '#core/room'
 import { Home } from './home.js'
 
 export function HomePage ({ navigation }) {
@@ -9,6 +9,7 @@ export function HomePage ({ navigation }) {
   const { displayName, deviceId } = useSelector(getProfile)
   const { phase, problem } = useSelector(getRoom)
   const network = useSelector(getNetwork)
+  const isHotspot = useSelector(getIsHotspot)
   const isFocused = useIsFocused()
   const cancel = () => dispatch(roomActions.attemptCancelled())
 
@@ -22,12 +23,14 @@ export function HomePage ({ navigation }) {
       displayName={displayName}
       deviceId={deviceId}
       network={network}
+      isHotspot={isHotspot}
       // While Join lies over this screen, the problem is that screen's.
       problem={isFocused ? problem : null}
       isCreating={phase === 'creating'}
       onCreate={() => dispatch(roomActions.createTapped())}
       onCancel={cancel}
       onHotspot={() => dispatch(roomActions.hotspotClaimed())}
+      onNotHotspot={() => dispatch(roomActions.hotspotUnclaimed())}
       onStep={dispatch}
       onJoin={() => open('Join')}
       onTakes={() => open('Takes')}

@@ -3,31 +3,30 @@ import { Banner } from '#views/components/banner'
 import { Heading } from '#views/components/heading'
 import { MemberRow } from './member-row.js'
 
-export function Band ({ room, ownId, readLevel, onRemove, onCheckAgain }) {
+export function Band ({ room, ownId, isCutOff, readLevel, onRemove, onSyncAgain }) {
   const seats = rules.seatsOf(room)
+  const isRoughlyInSync = !isCutOff && seats.some(member => member.reachable && member.soundCheck === 'clock_only')
   return (
     <>
       <Heading aside={`${seats.length} of ${rules.MAX_SEATS}`}>Band</Heading>
-      {seats.map(member => {
-        const isHost = member.deviceId === room.hostDeviceId
-        return (
-          <MemberRow
-            key={member.deviceId}
-            member={member}
-            aside={member.deviceId === ownId ? 'You' : isHost && 'Host'}
-            isAlone={seats.length === 1}
-            readLevel={() => readLevel(member.deviceId)}
-            isHost={isHost}
-            onRemove={onRemove && (() => onRemove(member))}
-          />
-        )
-      })}
-      {seats.some(member => member.soundCheck === 'clock_only') && (
+      {seats.map(member => (
+        <MemberRow
+          key={member.deviceId}
+          member={member}
+          isOwn={member.deviceId === ownId}
+          isHost={member.deviceId === room.hostDeviceId}
+          isAlone={seats.length === 1}
+          isCutOff={isCutOff}
+          readLevel={() => readLevel(member.deviceId)}
+          onRemove={onRemove && (() => onRemove(member))}
+        />
+      ))}
+      {isRoughlyInSync && (
         <Banner
           tone='quiet'
-          text='A “Clock only” track may sound a little early or late'
-          detail='For a tighter fit, turn that phone’s volume up, unplug its headphones and keep quiet for a moment.'
-          steps={[{ label: 'Check again', onPress: onCheckAgain }]}
+          text='A phone that is roughly in sync may sound a little early or late'
+          detail='To sync exactly, unplug headphones, uncover the phones and keep quiet for a moment.'
+          steps={[{ label: 'Sync again', onPress: onSyncAgain }]}
         />
       )}
     </>

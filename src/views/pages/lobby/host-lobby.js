@@ -6,8 +6,22 @@ import { RoundButton } from '#views/components/round-button'
 import { Text } from '#views/components/text'
 import { Page } from '#views/layouts/page'
 import { MicrophoneNote } from './microphone-note.js'
+import { NoWifiBanner } from './no-wifi-banner.js'
 
-export function HostLobby ({ room, input, noWifi, actions, band, recordButton: { enabled, hint }, onRecord }) {
+function Trouble ({ room, noWifi, onHotspot, onAllowJoining }) {
+  if (noWifi) return <NoWifiBanner text={noWifi} onHotspot={onHotspot} />
+  return room.isLocked && (
+    <Banner
+      isPinned
+      icon='lock-outline'
+      text='Joining is paused'
+      detail='Phones on this Wi-Fi have tried too many wrong codes.'
+      steps={[{ label: 'Allow joining', onPress: onAllowJoining }]}
+    />
+  )
+}
+
+export function HostLobby ({ room, input, actions, recordButton: { enabled, hint }, onRecord, children, ...trouble }) {
   const styles = useStyles()
   const recordBar = (
     <View style={styles.bar}>
@@ -18,16 +32,16 @@ export function HostLobby ({ room, input, noWifi, actions, band, recordButton: {
       <RoundButton sign='record' label='Record' accessibilityHint={hint ?? undefined} disabled={!enabled} onPress={onRecord} />
     </View>
   )
+  const foot = <><Trouble room={room} {...trouble} /><MicrophoneNote input={input} />{recordBar}</>
   return (
-    <Page title='Your room' action={actions} foot={<><MicrophoneNote input={input} />{recordBar}</>} scroll>
-      {noWifi && <Banner icon='wifi-off' text={noWifi} />}
+    <Page title='Your room' action={actions} foot={foot} scroll>
       <View style={styles.code}>
         <Figures selectable text={room.code} tone={room.expired ? 'outline' : 'text'} aria-label={`Room code: ${[...room.code].join(' ')}`} />
         <Text kind='small' tone='quiet' style={styles.caption}>
           {room.expired ? 'This code has expired' : 'The others tap Join room and enter this code'}
         </Text>
       </View>
-      {band}
+      {children}
     </Page>
   )
 }

@@ -5,36 +5,16 @@ import { IconButton } from '#views/components/icon-button'
 import { Meter } from '#views/components/meter'
 import { PersonRow } from '#views/components/person-row'
 import { Text } from '#views/components/text'
+import { useHeld } from './use-held.js'
+import { describeMember } from './wording.js'
 
-const STATUSES = {
-  joined: { label: 'Joined', tone: 'quiet' },
-  ready: { label: 'Ready', tone: 'good' },
-  recording: { label: 'Recording', tone: 'accent' },
-  sending: { label: 'Sending', tone: 'quiet' },
-  done: { label: 'Done', tone: 'good' },
-  failed: { label: 'Failed', tone: 'bad' }
-}
-const OUT_OF_REACH = { label: 'Out of reach', tone: 'bad' }
+// Long enough for a drummer to put down the sticks and read it.
+const TOO_LOUD_SHOWS_MS = 10_000
 
-const WAITS = {
-  clock: 'Syncing its clock…',
-  slow_network: 'Slow Wi-Fi. Move it nearer the router.',
-  microphone: 'Waiting for its microphone',
-  storage: 'Its storage is full. Delete a take to make room.',
-  mixing: 'Listening to a take'
-}
-
-const SOUND_CHECKS = {
-  checking: { label: 'Checking sound…', icon: 'hearing', tone: 'quiet' },
-  checked: { label: 'Sound-checked', icon: 'check', tone: 'goodInk' },
-  clock_only: { label: 'Clock only', icon: 'schedule', tone: 'quiet' }
-}
-
-export function MemberRow ({ member, aside, isHost, isAlone, readLevel, onRemove }) {
-  const { deviceId, displayName, status, reachable, waitingFor, soundCheck } = member
-  const whyNotReady = reachable ? WAITS[waitingFor] : 'Unlock it, and check that it is on this Wi-Fi.'
-  // A phone on its own has nothing to check its sound against.
-  const check = reachable && !isAlone && SOUND_CHECKS[soundCheck]
+export function MemberRow ({ member, isOwn, isHost, isAlone, isCutOff, readLevel, onRemove }) {
+  const { deviceId, displayName } = member
+  const { status, isLive, note, sync } = describeMember(member, { isOwn, isCutOff, isAlone })
+  const isTooLoud = useHeld(isLive && member.input === 'clipping', TOO_LOUD_SHOWS_MS)
   const removeButton = isHost
     ? !isAlone && <View style={styles.inLineWithOthers} />
     : <IconButton icon='close' size={20} tone='quiet' label={`Remove ${displayName}`} onPress={onRemove} />
@@ -42,22 +22,23 @@ export function MemberRow ({ member, aside, isHost, isAlone, readLevel, onRemove
     <PersonRow
       deviceId={deviceId}
       displayName={displayName}
-      aside={aside}
-      status={reachable || status === 'failed' ? STATUSES[status] : OUT_OF_REACH}
+      aside={isOwn ? 'You' : isHost && 'Host'}
+      status={status}
       end={onRemove && removeButton}
     >
-      {reachable && (
+      {isLive && (
         <View style={styles.sound}>
           <View style={styles.meter}><Meter read={readLevel} /></View>
-          {check && (
-            <View style={styles.check}>
-              <Icon name={check.icon} size={14} tone={check.tone} />
-              <Text kind='tag' tone={check.tone} maxFontSizeMultiplier={1.6}>{check.label}</Text>
+          {sync && (
+            <View style={styles.sync}>
+              <Icon name={sync.icon} size={14} tone={sync.tone} />
+              <Text kind='tag' tone={sync.tone} maxFontSizeMultiplier={1.6}>{sync.label}</Text>
             </View>
           )}
         </View>
       )}
-      {whyNotReady && <Text kind='small' tone='quiet'>{whyNotReady}</Text>}
+      {isTooLoud && <Text kind='small' tone='badInk'>Too loud. Move the phone further from the instrument.</Text>}
+      {note && <Text kind='small' tone='quiet'>{note}</Text>}
     </PersonRow>
   )
 }
@@ -66,5 +47,5 @@ const styles = StyleSheet.create({
   sound: { minHeight: 16, flexDirection: 'row', alignItems: 'center', gap: space.m },
   inLineWithOthers: { width: space.target },
   meter: { flex: 1 },
-  check: { flexDirection: 'row', alignItems: 'center', gap: space.xs }
+  sync: { flexDirection: 'row', alignItems: 'center', gap: space.xs }
 })

@@ -11,7 +11,7 @@ import { Row } from '#views/components/row'
 import { Text } from '#views/components/text'
 import { Page } from '#views/layouts/page'
 
-export function Settings ({ profile: { displayName, deviceId, defaultFormat }, version, onName, onFormat, onLicences, onBack }) {
+export function Settings ({ profile: { displayName, deviceId, defaultFormat }, version, onName, onFormat, onFeedback, onLicences, onBack }) {
   const [isNaming, setIsNaming] = useState(false)
   const sheet = isNaming && (
     <NameSheet title='Change your name' label='Your name' name={displayName} check={checkDisplayName} onSave={onName} onClose={() => setIsNaming(false)} />
@@ -33,10 +33,15 @@ export function Settings ({ profile: { displayName, deviceId, defaultFormat }, v
         <Text kind='small'>Synced Band is free and open source. Audio goes straight from phone to phone, and is never stored on a server.</Text>
       </View>
 
-      <Heading>Feedback</Heading>
-      <View style={styles.block}>
-        <Text kind='small'>Something wrong or missing? Open an issue on the project’s page, or tell whoever gave you the app. Say which phones were in the room.</Text>
-      </View>
+      {onFeedback && (
+        <Row role='link' onPress={onFeedback}>
+          <View style={styles.grow}>
+            <Text kind='strong'>Send feedback</Text>
+            <Text kind='small' tone='quiet'>Something wrong or missing? Say which phones were in the room.</Text>
+          </View>
+          <Icon name='open-in-new' size={20} tone='quiet' />
+        </Row>
+      )}
 
       <Row onPress={onLicences}>
         <Text kind='strong' style={styles.grow}>Licences</Text>

@@ -1,0 +1,1 @@
+export { HotspotBanner } from './hotspot-banner.js'
