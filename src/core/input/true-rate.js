@@ -77,5 +77,12 @@ export function withTrueRate (microphone) {
     return microphone.open({ ...handlers, onBuffer, onRouteChange })
   }
 
-  return { open, close: () => microphone.close(), describe: () => microphone.describe() }
+  /** A converted input is another route, since nothing that was measured at the wrong rate holds for it. */
+  function describe () {
+    const described = microphone.describe()
+    const rate = routeRates.get(described.route) ?? SAMPLE_RATE
+    return rate === SAMPLE_RATE ? described : { ...described, route: `${described.route} at ${rate} Hz` }
+  }
+
+  return { open, close: () => microphone.close(), describe }
 }

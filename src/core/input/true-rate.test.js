@@ -43,7 +43,7 @@ async function listen (fields) {
     }))
   }
   await open()
-  return { rig, phone, openings, open }
+  return { rig, phone, microphone, openings, open }
 }
 
 /** How far the stamps move against the frame count, from the first buffers to the last. */
@@ -61,9 +61,10 @@ function pitchOf (buffers) {
 // An unusual rate is known only as well as it was measured. The clock fit takes up the rest.
 for (const [os, rate, withinMs] of [['android', 44100, 0.5], ['ios', 44100, 0.5], ['android', 50000, 4]]) {
   test(`${os}: a microphone that runs at ${rate} Hz is converted within 3 s, and at once when it opens again`, async () => {
-    const { rig, openings, open } = await listen({ os, micPpm: 1e6 * (rate / 48000 - 1) })
+    const { rig, microphone, openings, open } = await listen({ os, micPpm: 1e6 * (rate / 48000 - 1) })
     await rig.run(3000)
     assert.equal(openings.length, 2)
+    assert.match(microphone.describe().route, /^built-in at \d+ Hz$/)
     await rig.run(8000)
     await open()
     await rig.run(8000)

@@ -4,7 +4,7 @@ import { createReportedLatency } from './reported-latency.js'
 // About 25 buffers a second place a lost block within a tenth of a second or so, and cost the JS thread little.
 // Each size is a whole number of the usual hardware blocks, so that a buffer seldom waits for one.
 const BUFFER_FRAMES = { ios: 2 * 1024, android: 10 * 192 }
-const LONGEST_ROUTE = 64
+const LONGEST_ROUTE = 48
 /** What iOS refuses the session with while a call has it. */
 const INSUFFICIENT_PRIORITY = 561017449
 
