@@ -1,8 +1,8 @@
 import { _poly1305_aead as withPoly1305, chacha12 } from '@noble/ciphers/chacha.js'
 import { toByteString } from '#core/utils'
 
-// RFC 8439's construction on ChaCha with 12 rounds, as in Android's disk encryption. With no JIT it costs a third
-// less than with 20. docs/protocol.md has the figures.
+// RFC 8439's construction on ChaCha with 12 rounds, as in Android's disk encryption. With no JIT it costs about
+// a quarter less than with 20.
 const aead = withPoly1305(chacha12)
 
 export const TAG_BYTES = 16

@@ -8,8 +8,10 @@ const SLOW = '\x01'
 const SLICE_BYTES = MAX_PLAIN_BYTES - 1
 
 // With no JIT a slice takes about 5 ms to seal or open, so these keep a turn of the JS thread short.
-const UNSENT_SLICES = 2
-const OPENED_BYTES_PER_TURN = 2 * SLICE_BYTES
+const SLICES_PER_TURN = 2
+const OPENED_BYTES_PER_TURN = SLICES_PER_TURN * SLICE_BYTES
+// Enough to keep the socket busy through a hiccup of this thread, and little for a ping to wait behind.
+const MAX_UNSENT_SLICES = 6
 const MAX_UNOPENED_BYTES = 4 * 1024 * 1024
 
 /** A payload beyond this is bulk: it delays the pings around it. */
@@ -24,7 +26,7 @@ export function createSealedWriter (connection, key, onBulk) {
   const writeRecord = (plain, onSent) => connection.write(encodeRecord(cipher.seal(plain)), onSent)
 
   function writeSlices () {
-    while (waiting.length > 0 && unsentSlices < UNSENT_SLICES) {
+    for (let count = 0; count < SLICES_PER_TURN && waiting.length > 0 && unsentSlices < MAX_UNSENT_SLICES; count++) {
       const [next] = waiting
       const isBulk = next.frame.length > BULK_BYTES
       const slice = next.frame.slice(next.at, next.at += SLICE_BYTES)
@@ -45,7 +47,7 @@ export function createSealedWriter (connection, key, onBulk) {
       const mustWait = frame.length > SLICE_BYTES || (keepsOrder && waiting.length > 0)
       if (!mustWait) return writeRecord(FAST + frame)
       waiting.push({ frame, at: 0 })
-      writeSlices()
+      if (unsentSlices < SLICES_PER_TURN) writeSlices()
     },
     stop () { waiting.length = 0 }
   }
