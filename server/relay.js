@@ -48,7 +48,15 @@ export function createRelay ({ clock, random, limits }) {
   function accept (source, transport) {
     const messages = createRateLimit({ count: limits.messagesPerTenSeconds, periodMs: TEN_SECONDS_MS }, clock)
     const sendJson = json => { transport.send(json) }
-    const client = { source, entry: null, deviceId: null, heardAtMs: clock.nowMs(), sendJson, send: message => sendJson(JSON.stringify(message)), hangUp }
+    const client = {
+      source,
+      entry: null,
+      deviceId: null,
+      heardAtMs: clock.nowMs(),
+      sendJson,
+      send: message => sendJson(JSON.stringify(message)),
+      hangUp
+    }
 
     function hangUp () {
       if (!clients.delete(client)) return

@@ -19,7 +19,8 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
   /** Seats the client. It gets `joined`, and then `members` like everyone else. */
   function welcome (client, entry, deviceId, room) {
     seating.attach(client, entry, deviceId)
-    client.send({ ...membersMessage(room), type: 'joined', hostAddress: room.members[0].lanAddress, token: rules.tokenOf(room, deviceId) })
+    const hostAddress = room.members[0].lanAddress
+    client.send({ ...membersMessage(room), type: 'joined', hostAddress, token: rules.tokenOf(room, deviceId) })
     if (room !== entry.room) seating.setRoom(entry, room)
     else if (!entry.isMirror || deviceId !== room.hostDeviceId) client.send(membersMessage(room))
   }
@@ -37,7 +38,8 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
     if (!code) return 'server_full'
     const isMirror = request.protocol !== undefined
     const { sessionId = random.uuid(), token = random.uuid() } = isMirror ? request : {}
-    list(client, rules.openRoom({ code, sessionId, createdAt: new Date(clock.dateMs()).toISOString() }, { ...request, token }), { isMirror })
+    const createdAt = new Date(clock.dateMs()).toISOString()
+    list(client, rules.openRoom({ code, sessionId, createdAt }, { ...request, token }), { isMirror })
   }
 
   /** A host brings a room that has its code already: after a restart, a dropped socket, or a start without the relay. */
@@ -82,8 +84,10 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
     // Without its host the copy may be out of date, and then only the host can say.
     const refusal = hostOf(entry) && rules.seatRefusal(room, deviceId)
     if (refusal) return refusal
-    const sameNetwork = networkFingerprint !== null && networkFingerprint === room.networkFingerprint && client.source === entry.hostSource
-    client.send({ type: 'joined', code: room.code, pending: true, members: [], hostAddress: room.members[0].lanAddress, sameNetwork })
+    const hasSameFingerprint = networkFingerprint !== null && networkFingerprint === room.networkFingerprint
+    const sameNetwork = hasSameFingerprint && client.source === entry.hostSource
+    const hostAddress = room.members[0].lanAddress
+    client.send({ type: 'joined', code: room.code, pending: true, members: [], hostAddress, sameNetwork })
     hostOf(entry)?.send({ type: 'knock', lanAddress })
   }
 
@@ -106,7 +110,8 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
   function mirror (client, { room, ...command }) {
     const { entry, deviceId } = client
     if (deviceId !== entry.room.hostDeviceId) {
-      return room || rules.isForHostOnly(command) ? 'not_host' : hostOf(entry)?.send({ type: 'forwarded', from: deviceId, command })
+      if (room || rules.isForHostOnly(command)) return 'not_host'
+      return hostOf(entry)?.send({ type: 'forwarded', from: deviceId, command })
     }
     if (!room) return rule(client, command)
     return isSameRoom(entry.room, room) ? seating.setRoom(entry, room) : 'bad_message'

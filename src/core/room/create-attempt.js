@@ -8,7 +8,8 @@ export const randomCode = random => toCode(random.bytes(4).reduce((number, byte)
 const hostOf = ({ self }, sessionId) => ({ ...self.introduce(), token: self.tokenFor(sessionId) })
 
 function roomOf (phone, sessionId, code) {
-  return openRoom({ code, sessionId, createdAt: new Date(phone.device.clock.dateMs()).toISOString() }, hostOf(phone, sessionId))
+  const createdAt = new Date(phone.device.clock.dateMs()).toISOString()
+  return openRoom({ code, sessionId, createdAt }, hostOf(phone, sessionId))
 }
 
 /** A room whose code this phone picks itself. */

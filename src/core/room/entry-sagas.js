@@ -58,7 +58,7 @@ function * join (text) {
   if (problem) return problem
   // A member that cannot listen can still dial.
   yield room.listen()
-  // iOS takes a second to answer about the local network, so unless it has said no before, the question runs beside the join.
+  // iOS takes a second to answer about the local network, so the question runs beside the join.
   const refusal = askLocalNetwork(device)
   const outcome = room.join(code)
   const failure = yield Promise.race([outcome, refusal.then(problem => problem ?? outcome)])

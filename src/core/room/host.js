@@ -29,11 +29,12 @@ function registrationOf (room, keys, ageMs) {
 /** @returns {import('./goodbyes.js').Goodbye} for a room that its host has closed */
 export function closingGoodbye (room, keys) {
   const seated = seatedKeys(room, keys)
+  const closed = obey(room, room.hostDeviceId, { type: 'close' }).room ?? room
   return {
     sessionId: room.sessionId,
     proofs: [...seated.map(({ key }) => endingProof(key, 'closed')), ...removalProofs(room, keys)],
     untold: seated.map(({ deviceId }) => ({ deviceId, endpoint: seatOf(room, deviceId).lanAddress })),
-    relayRequest: { type: 'create_room', ...registrationOf(obey(room, room.hostDeviceId, { type: 'close' }).room ?? room, keys, 0) }
+    relayRequest: { type: 'create_room', ...registrationOf(closed, keys, 0) }
   }
 }
 

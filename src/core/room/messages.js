@@ -26,7 +26,12 @@ const details = {
 }
 
 const seat = v.object({
-  deviceId: uuid, displayName: displayNameSchema, lanAddress: maybeText, reachable: v.boolean(), status: v.picklist([...REPORTED, 'failed', 'left']), ...details
+  deviceId: uuid,
+  displayName: displayNameSchema,
+  lanAddress: maybeText,
+  reachable: v.boolean(),
+  status: v.picklist([...REPORTED, 'failed', 'left']),
+  ...details
 })
 
 const snapshot = {
@@ -49,7 +54,9 @@ const snapshot = {
   members: listOf(seat, 2 * MAX_SEATS)
 }
 
-const isWhole = v.check(room => room.members[0]?.deviceId === room.hostDeviceId && (room.take !== null || ['open', 'closed'].includes(room.state)))
+const isWhole = v.check(({ members, hostDeviceId, take, state }) => {
+  return members[0]?.deviceId === hostDeviceId && (take !== null || ['open', 'closed'].includes(state))
+})
 
 export const snapshotSchema = v.pipe(v.object(snapshot), isWhole)
 const tokens = listOf(v.object({ deviceId: uuid, token }), MAX_TOKENS)
@@ -63,7 +70,12 @@ const command = (type, entries) => message(type, { ...entries, room: v.optional(
 const commandSchema = v.variant('type', [
   command('ready', { details: v.optional(v.object(details)) }),
   command('status', { state: v.picklist([...REPORTED, 'open']), details: v.optional(v.object(details)) }),
-  command('start', { startAtHostMs: number, clockId: v.optional(text), takeId: v.optional(takeId), memberIds: v.optional(listOf(text, MAX_SEATS)) }),
+  command('start', {
+    startAtHostMs: number,
+    clockId: v.optional(text),
+    takeId: v.optional(takeId),
+    memberIds: v.optional(listOf(text, MAX_SEATS))
+  }),
   command('stop', { stopAtHostMs: number, stopClockId: maybeText, takeId: v.optional(takeId) }),
   command('remove', { deviceId: text }),
   command('leave', { proof: v.optional(proofSchema) }),
@@ -75,7 +87,11 @@ const relayEntrant = { ...entrant, protocol: v.optional(number), sessionId: v.op
 
 /** From any client to the relay. */
 export const requestSchema = v.variant('type', [
-  message('create_room', { ...relayEntrant, room: v.optional(roomSchema), ageMs: v.optional(v.pipe(number, v.minValue(0)), 0) }),
+  message('create_room', {
+    ...relayEntrant,
+    room: v.optional(roomSchema),
+    ageMs: v.optional(v.pipe(number, v.minValue(0)), 0)
+  }),
   message('join_room', { ...relayEntrant, code: codeSchema }),
   message('update_room', { room: roomSchema }),
   message('ping'),
@@ -121,4 +137,6 @@ export function parseJson (json) {
 }
 
 /** The spec's message for what a phone says of itself. */
-export const reportCommand = ({ status, ...details }) => status === 'ready' ? { type: 'ready', details } : { type: 'status', state: status, details }
+export function reportCommand ({ status, ...details }) {
+  return status === 'ready' ? { type: 'ready', details } : { type: 'status', state: status, details }
+}

@@ -25,7 +25,8 @@ export const seatedKeys = (room, keys) => keys.filter(({ deviceId }) => seatOf(r
 
 /** For the last few members to have lost their seats, who may not know it yet. */
 export function removalProofs (room, keys) {
-  return keys.filter(({ deviceId }) => !seatOf(room, deviceId)).slice(-MAX_SEATS).map(({ key }) => endingProof(key, 'removed'))
+  const unseated = keys.filter(({ deviceId }) => !seatOf(room, deviceId))
+  return unseated.slice(-MAX_SEATS).map(({ key }) => endingProof(key, 'removed'))
 }
 
 /** The room as the host gives it to the relay. */

@@ -11,10 +11,20 @@ export const CODE_COUNT = 10_000
 /** Tokens outlive their seats, so that nobody can come in under the id of someone who has left. */
 export const MAX_TOKENS = 64
 
-export const FIRST_REPORT = { status: 'joined', waitingFor: null, soundCheck: 'checking', input: 'ok', clockOffsetMs: null, rttMs: null }
+export const FIRST_REPORT = {
+  status: 'joined',
+  waitingFor: null,
+  soundCheck: 'checking',
+  input: 'ok',
+  clockOffsetMs: null,
+  rttMs: null
+}
 
 const revise = (room, changes) => ({ ...room, ...changes, seq: room.seq + 1 })
-const seatFor = ({ deviceId, lanAddress }, displayName) => ({ deviceId, displayName, lanAddress, reachable: true, ...FIRST_REPORT })
+
+function seatFor ({ deviceId, lanAddress }, displayName) {
+  return { deviceId, displayName, lanAddress, reachable: true, ...FIRST_REPORT }
+}
 
 export const toCode = number => String(number % CODE_COUNT).padStart(4, '0')
 
@@ -88,7 +98,10 @@ export function join (room, joiner) {
   const tokens = room.tokens.filter(entry => entry.deviceId !== deviceId)
   const forgotten = tokens.length >= MAX_TOKENS && tokens.find(entry => !seatOf(room, entry.deviceId))
   return {
-    room: revise(room, { members: [...others, seatFor(joiner, name)], tokens: [...tokens.filter(entry => entry !== forgotten), { deviceId, token }] })
+    room: revise(room, {
+      members: [...others, seatFor(joiner, name)],
+      tokens: [...tokens.filter(entry => entry !== forgotten), { deviceId, token }]
+    })
   }
 }
 
@@ -96,9 +109,10 @@ export const changeCode = (room, code) => revise(room, { code })
 
 export const expire = room => room.expired ? room : revise(room, { expired: true })
 
-export const moveRoom = (room, { lanAddress, networkFingerprint }) => changeSeat(
-  room.networkFingerprint === networkFingerprint ? room : revise(room, { networkFingerprint }), room.hostDeviceId, { lanAddress }
-)
+export function moveRoom (room, { lanAddress, networkFingerprint }) {
+  const moved = room.networkFingerprint === networkFingerprint ? room : revise(room, { networkFingerprint })
+  return changeSeat(moved, room.hostDeviceId, { lanAddress })
+}
 
 const close = room => revise(room, { state: 'closed' })
 

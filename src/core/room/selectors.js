@@ -6,7 +6,7 @@ export const getRoom = state => state.room.current
 export const getReport = state => state.room.report
 export const getIsHotspot = state => state.room.isHotspot
 
-/** A hotspot's owner cannot be told from a phone on mobile data, or in a basement from one with no network, so it has to say so itself. */
+/** A hotspot's owner looks just like a phone on mobile data or with no network, so its user has to say so. */
 export const getNetwork = createSelector([state => state.room.network.kind, getIsHotspot], (kind, isHotspot) => {
   const usable = kind === 'wifi' || isHotspot
   const lacksWifi = !usable && kind !== null

@@ -129,8 +129,11 @@ export function createRoomServices ({ device, store, linkMessages }) {
       return false
     }
     cancel()
-    if (isHost) beginMembership(createHost, { ...seat, room: resumeRoom(room, device.clock.dateMs()), ageMs: seat.ageMs + awayMs })
-    else beginMembership(createMember, { ...seat, silentMs: seat.silentMs + awayMs })
+    if (isHost) {
+      beginMembership(createHost, { ...seat, room: resumeRoom(room, device.clock.dateMs()), ageMs: seat.ageMs + awayMs })
+    } else {
+      beginMembership(createMember, { ...seat, silentMs: seat.silentMs + awayMs })
+    }
     lan.open()
     return true
   }

@@ -7,7 +7,13 @@ export const CODE_LENGTH = 4
 export function CodeSlots ({ digits, isCompact }) {
   const styles = useStyles()
   return (
-    <View accessible role='status' aria-live='polite' aria-label={`Room code: ${[...digits].join(' ') || 'empty'}`} style={[styles.slots, isCompact && styles.compact]}>
+    <View
+      accessible
+      role='status'
+      aria-live='polite'
+      aria-label={`Room code: ${[...digits].join(' ') || 'empty'}`}
+      style={[styles.slots, isCompact && styles.compact]}
+    >
       {Array.from({ length: CODE_LENGTH }, (_, index) => (
         <View key={index} style={[styles.slot, index === digits.length && styles.next]}>
           <Text kind='mono' allowFontScaling={false} style={styles.digit}>{digits[index]}</Text>

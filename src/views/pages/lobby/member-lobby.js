@@ -15,7 +15,10 @@ function Trouble ({ room, noWifi, onHotspot }) {
 }
 
 function RoomBanner ({ room }) {
-  if (room.state === 'recording') return <Banner isSilent tone='quiet' text='A take is running without this phone' detail='It was not ready in time, and can be in the next.' />
+  if (room.state === 'recording') {
+    const detail = 'It was not ready in time, and can be in the next.'
+    return <Banner isSilent tone='quiet' text='A take is running without this phone' detail={detail} />
+  }
   return room.expired && <Banner tone='quiet' text='This room has expired' detail='Ask the host to create a new one.' />
 }
 
