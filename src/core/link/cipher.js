@@ -1,9 +1,5 @@
-import { _poly1305_aead as withPoly1305, chacha12 } from '@noble/ciphers/chacha.js'
+import { chacha20poly1305 } from '@noble/ciphers/chacha.js'
 import { toByteString } from '#core/utils'
-
-// RFC 8439's construction on ChaCha with 12 rounds, as in Android's disk encryption. With no JIT it costs about
-// a quarter less than with 20.
-const aead = withPoly1305(chacha12)
 
 export const TAG_BYTES = 16
 /** Sealed and framed, this much fits in one read of a socket. */
@@ -29,7 +25,7 @@ export function createCipher (key) {
   function next () {
     let at = 0
     while (nonce[at]++ === 255) at++
-    return aead(key, nonce)
+    return chacha20poly1305(key, nonce)
   }
 
   const seal = plain => toByteString(next().encrypt(toInput(plain), output.subarray(0, plain.length + TAG_BYTES)))
