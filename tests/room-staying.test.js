@@ -7,6 +7,7 @@ import { roomActions } from '#core/room'
 import { sessionActions } from '#core/session'
 import { gatherBand, gatherTake, startTake, stopTake } from '#simulator/band.js'
 import { attempt, idOf, isLinked, joinRoomOf, namesOn, openRoomWorld, roomOf, rowOf } from './support/room.js'
+import { takeReports } from './support/takes.js'
 
 const MINUTE_MS = 60_000
 const HOUR_MS = 60 * MINUTE_MS
@@ -227,7 +228,7 @@ test('an unreadable seat record is announced, kept, and taken up when it can be 
   assert.match(getNotice(bo.state()).text, /can’t read its storage/)
   mend()
   await world.runUntil(() => isLinked(bo, ana), 5000)
-  assert.equal(getNotice(bo.state()), null)
+  assert.deepEqual([getNotice(bo.state()), takeReports(world)], [null, ['Input/output error']])
 })
 
 test('seats stored by version 1.0, which had no keys, link up again unasked', async t => {

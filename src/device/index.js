@@ -39,7 +39,7 @@ export function createDevice (libraries) {
     network,
     discovery,
     storage: createStorage(libraries.createAsyncStorage),
-    sockets: createSockets(libraries.TcpSocket, { app, clock, network, os }),
+    sockets: createSockets(libraries.TcpSocket, { app, clock, crashReports, network, os }),
     webSocket: createWebSocket(libraries.WebSocket, { clock }),
     permissions: createPermissions(libraries, { app, clock, discovery, network }),
     clipboard: { read: () => libraries.Clipboard.getString() },

@@ -7,7 +7,7 @@ const REOPEN_TRIES = 10
 const CANNOT_BIND = /Binding socket to network|Interface wifi unreachable/
 
 /** TCP between phones, on react-native-tcp-socket. Its errors are strings. */
-export function createSockets (TcpSocket, { app, clock, network, os }) {
+export function createSockets (TcpSocket, { app, clock, crashReports, network, os }) {
   const openServer = (port, onConnection) => new Promise((resolve, reject) => {
     const server = TcpSocket.createServer(socket => {
       onConnection(createConnection(socket, clock))
@@ -30,8 +30,9 @@ export function createSockets (TcpSocket, { app, clock, network, os }) {
       try {
         server = await openServer(port, onConnection)
         if (!isOpen) closeServer(server)
-      } catch {
+      } catch (error) {
         if (triesLeft > 0) clock.after(REOPEN_MS, () => reopen(triesLeft - 1))
+        else crashReports.report(error)
       }
     }
 

@@ -1,3 +1,5 @@
+import { toAsciiJson } from '#core/utils'
+
 // A frame is a mark, two 3-byte lengths, a JSON message and a raw payload. All of it is sliced and joined as
 // byte strings, so a payload costs no JS work per byte. A record is a frame with no message and a sealed payload.
 
@@ -9,12 +11,6 @@ export const HEARTBEAT = MARK + '\0'.repeat(HEAD_BYTES - 1)
 
 const writeLength = length => String.fromCharCode(length >> 16, (length >> 8) & 255, length & 255)
 const readLength = (bytes, at) => bytes.charCodeAt(at) << 16 | bytes.charCodeAt(at + 1) << 8 | bytes.charCodeAt(at + 2)
-
-// Escaping leaves pure ASCII, which is a byte string as it stands.
-const BEYOND_ASCII = /[\u0080-\uffff]/g
-const escapeCharacter = character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
-
-export const toAsciiJson = value => JSON.stringify(value).replace(BEYOND_ASCII, escapeCharacter)
 
 const join = (json, payload) => MARK + writeLength(json.length) + writeLength(payload.length) + json + payload
 

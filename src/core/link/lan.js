@@ -48,7 +48,7 @@ const helloSchema = v.object({
 const BYSTANDER = { onMeeting: ({ channel }) => channel.close() }
 
 /** This phone's place on the local network: its one listener, its dialling, and the hello that both lead to. */
-export function createLan ({ clock, random, sockets }, getDeviceId) {
+export function createLan ({ clock, crashReports, random, sockets }, getDeviceId) {
   const moved = createEmitter()
   const met = createEmitter()
   const strangers = new Set()
@@ -106,7 +106,8 @@ export function createLan ({ clock, random, sockets }, getDeviceId) {
       port = listener.port
       moved.emit({ hasNewAddress: false })
       return true
-    }, () => {
+    }, error => {
+      crashReports.report(error)
       opening = null
       return false
     })

@@ -2,8 +2,7 @@ import { equalBytes } from '@noble/ciphers/utils.js'
 import { hmac } from '@noble/hashes/hmac.js'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex } from '@noble/hashes/utils.js'
-import { fromByteString } from '#core/utils'
-import { toAsciiJson } from './frames.js'
+import { fromByteString, toAsciiJson } from '#core/utils'
 
 const DIGEST_BYTES = 16
 

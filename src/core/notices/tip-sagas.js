@@ -1,6 +1,6 @@
-import { call, put, select, take } from 'redux-saga/effects'
+import { put, select, take } from 'redux-saga/effects'
 import * as v from 'valibot'
-import { getDevice } from '#core/utils'
+import { explainFailure, getDevice } from '#core/utils'
 import { getShownTips } from './selectors.js'
 import { noticeActions } from './slice.js'
 
@@ -9,12 +9,13 @@ const recordSchema = v.fallback(v.object({ shown: v.array(v.string()) }), { show
 
 /** Remembers which one-time tips were shown. If storage fails, a tip is at worst shown again. */
 export function * rememberTips () {
-  const { storage } = yield getDevice()
-  const { shown } = v.parse(recordSchema, yield storage.get(KEY).catch(() => null))
+  const device = yield getDevice()
+  const { crashReports, storage } = device
+  const { shown } = v.parse(recordSchema, yield storage.get(KEY).catch(crashReports.report))
   yield put(noticeActions.tipsLoaded(shown))
   while (true) {
     yield take(noticeActions.tipShown)
     const record = { version: 1, shown: yield select(getShownTips) }
-    yield call(() => storage.set(KEY, record).catch(() => {}))
+    yield storage.set(KEY, record).catch(error => explainFailure(device, error))
   }
 }

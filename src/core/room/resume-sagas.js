@@ -19,6 +19,7 @@ const tell = (text, showWhile) => put(noticeActions.noticeRaised({ text, tone: '
 
 /** The stored seat, or null. While storage fails the app opens as if there were none, says so, and goes on reading. */
 function * readSeat () {
+  const { crashReports } = yield getDevice()
   const { room } = yield getServices()
   for (let reads = 1; yield select(isOutside); reads++) {
     try {
@@ -32,6 +33,7 @@ function * readSeat () {
         yield tell(DAMAGED, isOutside)
         return null
       }
+      if (reads === 1) crashReports.report(error)
     }
     if (reads === QUICK_READS) {
       yield put(roomActions.noSeatFound())
@@ -48,7 +50,7 @@ function * askIfStillWanted ({ isHost, room: { code } }) {
     const { phase, members, hostReachable } = getRoom(state)
     return phase === 'inside' && (isHost ? !members.slice(1).some(member => member.reachable) : !hostReachable)
   }
-  const leave = { label: isHost ? 'Close room' : 'Leave', tone: 'main', action: roomActions.leaveConfirmed() }
+  const leave = { label: isHost ? 'Close room' : 'Leave', tone: 'danger', action: roomActions.leaveConfirmed() }
   yield put(noticeActions.dialogRaised({
     title: `Still using room ${code}?`,
     detail: 'By this phone’s date, it was last used more than 3 hours ago.',

@@ -141,7 +141,7 @@ export function createRoomServices ({ device, store, linkMessages }) {
   async function loadSeat () {
     const seat = await seats.load()
     // Without its goodbyes this phone loses nothing, and the others only wait longer.
-    await goodbyes.resume().catch(error => device.crashReports.breadcrumb('room', `Goodbyes lost: ${error.name}`))
+    await goodbyes.resume().catch(device.crashReports.report)
     return seat
   }
 

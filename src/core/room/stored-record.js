@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import { explainFailure } from '#core/utils'
 
 const RETRY_MS = 2000
 
@@ -6,14 +7,17 @@ const RETRY_MS = 2000
 export class DamagedRecordError extends Error {}
 
 /** One record in storage. The room works without it, so a failed write is tried again until it succeeds. */
-export function createStoredRecord ({ clock, storage }, key, schema) {
+export function createStoredRecord (device, key, schema) {
+  const { clock, storage } = device
   let wanted
   let written
   let isWriting = false
   let cancelRetry = null
 
   async function write () {
+    const wasFailing = cancelRetry !== null
     cancelRetry?.()
+    cancelRetry = null
     isWriting = true
     try {
       while (written !== wanted) {
@@ -21,7 +25,8 @@ export function createStoredRecord ({ clock, storage }, key, schema) {
         await (value ? storage.set(key, value) : storage.remove([key]))
         written = value
       }
-    } catch {
+    } catch (error) {
+      if (!wasFailing) explainFailure(device, error)
       cancelRetry = clock.after(RETRY_MS, write)
     }
     isWriting = false

@@ -18,3 +18,9 @@ export function fromByteString (text) {
   for (let at = 0; at < length; at++) bytes[at] = text.charCodeAt(at)
   return bytes
 }
+
+const BEYOND_ASCII = /[\u0080-\uffff]/g
+const escapeCharacter = character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
+
+/** Escaping leaves pure ASCII, which is a byte string as it stands. */
+export const toAsciiJson = value => JSON.stringify(value).replace(BEYOND_ASCII, escapeCharacter)

@@ -1,5 +1,5 @@
 export { SAMPLE_RATE, framesToMs, msToFrames } from './frames.js'
-export { fromByteString, toByteString } from './byte-string.js'
+export { fromByteString, toAsciiJson, toByteString } from './byte-string.js'
 export { createEmitter } from './emitter.js'
 export { explainFailure, keepTrying, retryDelayMs, wait } from './failures.js'
 export { parseJsonLines, toJsonLine } from './json-lines.js'

@@ -1,9 +1,9 @@
+import { toAsciiJson } from './byte-string.js'
+
 // A file of one JSON array a line can be cut anywhere, and only loses the line that was cut.
 
-const escape = character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
-
 /** A byte string. The line break comes first, so that a line torn by a kill does not spoil the next. */
-export const toJsonLine = (kind, value) => `\n${JSON.stringify([kind, value]).replace(/[\u0080-\uffff]/g, escape)}`
+export const toJsonLine = (kind, value) => `\n${toAsciiJson([kind, value])}`
 
 function parseLine (line) {
   try {
