@@ -135,6 +135,19 @@ for (const [what, spoil] of [['lost', (disk, path) => disk.remove(path)], ['spoi
   })
 }
 
+for (const how of ['torn', 'zeroed']) {
+  test(`a power cut that leaves writes ${how} on the host, just after its receipt, spoils nothing`, async t => {
+    const [world, ana, bo] = await openBand(t)
+    const { takeId } = await recordTake(world, 5)
+    await world.runUntil(() => getGathering(ana.state())?.complete)
+    const original = bo.disk.read(takesOn(bo)[0].tracks[0].filePath)
+    await world.runUntil(() => bo.disk.paths('tracks/').length === 0)
+    ana.cutPower(how)
+    await relaunch(world, ana)
+    assert.ok(Buffer.from(original).equals(ana.disk.read(getTake(ana.state(), takeId).tracks[1].filePath)))
+  })
+}
+
 test('when a member’s file has gone, the host is told and waits no longer', async t => {
   const [world, ana, bo] = await openBand(t)
   const { at } = await beginTake(world)
@@ -184,11 +197,18 @@ test('what a bandmate’s phone offers is bounded by the take’s length', async
   const [{ id: takeId }] = await recordTakes(world, ['Two seconds'])
   const stored = ana.disk.paths('tracks/')
   const details = { clockId: null, recordedStartHostMs: 0, isRough: false, opening: null, route: null, reportedLatencyMs: null, endedBy: null }
-  const offer = (size, frameCount, timeMap = straightTimeMap(frameCount)) => world.finish(
-    bo.app.services.peers.request(idOf(ana), 'track_offer', { takeId, sourceId: 'more', size, track: { ...details, frameCount, timeMap } }))
+  const ask = (type, body, payload) =>
+    world.finish(bo.app.services.peers.request(idOf(ana), type, { takeId, sourceId: 'more', ...body }, { payload }))
+  const offer = (size, frameCount, timeMap = straightTimeMap(frameCount)) =>
+    ask('track_offer', { size, track: { ...details, frameCount, timeMap } })
 
   assert.deepEqual(await offer(128 * 2 ** 20, 96000), { outcome: 'too_long' })
   assert.deepEqual(await offer(1000, 48000 * 600), { outcome: 'too_long' })
   await assert.rejects(offer(1000, 19999, Array.from({ length: 20000 }, (_, i) => [i, i])), BadMessageError)
+  await assert.rejects(offer(1000, 9e15, [[0, 0], [9e12, 5000]]), BadMessageError)
   assert.deepEqual(ana.disk.paths('tracks/'), stored)
+
+  assert.equal((await offer(1000, 4800)).outcome, 'resume')
+  const sendPeaks = length => ask('track_files', { parts: [{ name: 'peaks', offset: 0, length }] }, 'x'.repeat(length))
+  assert.deepEqual([await sendPeaks(500000), await sendPeaks(1)], [{ outcome: 'refused' }, { outcome: 'stored' }])
 })

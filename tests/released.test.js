@@ -77,14 +77,14 @@ async function assertSoundsAsReleased (world, { takeId, excerpts }, strips) {
 }
 
 /** The band meets again, and the host gets whatever it lacks. */
-async function meetAgain (world, { takeId, tracks }) {
+async function meetAgain (world, { takeId }) {
   const [host, member] = world.phones
   for (const phone of world.phones) {
     if (getRoom(phone.state()).phase === 'inside') phone.dispatch(roomActions.leaveConfirmed())
   }
   await world.run(1000)
   await gatherBand(world)
-  await world.runUntil(() => getTake(host.state(), takeId).tracks.length === tracks.length)
+  await world.runUntil(() => partsOf(getTake(host.state(), takeId)).every(part => !part.isAwaited))
   await world.runUntil(() => !member.disk.paths().some(path => path.endsWith('.aac')))
 }
 

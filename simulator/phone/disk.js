@@ -123,6 +123,7 @@ export function createDisk (scheduler) {
     readFault: createFault(scheduler, 'Input/output error'),
     writeFault: createFault(scheduler, 'Input/output error'),
     spoilUnflushed,
+    flush (file) { unflushed = unflushed.filter(write => write.file !== file) },
     truncate,
     makeFolder,
     write,

@@ -23,6 +23,7 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
   const granted = { microphone: true, localNetwork: true }
   const appChanged = createEmitter()
   const fileShared = createEmitter()
+  const turnBegan = createEmitter()
   let process = null
   let launches = 0
   let slowMs = 0
@@ -72,7 +73,9 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     const chance = random.fork(`launch ${++launches}`)
     const isGranted = kind => granted[kind]
     const container = os === 'ios' ? `/var/mobile/Containers/${launches}` : '/data/user/0/app'
-    process = createProcess({ scheduler, random: chance.fork('thread'), reportError: noteError, getSlowMs: () => slowMs })
+    process = createProcess({
+      scheduler, random: chance.fork('thread'), reportError: noteError, getSlowMs: () => slowMs, onTurn: turnBegan.emit
+    })
     process.encoderFault = encoderFault
     const parts = { scheduler, process, screen, systemClock, radio, sound, air, relay, disk, signs }
     if (os === 'ios') followSuspension(parts)
@@ -106,6 +109,8 @@ export function createPhone ({ index, spec, scheduler, random, air, relay, sound
     isResponsive: () => process.isResponsive(),
     onAppChange: appChanged.on,
     onShare: fileShared.on,
+    /** Fires as each turn of the phone's JS thread begins. */
+    onTurn: turnBegan.on,
     address: radio.address,
     isOnline: radio.isUp,
     setWifi: radio.setOn,

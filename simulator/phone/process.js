@@ -5,7 +5,7 @@ const STALL_RATE = 0.02
 const LONGEST_STALL_MS = 120
 
 /** One launch of the app: its JS thread, which takes native events in order, and its end. */
-export function createProcess ({ scheduler, random, reportError, getSlowMs = () => 0 }) {
+export function createProcess ({ scheduler, random, reportError, getSlowMs = () => 0, onTurn }) {
   const exited = createEmitter()
   const queue = []
   let isAlive = true
@@ -21,6 +21,7 @@ export function createProcess ({ scheduler, random, reportError, getSlowMs = () 
     } else if (scheduler.nowMs() < frozenUntilMs) {
       scheduler.at(frozenUntilMs, takeTurn)
     } else {
+      onTurn?.()
       try {
         queue.shift()()
       } catch (error) {

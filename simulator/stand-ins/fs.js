@@ -59,9 +59,12 @@ export function createFsStandIn (launch) {
     disk.move(existing(from), inside(to))
   }
 
+  /** The project's patch makes this flush the file. */
   function hash (path) {
+    const file = readable(path)
+    disk.flush(file)
     const digest = sha256.create()
-    for (const chunk of readable(path).chunks()) digest.update(chunk)
+    for (const chunk of file.chunks()) digest.update(chunk)
     return bytesToHex(digest.digest())
   }
 

@@ -85,7 +85,7 @@ test('a kill keeps what was stored, cuts the write under way and loses the rest'
   await world.run(100)
   assert.equal(answers, 0)
   assert.match(await done(phone.device.files.read('a', 0, 2000)), /^keptx{0,999}$/)
-  assert.deepEqual(await done(phone.device.storage.getMany(['kept', 'lost'])), { kept: { n: 1 }, lost: null })
+  assert.deepEqual(await done(Promise.all(['kept', 'lost'].map(phone.device.storage.get))), [{ n: 1 }, null])
 })
 
 test('the share sheet gets an awkward name whole, and on Android only from the cache', async t => {

@@ -64,6 +64,7 @@ export function createFiles (fs) {
     write: async (path, bytes) => fs.writeFile(absolute(path), btoa(bytes), 'base64'),
     list: folder => unlessAbsent(folder, [], fs.readdir),
     remove: path => unlessAbsent(path, undefined, fs.unlink),
+    /** With our patch this first flushes the file, so what was hashed outlives a power cut. */
     hash: async path => fs.hash(absolute(path), 'sha256'),
     freeBytes: async () => (await fs.getFSInfo()).freeSpace
   }

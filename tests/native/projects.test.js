@@ -89,8 +89,8 @@ test('each patch is for the installed version, is applied, and touches only sour
   const patches = readdirSync(join(root, 'patches'))
   assert.ok(patches.length > 0)
   for (const patch of patches) {
-    const [name, patched] = patch.replace(/\.patch$/, '').split('+')
-    assert.equal(readJson('package.json').devDependencies[name], patched)
+    const [, name, patched] = /^(.+)\+(.+)\.patch$/.exec(patch)
+    assert.equal(readJson('package.json').devDependencies[name.replace('+', '/')], patched)
     run('git', ['apply', '--reverse', '--check', `patches/${patch}`])
     for (const [, path] of readText(`patches/${patch}`).matchAll(/^diff --git a\/(\S+)/gm)) {
       assert.match(path, /\.(cpp|h|mm?|java|kt|js|ts|gradle)$/)

@@ -2,12 +2,14 @@ const FOLDER = 'cache/hashing'
 const COPY_BYTES = 256 * 1024
 
 /**
- * The SHA-256 of a track's first `size` bytes, or null if it has fewer. A phone can only hash a whole file, so a longer
- * one has its start copied.
+ * Flushes a track's file, and gives the SHA-256 of its first `size` bytes, or null if it has fewer. A phone can only
+ * hash a whole file, so a longer one has its start copied.
  */
 export async function hashStart (files, { id, filePath }, size) {
   const fileSize = await files.size(filePath) ?? 0
-  if (fileSize <= size) return fileSize === size ? files.hash(filePath) : null
+  if (fileSize < size) return null
+  const wholeHash = await files.hash(filePath)
+  if (fileSize === size) return wholeHash
   const copyPath = `${FOLDER}/${id}`
   try {
     await files.makeFolder(FOLDER)
