@@ -41,9 +41,9 @@ export const FAULTS = {
   date: { start: changeDate, isInstant: true },
   kill: closesApp(({ phone }) => phone.kill()),
   reboot: closesApp(({ phone }) => phone.reboot()),
-  'power cut': closesApp(({ phone, chance, copies }) => {
+  'power cut': closesApp(({ phone, chance }) => {
     const how = pick(['torn', 'zeroed'], chance)
-    copies.followPowerCut(phone, () => phone.cutPower(how))
+    phone.cutPower(how)
     return { note: how }
   }),
   'damaged record': closesApp(damageRecord),
@@ -66,12 +66,12 @@ export const FAULTS = {
 }
 
 /** Returns `deal(fault, atMs)`, which makes a fault of a plan happen, and writes it in the log when it does. */
-export function createDealer ({ world, log, players, copies }) {
+export function createDealer ({ world, log, players }) {
   const holds = new Map()
 
   function start (fault) {
     const { start, end, state, isInstant } = FAULTS[fault.kind]
-    const context = { ...fault, phone: world.phones[fault.phone], world, players, copies }
+    const context = { ...fault, phone: world.phones[fault.phone], world, players }
     log.addFault({ ...fault, forMs: isInstant ? 0 : fault.forMs, ...start(context) })
     if (!end) return
     const key = `${fault.phone} ${state}`

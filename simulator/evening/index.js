@@ -1,12 +1,12 @@
 import { profileActions } from '#core/profile'
 import { markSamples } from '../audio/codec/marks.js'
 import { createWorld } from '../world.js'
-import { watchCopies } from './copies.js'
 import { createDealer } from './faults.js'
 import { StuckError, createHost } from './host.js'
 import { NO_COUNTS, judgeAudio, judgeErrors } from './judge.js'
 import { createLog } from './log.js'
 import { startPlayers } from './players.js'
+import { watchRemovals } from './removals.js'
 
 export { FAULTS } from './faults.js'
 export { NO_COUNTS } from './judge.js'
@@ -56,7 +56,7 @@ export async function playEvening (plan, { before, after } = {}) {
 
   try {
     before?.(world, log)
-    const { problems, counts } = await play(plan, { world, log, copies: watchCopies(world, log) }).catch(error => {
+    const { problems, counts } = await play(plan, { world, log, removals: watchRemovals(world) }).catch(error => {
       if (!(error instanceof StuckError)) throw error
       return { problems: [{ kind: 'stuck', text: error.message }], counts: NO_COUNTS }
     })

@@ -66,29 +66,15 @@ function judgeStrips ({ log, fail }, take, tracks) {
   }
 }
 
-/** A phone that has lost its identity is a stranger to the others. Its tracks and theirs then stay where they are. */
-const mayBeStrangers = (log, member) => [0, member].some(phone =>
-  log.faultsOn(phone, 'damaged record').some(({ key }) => key === 'profile'))
-
-async function judgeKeeping (court, take, phone, { owed, tracks, onDisks }) {
-  const { world, log, copies, fail, counts } = court
-  const { name, index } = phone
-  for (const { atMs, lastCopy } of copies.removals.filter(removal => removal.phone === index)) {
-    const gone = audible(intersect(owed, subtract(lastCopy, copies.destroyed(index))))
+function judgeKeeping ({ removals, fail, counts }, take, { name, index }, { owed, tracks, onDisks }) {
+  for (const { atMs, lastCopy } of removals.filter(removal => removal.phone === index)) {
+    const gone = audible(intersect(owed, lastCopy))
     if (gone.length > 0) fail('deleted', take, `at ${showMs(atMs)} s ${name} removed the only copy of ${showSpans(gone)}`)
   }
   if (take.isDeleted) return
 
   counts.owedMs += totalMs(owed)
-  let missing = audible(subtract(owed, ...tracks.map(({ marks }) => spansOfMarks(marks, index))))
-  const destroyed = subtract(intersect(missing, copies.destroyed(index)), onDisks)
-  if (destroyed.length > 0) counts.destroyed++
-  missing = audible(subtract(missing, destroyed))
-  if (missing.length > 0 && index > 0 && mayBeStrangers(log, index)) {
-    const own = await playableTracks(world, phone, take.id)
-    missing = audible(subtract(missing, ...own.map(({ marks }) => spansOfMarks(marks, index))))
-    counts.stayed++
-  }
+  const missing = audible(subtract(owed, ...tracks.map(({ marks }) => spansOfMarks(marks, index))))
   const [stranded, lost] = [intersect(missing, onDisks), subtract(missing, onDisks)].map(audible)
   if (lost.length > 0) fail('lost', take, `${name}'s audio of ${showSpans(lost)} is on no disk`)
   if (stranded.length > 0) fail('missing', take, `${name}'s audio of ${showSpans(stranded)} is on a disk, but the host cannot play it`)
@@ -106,16 +92,16 @@ function judgeUnplaced ({ log, fail, counts }, take, tracks, owed) {
 }
 
 async function judgeTake (court, take, allMarks) {
-  const { world, log, copies, counts } = court
+  const { world, log, removals, counts } = court
   const tracks = take.isDeleted ? [] : await playableTracks(world, world.phones[0], take.id)
   const owed = []
   for (const phone of world.phones) {
     const onDisks = spansOfMarks(allMarks, phone.index)
-    const removed = copies.removals.filter(removal => removal.phone === phone.index).map(removal => removal.spans)
+    const removed = removals.filter(removal => removal.phone === phone.index).map(removal => removal.spans)
     // A phone that missed the last take's Stop records on into this one, which says nothing of what it knew.
     const firstHeardMs = union(onDisks, ...removed).find(([from]) => from > take.recordMs)?.[0]
     owed.push(owedAudio(log, take, phone.index, firstHeardMs))
-    await judgeKeeping(court, take, phone, { owed: owed.at(-1), tracks, onDisks })
+    judgeKeeping(court, take, phone, { owed: owed.at(-1), tracks, onDisks })
   }
   counts.takes++
   counts.tracks += tracks.length
@@ -137,16 +123,14 @@ export function judgeErrors ({ phones }, log) {
   })
 }
 
-export const NO_COUNTS = {
-  takes: 0, tracks: 0, owedMs: 0, rough: 0, unplaced: 0, destroyed: 0, stayed: 0, worstFittedMs: 0, worstRoughMs: 0
-}
+export const NO_COUNTS = { takes: 0, tracks: 0, owedMs: 0, rough: 0, unplaced: 0, worstFittedMs: 0, worstRoughMs: 0 }
 
 /** @returns {Promise<{ problems: { kind: string, text: string }[], counts: typeof NO_COUNTS }>} */
-export async function judgeAudio ({ world, log, copies }) {
+export async function judgeAudio ({ world, log, removals }) {
   const problems = []
   const counts = { ...NO_COUNTS }
   const fail = (kind, take, text) => problems.push({ kind, text: `take ${take.number}: ${text}` })
   const allMarks = world.phones.flatMap(phone => marksOnDisk(phone))
-  for (const take of log.takes) await judgeTake({ world, log, copies, fail, counts }, take, allMarks)
+  for (const take of log.takes) await judgeTake({ world, log, removals, fail, counts }, take, allMarks)
   return { problems, counts }
 }

@@ -85,7 +85,7 @@ function couldStore (log, phone, learntMs, closedMs) {
 
 /** Whether the launch that ends this closing may rightly find no room to go back to. */
 export function mayForgetRoom (log, phone, [fromMs, toMs]) {
-  const isRoomsRecord = ({ key, fromMs: atMs }) => atMs >= fromMs && atMs <= toMs && /^(room|profile)/.test(key)
+  const isRoomsRecord = ({ key, fromMs: atMs }) => atMs >= fromMs && atMs <= toMs && key === 'room'
   if (log.faultsOn(phone, 'damaged record').some(isRoomsRecord)) return true
   const enteredMs = log.away(phone).findLast(([, to]) => to <= fromMs)?.[1] ?? -Infinity
   return enteredMs > -Infinity && !couldStore(log, phone, enteredMs, fromMs)
