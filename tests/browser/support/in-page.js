@@ -6,6 +6,6 @@ import * as room from '#core/room'
 import * as takes from '#core/takes'
 import * as transfer from '#core/transfer'
 import * as band from '#simulator/band.js'
-import { seedTake } from '../../support/seed-take.js'
+import { seedTake } from '#simulator/seed-take.js'
 
 export const kit = { core: { export: exporting, mixer, recording, room, takes, transfer }, band, seedTake }

@@ -7,7 +7,7 @@ const FLOOR_DB = -60
 const HOT_DB = -1
 
 /** A live level on a decibel scale. `read()` gives the peak now, from 0 to 1 of full scale. */
-export function Meter ({ read, height = 4 }) {
+export function Meter ({ read, height = 4, hasGroove = true }) {
   const styles = useStyles()
   const { good, bad } = useTheme()
   const dbOverFloor = useFrameValue(() => Math.round(Math.max(FLOOR_DB, 20 * Math.log10(read()))) - FLOOR_DB)
@@ -16,13 +16,14 @@ export function Meter ({ read, height = 4 }) {
     transform: [{ scaleX: Math.min(1, dbOverFloor.value / -FLOOR_DB) }]
   }))
   return (
-    <View aria-hidden style={[styles.groove, { height }]}>
+    <View aria-hidden style={[styles.meter, hasGroove && styles.groove, { height }]}>
       <Animated.View style={[styles.fill, fill]} />
     </View>
   )
 }
 
 const useStyles = makeStyles(theme => ({
-  groove: { borderRadius: 2, overflow: 'hidden', backgroundColor: theme.groove },
+  meter: { borderRadius: 2, overflow: 'hidden' },
+  groove: { backgroundColor: theme.groove },
   fill: { flex: 1, transformOrigin: 'left' }
 }))

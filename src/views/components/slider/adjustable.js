@@ -16,5 +16,6 @@ export function adjustableProps ({ label, text, min, max, value, onStep }) {
     event.preventDefault()
     onStep(KEY_DIRECTIONS[event.key])
   }
-  return { ...common, role: 'slider', tabIndex: 0, 'aria-valuemin': min, 'aria-valuemax': max, 'aria-valuenow': value, onKeyDown }
+  const range = { 'aria-valuemin': min, 'aria-valuemax': max, 'aria-valuenow': value }
+  return { ...common, ...range, role: 'slider', tabIndex: 0, onKeyDown }
 }

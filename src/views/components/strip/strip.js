@@ -6,29 +6,16 @@ import { Mark } from '#views/components/mark'
 import { Meter } from '#views/components/meter'
 import { Slider } from '#views/components/slider'
 import { Text } from '#views/components/text'
+import { Title } from '#views/components/title'
 import { Waveform } from '#views/components/waveform'
 import { useLargeText } from '#views/hooks'
-import { Toggle } from './toggle.js'
-import { SOME_DAMAGE, describeSilence, panLabel, panSpoken, trimLabel } from './words.js'
+import { Labels } from './labels.js'
+import { TOGGLE_OVERHANG, Toggle } from './toggle.js'
+import { panLabel, panSpoken } from './words.js'
 
 const SCALES = { volume: { min: 0, max: MAX_VOLUME * 100, detent: 100 }, pan: { min: -100, max: 100, detent: 0 } }
-const FIGURE_SCALE = 1.4
-
-/** What a strip says under its name. Why it is silent takes the sync label's place, so that a solo moves nothing. */
-function Tags ({ part, syncLabel, silence, levels, showsTrim, damage }) {
-  const styles = useStyles()
-  const warnings = [...part.notes, levels?.isClipped && 'Clipped', damage === 'some' && SOME_DAMAGE]
-  const tags = [
-    [silence ?? syncLabel, damage === 'all' ? 'badInk' : silence ? 'text' : 'quiet'],
-    [showsTrim && levels && damage !== 'all' && trimLabel(levels.trimDb), 'quiet'],
-    ...warnings.map(warning => [warning, 'badInk'])
-  ]
-  return (
-    <View style={styles.tags}>
-      {tags.map(([text, tone], index) => text ? <Text key={index} kind='tag' tone={tone}>{text}</Text> : null)}
-    </View>
-  )
-}
+const NAME_SCALE = 1.6
+const FIGURE_SCALE = 1.3
 
 /**
  * One member's controls. Its settings come as separate props, so that a drag draws no other strip again.
@@ -40,46 +27,43 @@ export const Strip = memo(function Strip (props) {
   const styles = useStyles()
   const isLarge = useLargeText()
   const { deviceId, displayName: name } = part
-  const silence = describeSilence(damage === 'all' ? 'unreadable' : silentBecause)
+  const isSilent = silentBecause !== null || damage === 'all'
   const percents = { volume: Math.round(volume * 100), pan: Math.round(pan * 100) }
 
+  const change = setting => value => onChange({ deviceId, [setting]: value })
   const slider = setting => ({
     scale: SCALES[setting],
     value: percents[setting],
     label: `${name} ${setting}`,
-    isDimmed: silentBecause !== null,
+    isDimmed: isSilent,
     onDrag: percent => onDrag({ deviceId, [setting]: percent / 100, isAtDetent: percent === SCALES[setting].detent }),
     onChange: percent => onChange({ deviceId, [setting]: percent / 100 })
   })
-  const waveform = <Waveform bars={levels?.bars} gain={inputGain} played={played} isDimmed={Boolean(silence)} />
-  const tags = <Tags {...props} silence={silence} />
+  const waveform = <Waveform bars={levels?.bars} gain={inputGain} played={played} isDimmed={isSilent} />
 
   return (
     <View role='group' aria-label={name} style={[styles.strip, solo && styles.soloed]}>
-      <View style={styles.line}>
-        <View style={styles.words}>
-          <View style={styles.line}>
-            {!isLarge && <Mark id={deviceId} size={18} />}
-            <Text kind='strong' style={styles.name}>{name}</Text>
-            {!isLarge && <View style={styles.waveform}>{waveform}</View>}
-          </View>
-          {!isLarge && tags}
+      <View style={styles.head}>
+        <View style={styles.member}>
+          {!isLarge && <Mark id={deviceId} size={18} />}
+          <Title kind='strong' maxFontSizeMultiplier={NAME_SCALE} style={styles.name}>{name}</Title>
+          {!isLarge && <View style={styles.waveform}>{waveform}</View>}
         </View>
-        <View style={styles.keys}>
-          <Toggle text='Mute' label={`Mute ${name}`} tone='selected' isOn={muted} onChange={muted => onChange({ deviceId, muted })} />
-          <Toggle text='Solo' label={`Solo ${name}`} tone='accentInk' isOn={solo} onChange={solo => onChange({ deviceId, solo })} />
-        </View>
+        <Toggle text='Mute' label={`Mute ${name}`} tone='selected' isOn={muted} onChange={change('muted')} />
+        <Toggle text='Solo' label={`Solo ${name}`} tone='accentInk' isOn={solo} onChange={change('solo')} />
       </View>
-      {isLarge && <>{tags}{waveform}</>}
-      <View style={styles.line}>
+      <Labels {...props} />
+      {isLarge && waveform}
+      <View style={styles.sliders}>
         <Slider kind='fader' text={`${percents.volume}%`} style={styles.fader} {...slider('volume')}>
-          <Meter height={3} read={() => readLevel(deviceId)} />
+          <Meter height={3} hasGroove={false} read={() => readLevel(deviceId)} />
         </Slider>
-        <Text aria-hidden kind='mono' maxFontSizeMultiplier={FIGURE_SCALE} style={isLarge ? styles.largeFigure : styles.figure}>
-          {percents.volume}%
+        {/* Padded to a steady width, or the fader would change its length under the finger. */}
+        <Text aria-hidden kind='mono' maxFontSizeMultiplier={FIGURE_SCALE}>
+          {`${percents.volume}%`.padStart(4, '\u00a0')}
         </Text>
         <Slider kind='pan' text={panSpoken(percents.pan)} style={styles.pan} {...slider('pan')}>
-          <Text aria-hidden kind='tag' tone='quiet' selectable={false} maxFontSizeMultiplier={1} style={styles.panFigure}>
+          <Text aria-hidden kind='tag' tone='quiet' selectable={false} maxFontSizeMultiplier={1} style={styles.centred}>
             {percents.pan === 0 ? 'Pan' : panLabel(percents.pan)}
           </Text>
         </Slider>
@@ -89,17 +73,23 @@ export const Strip = memo(function Strip (props) {
 })
 
 const useStyles = makeStyles(theme => ({
-  strip: { paddingHorizontal: space.m, paddingBottom: 3, borderBottomWidth: 1, borderColor: theme.hairline },
+  strip: { paddingHorizontal: space.m, paddingBottom: 2, borderBottomWidth: 1, borderColor: theme.hairline },
   soloed: { backgroundColor: theme.active },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  words: { flex: 1, paddingTop: space.xs, paddingRight: space.xs },
-  name: { flex: 1 },
-  waveform: { width: 112 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, minHeight: 16 },
-  keys: { flexDirection: 'row', gap: space.xs, alignSelf: 'flex-start' },
+  // The keys' targets reach down over the labels, so that four strips fit a small phone.
+  head: { flexDirection: 'row', gap: space.xs, marginBottom: -TOGGLE_OVERHANG, zIndex: 1 },
+  member: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: 6,
+    paddingRight: space.xs,
+    paddingBottom: TOGGLE_OVERHANG
+  },
+  name: { minWidth: 64, flexShrink: 1 },
+  waveform: { flexGrow: 1, flexBasis: 56 },
+  sliders: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fader: { flex: 1 },
-  figure: { width: 36, textAlign: 'right' },
-  largeFigure: { width: 50, textAlign: 'right' },
   pan: { width: 92, marginLeft: space.xs },
-  panFigure: { textAlign: 'center', marginBottom: -2 }
+  centred: { textAlign: 'center' }
 }))

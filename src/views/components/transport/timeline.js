@@ -13,6 +13,12 @@ const HEIGHT = 44
 const DOT = 12
 const STEP_MS = 5000
 
+function LoopMarks ({ fromMs, toMs, pointsPerMs }) {
+  const styles = useStyles()
+  const place = { left: DOT / 2 + fromMs * pointsPerMs, width: ((toMs ?? fromMs) - fromMs) * pointsPerMs }
+  return <View style={[styles.loop, toMs !== null && styles.closedLoop, place]} />
+}
+
 /** The times, and a line to tap or scrub. The sound moves when the finger lifts. */
 export function Timeline ({ durationMs, loop, played, readPositionMs, onSeek }) {
   const styles = useStyles()
@@ -21,7 +27,6 @@ export function Timeline ({ durationMs, loop, played, readPositionMs, onSeek }) 
   const held = useSharedValue(null)
   const seconds = useFrameState(() => Math.floor(readPositionMs() / 1000))
   const time = formatTime(scrubbedMs ?? seconds * 1000)
-  const pointOf = ms => width * ms / durationMs
 
   function release (part) {
     if (part !== null) {
@@ -48,7 +53,9 @@ export function Timeline ({ durationMs, loop, played, readPositionMs, onSeek }) 
     }
   })
   const fill = useAnimatedStyle(() => ({ transform: [{ scaleX: held.value ?? played.value }] }))
-  const dot = useAnimatedStyle(() => ({ transform: [{ translateX: (held.value ?? played.value) * width }, { scale: held.value === null ? 1 : 1.5 }] }))
+  const dot = useAnimatedStyle(() => ({
+    transform: [{ translateX: (held.value ?? played.value) * width }, { scale: held.value === null ? 1 : 1.5 }]
+  }))
 
   const adjustable = adjustableProps({
     label: 'Position',
@@ -65,7 +72,7 @@ export function Timeline ({ durationMs, loop, played, readPositionMs, onSeek }) 
       <View style={styles.middle}>
         <GestureDetector gesture={scrub}>
           <View style={styles.target} {...adjustable}>
-            {loop && <View style={[styles.loop, loop.toMs !== null && styles.closedLoop, { left: DOT / 2 + pointOf(loop.fromMs), width: pointOf((loop.toMs ?? loop.fromMs) - loop.fromMs) }]} />}
+            {loop && <LoopMarks {...loop} pointsPerMs={width / durationMs} />}
             <View style={styles.groove} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
               <Animated.View style={[styles.fill, fill]} />
             </View>
@@ -84,7 +91,23 @@ const useStyles = makeStyles(theme => ({
   target: { height: HEIGHT, justifyContent: 'center' },
   groove: { height: 2, marginHorizontal: DOT / 2, backgroundColor: theme.groove },
   fill: { flex: 1, transformOrigin: 'left', backgroundColor: theme.accent },
-  dot: { position: 'absolute', left: 0, top: (HEIGHT - DOT) / 2, width: DOT, height: DOT, borderRadius: DOT / 2, backgroundColor: theme.accent },
-  loop: { position: 'absolute', top: 12, bottom: 12, minWidth: 2, borderLeftWidth: 2, borderColor: theme.selected, backgroundColor: theme.active },
+  dot: {
+    position: 'absolute',
+    left: 0,
+    top: (HEIGHT - DOT) / 2,
+    width: DOT,
+    height: DOT,
+    borderRadius: DOT / 2,
+    backgroundColor: theme.accent
+  },
+  loop: {
+    position: 'absolute',
+    top: 12,
+    bottom: 12,
+    minWidth: 2,
+    borderLeftWidth: 2,
+    borderColor: theme.selected,
+    backgroundColor: theme.active
+  },
   closedLoop: { borderRightWidth: 2 }
 }))

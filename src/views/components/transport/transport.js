@@ -4,7 +4,7 @@ import { Button } from '#views/components/button'
 import { IconButton } from '#views/components/icon-button'
 import { Timeline } from './timeline.js'
 
-const LABEL_SCALE = 1.2
+const SCALING = { maxFontSizeMultiplier: 1.2 }
 
 function loopKey (loop) {
   if (!loop) return { label: 'Loop A–B', 'aria-label': 'Loop A–B: set A here' }
@@ -19,25 +19,25 @@ export function Transport ({ isPlaying, loop, onPlay, onPause, onLoop, onExport,
     <View style={styles.transport}>
       <Timeline loop={loop} {...timeline} />
       <View style={styles.keys}>
-        <Button {...loopKey(loop)} maxFontSizeMultiplier={LABEL_SCALE} style={[styles.key, loop && styles.looping]} onPress={onLoop} />
+        <Button {...loopKey(loop)} {...SCALING} style={[styles.key, loop && styles.looping]} onPress={onLoop} />
         <IconButton
           icon={isPlaying ? 'pause' : 'play-arrow'}
           label={isPlaying ? 'Pause' : 'Play'}
-          size={32}
+          size={30}
           tone='accent'
           style={styles.play}
           onPress={isPlaying ? onPause : onPlay}
         />
-        <Button label='Export' icon='ios-share' maxFontSizeMultiplier={LABEL_SCALE} style={styles.key} onPress={onExport} />
+        <Button label='Export' icon='ios-share' {...SCALING} style={styles.key} onPress={onExport} />
       </View>
     </View>
   )
 }
 
 const useStyles = makeStyles(theme => ({
-  transport: { paddingHorizontal: space.l, paddingBottom: space.s },
+  transport: { paddingHorizontal: space.l, paddingBottom: space.xs },
   keys: { flexDirection: 'row', alignItems: 'center', gap: space.l },
   key: { flex: 1, paddingHorizontal: space.xs },
   looping: { borderColor: theme.accent },
-  play: { width: 56, height: 56, borderWidth: 2, borderColor: theme.accent }
+  play: { borderWidth: 2, borderColor: theme.accent }
 }))

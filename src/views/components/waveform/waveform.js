@@ -3,7 +3,9 @@ import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { makeStyles } from '#styles'
 
-const HEIGHT = 22
+const HEIGHT = 24
+// In a narrower waveform, gaps would leave nothing of the bars.
+const LEAST_WIDTH_FOR_GAPS = 110
 
 // The bars are drawn once, and only the playhead moves.
 const Bars = memo(function Bars ({ bars, gain }) {
@@ -22,7 +24,9 @@ export function Waveform ({ bars, gain, played, isDimmed }) {
   const playhead = useAnimatedStyle(() => ({ transform: [{ translateX: played.value * (width - 2) }] }))
   return (
     <View aria-hidden style={styles.waveform} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View style={[styles.bars, isDimmed && styles.dimmed]}>{bars && <Bars bars={bars} gain={gain} />}</View>
+      <View style={[styles.bars, width >= LEAST_WIDTH_FOR_GAPS && styles.parted, isDimmed && styles.dimmed]}>
+        {bars && <Bars bars={bars} gain={gain} />}
+      </View>
       <Animated.View style={[styles.playhead, playhead]} />
     </View>
   )
@@ -30,7 +34,8 @@ export function Waveform ({ bars, gain, played, isDimmed }) {
 
 const useStyles = makeStyles(theme => ({
   waveform: { height: HEIGHT },
-  bars: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 1 },
+  bars: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  parted: { gap: 1 },
   dimmed: { opacity: 0.3 },
   bar: { flex: 1, backgroundColor: theme.outline },
   playhead: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 2, backgroundColor: theme.accent }

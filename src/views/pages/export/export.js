@@ -42,12 +42,15 @@ export function Export ({ take, rows, format, job, onBack, onFormat, ...actions 
   const styles = useStyles()
   const warning = silenceWarning(rows)
   const isRendering = job?.state === 'rendering'
+  const steps = isRendering ? [] : [{ label: 'Back to the Mixer', onPress: onBack }]
+  const size = formatMegabytes(estimateExportBytes(take.durationMs, format))
+  const foot = <JobFoot job={job} canExport={rows.some(row => row.gain > 0)} {...actions} />
   return (
-    <Page scroll title='Export' onBack={onBack} foot={<JobFoot job={job} canExport={rows.some(row => row.gain > 0)} {...actions} />}>
-      {warning && <Banner icon='volume-off' {...warning} steps={isRendering ? [] : [{ label: 'Back to the Mixer', onPress: onBack }]} />}
+    <Page scroll title='Export' onBack={onBack} foot={foot}>
+      {warning && <Banner icon='volume-off' {...warning} steps={steps} />}
       <View style={styles.take}>
-        <Text kind='title'>{take.name}</Text>
-        <Text kind='small' tone='quiet'>{formatTime(take.durationMs)} · about {formatMegabytes(estimateExportBytes(take.durationMs, format))}</Text>
+        <Text kind='title' maxFontSizeMultiplier={1.6}>{take.name}</Text>
+        <Text kind='small' tone='quiet'>{formatTime(take.durationMs)} · about {size}</Text>
       </View>
       <Heading>Format</Heading>
       <FormatPicker label='Format' value={format} disabled={isRendering} onChange={onFormat} />
@@ -59,6 +62,15 @@ export function Export ({ take, rows, format, job, onBack, onFormat, ...actions 
 
 const useStyles = makeStyles(theme => ({
   take: { gap: 2, paddingHorizontal: space.l, paddingTop: space.l },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: space.target, paddingHorizontal: space.l, paddingVertical: space.xs, borderTopWidth: 1, borderColor: theme.hairline },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: space.target,
+    paddingHorizontal: space.l,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: theme.hairline
+  },
   words: { flex: 1 }
 }))

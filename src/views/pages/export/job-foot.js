@@ -4,6 +4,10 @@ import { Banner } from '#views/components/banner'
 import { Button } from '#views/components/button'
 import { Progress } from '#views/components/progress'
 import { Text } from '#views/components/text'
+import { Title } from '#views/components/title'
+
+// The foot never scrolls away, so it must leave room for the page.
+const PINNED = { maxFontSizeMultiplier: 1.4 }
 
 /** The export's main action, and how it is going. */
 export function JobFoot ({ job, canExport, onExport, onShare, onCancel }) {
@@ -11,22 +15,26 @@ export function JobFoot ({ job, canExport, onExport, onShare, onCancel }) {
     return (
       <View style={styles.foot}>
         <View style={styles.line}>
-          <Text kind='strong'>Rendering</Text>
-          <Text kind='mono' tone='quiet'>{Math.floor(job.progress * 100)}%</Text>
+          <Text kind='strong' {...PINNED}>Rendering</Text>
+          <Text kind='mono' tone='quiet' {...PINNED}>{Math.floor(job.progress * 100)}%</Text>
         </View>
         <Progress label='Rendering' value={job.progress} />
-        <Button label='Cancel' onPress={onCancel} />
+        <Button label='Cancel' onPress={onCancel} {...PINNED} />
       </View>
     )
   }
   const isReady = job?.state === 'ready'
+  const isStale = job?.state === 'stale'
+  const action = isReady ? { label: 'Share', onPress: onShare } : { label: 'Export and share', onPress: onExport }
   return (
     <>
-      {job?.state === 'failed' && <Banner text='Export failed' detail={job.problem} />}
+      {job?.state === 'failed' && <Banner isPinned text='Export failed' detail={job.problem} />}
       <View style={styles.foot}>
-        {isReady && <Text kind='small' tone='goodInk'>Ready: {job.outputPath.split('/').pop()}</Text>}
-        {job?.state === 'stale' && <Text kind='small' tone='quiet'>The take has changed since you exported it.</Text>}
-        <Button kind='main' icon='ios-share' label={isReady ? 'Share' : 'Export and share'} disabled={!canExport} onPress={isReady ? onShare : onExport} />
+        {isReady && (
+          <Title kind='small' tone='goodInk' {...PINNED}>{`Ready: ${job.outputPath.split('/').pop()}`}</Title>
+        )}
+        {isStale && <Text kind='small' tone='quiet' {...PINNED}>The take has changed since you exported it.</Text>}
+        <Button kind='main' icon='ios-share' disabled={!canExport} {...action} {...PINNED} />
       </View>
     </>
   )

@@ -38,7 +38,14 @@ export function LevelSwitch ({ settings, levels, onChange }) {
 }
 
 const useStyles = makeStyles(theme => ({
-  row: { flexGrow: 1, minHeight: space.target, flexDirection: 'row', alignItems: 'center', gap: space.s, paddingLeft: space.m },
+  row: {
+    flexGrow: 1,
+    minHeight: space.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.m
+  },
   pressed: { backgroundColor: theme.pressed },
   // The whole row is the switch.
   switch: { pointerEvents: 'none' }

@@ -54,15 +54,25 @@ export function Mixer ({ take, parts, settings, levels, saveState, lastChange, p
     <Page scroll title={title} action={action} onBack={onBack} foot={foot}>
       <View style={styles.tools}>
         <LevelSwitch settings={settings} levels={levels} onChange={onLevelling} />
-        {onRecordAnother && <Button kind='link' icon='fiber-manual-record' label='Record another' onPress={onRecordAnother} />}
+        {onRecordAnother && (
+          <Button kind='link' icon='fiber-manual-record' label='Record another' onPress={onRecordAnother} />
+        )}
       </View>
       <Strips takeId={take.id} parts={parts} played={played} />
-      {adviceFor(parts, levels).map(text => <Text key={text} kind='small' tone='quiet' style={styles.advice}>{text}</Text>)}
+      {adviceFor(parts, levels).map(text => (
+        <Text key={text} kind='small' tone='quiet' style={styles.advice}>{text}</Text>
+      ))}
     </Page>
   )
 }
 
 const useStyles = makeStyles(theme => ({
-  tools: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderColor: theme.hairline, backgroundColor: theme.panel },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: 1,
+    borderColor: theme.hairline,
+    backgroundColor: theme.panel
+  },
   advice: { padding: space.m }
 }))

@@ -12,7 +12,7 @@ export function Strips ({ takeId, parts, played }) {
   const isLoaded = useSelector(state => getMixLoaded(state, takeId))
   const mix = useSelector(state => getMix(state, takeId))
   const levels = useSelector(state => getLevels(state, takeId))
-  const showsTrim = useSelector(state => !getSettings(state, takeId).asCaptured && !getSettings(state, takeId).keptVolumes)
+  const { asCaptured, keptVolumes } = useSelector(state => getSettings(state, takeId))
   const damage = useSelector(getDamage)
   const onDrag = useCallback(change => dispatch(mixerActions.stripDragged(change)), [dispatch])
   const onChange = useCallback(change => dispatch(mixerActions.stripChanged(change)), [dispatch])
@@ -26,7 +26,7 @@ export function Strips ({ takeId, parts, played }) {
       part={part}
       syncLabel={parts.length > 1 && part.tracks.length > 0 ? describeSync(part.tracks).label : null}
       levels={levels?.members[part.deviceId]}
-      showsTrim={showsTrim}
+      showsTrim={!asCaptured && !keptVolumes}
       damage={damage[part.deviceId]}
       played={played}
       readLevel={player.level}

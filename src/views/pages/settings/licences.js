@@ -18,7 +18,11 @@ function LicenceRow ({ name, licence, text }) {
         <Icon name={isOpen ? 'expand-less' : 'expand-more'} tone='quiet' />
       </Row>
       {/* A paragraph at a time: iOS draws nothing at all for one very tall text. */}
-      {isOpen && <View style={styles.text}>{text.split('\n\n').map((paragraph, index) => <Text key={index} kind='small'>{paragraph}</Text>)}</View>}
+      {isOpen && (
+        <View style={styles.text}>
+          {text.split('\n\n').map((paragraph, index) => <Text key={index} kind='small'>{paragraph}</Text>)}
+        </View>
+      )}
     </View>
   )
 }
@@ -26,7 +30,7 @@ function LicenceRow ({ name, licence, text }) {
 export function Licences ({ notices, onBack }) {
   return (
     <Page title='Licences' onBack={onBack}>
-      <FlatList data={notices} keyExtractor={notice => notice.name} renderItem={({ item }) => <LicenceRow {...item} />} />
+      <FlatList data={notices} keyExtractor={item => item.name} renderItem={({ item }) => <LicenceRow {...item} />} />
     </Page>
   )
 }

@@ -11,10 +11,18 @@ import { Row } from '#views/components/row'
 import { Text } from '#views/components/text'
 import { Page } from '#views/layouts/page'
 
-export function Settings ({ profile: { displayName, deviceId, defaultFormat }, version, onName, onFormat, onFeedback, onLicences, onBack }) {
+export function Settings ({ profile, version, onName, onFormat, onFeedback, onLicences, onBack }) {
+  const { displayName, deviceId, defaultFormat } = profile
   const [isNaming, setIsNaming] = useState(false)
   const sheet = isNaming && (
-    <NameSheet title='Change your name' label='Your name' name={displayName} check={checkDisplayName} onSave={onName} onClose={() => setIsNaming(false)} />
+    <NameSheet
+      title='Change your name'
+      label='Your name'
+      name={displayName}
+      check={checkDisplayName}
+      onSave={onName}
+      onClose={() => setIsNaming(false)}
+    />
   )
   return (
     <Page title='Settings' onBack={onBack} overlay={sheet} scroll>
@@ -30,7 +38,9 @@ export function Settings ({ profile: { displayName, deviceId, defaultFormat }, v
 
       <Heading aside={`Version ${version}`}>About</Heading>
       <View style={styles.block}>
-        <Text kind='small'>Synced Band is free and open source. Audio goes straight from phone to phone, and is never stored on a server.</Text>
+        <Text kind='small'>
+          Synced Band is free and open source. Audio goes straight from phone to phone, and is never stored on a server.
+        </Text>
       </View>
 
       {onFeedback && (

@@ -7,11 +7,15 @@ import { Pill } from '#views/components/pill'
 import { Row } from '#views/components/row'
 import { Text } from '#views/components/text'
 import { formatTime } from '#views/components/time'
+import { useLargeText } from '#views/hooks'
 
-const dates = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' })
+const dates = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit'
+})
 
 export const TakeRow = memo(function TakeRow ({ take, isActive, onOpen, onMore }) {
   const { id, name, createdAt, durationMs, unsent } = take
+  const isLarge = useLargeText()
   const count = partsOf(take).filter(part => part.tracks.length > 0).length
   return (
     <Row
@@ -21,8 +25,8 @@ export const TakeRow = memo(function TakeRow ({ take, isActive, onOpen, onMore }
       end={<IconButton icon='more-vert' tone='quiet' label={`Rename or delete ${name}`} onPress={() => onMore(id)} />}
     >
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text kind='strong' style={styles.name}>{name}</Text>
+        <View style={!isLarge && styles.line}>
+          <Text kind='strong' style={!isLarge && styles.name}>{name}</Text>
           <Text kind='mono' maxFontSizeMultiplier={1.4}>{formatTime(durationMs)}</Text>
         </View>
         <View style={[styles.line, styles.facts]}>

@@ -14,9 +14,16 @@ export function Takes ({ takes, isLoaded, isInRoom, onOpen, onRename, onDelete, 
   const chosen = takes.find(take => take.id === chosenId)
 
   const sheet = chosen && (
-    <TakeSheet take={chosen} onRename={name => onRename(chosenId, name)} onDelete={() => onDelete(chosenId)} onClose={() => setChosenId(null)} />
+    <TakeSheet
+      take={chosen}
+      onRename={name => onRename(chosenId, name)}
+      onDelete={() => onDelete(chosenId)}
+      onClose={() => setChosenId(null)}
+    />
   )
-  const count = takes.length > 0 && <Text kind='tag' tone='quiet' maxFontSizeMultiplier={1.4} style={styles.count}>{takes.length} on this phone</Text>
+  const count = takes.length > 0 && (
+    <Text kind='tag' tone='quiet' maxFontSizeMultiplier={1.4} style={styles.count}>{takes.length} on this phone</Text>
+  )
   const nothing = isLoaded
     ? (
       <EmptyMessage icon='queue-music' title='No takes yet — create a room to record'>
@@ -30,7 +37,9 @@ export function Takes ({ takes, isLoaded, isInRoom, onOpen, onRename, onDelete, 
       <FlatList
         data={takes}
         extraData={chosenId}
-        renderItem={({ item }) => <TakeRow take={item} isActive={item.id === chosenId} onOpen={onOpen} onMore={setChosenId} />}
+        renderItem={({ item }) => (
+          <TakeRow take={item} isActive={item.id === chosenId} onOpen={onOpen} onMore={setChosenId} />
+        )}
         ListEmptyComponent={nothing}
         windowSize={9}
         contentContainerStyle={styles.fill}
