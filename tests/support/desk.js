@@ -2,8 +2,8 @@ import { exportActions, getExportJob } from '#core/export'
 import { getLevels, mixerActions } from '#core/mixer'
 import { getTakesLoaded } from '#core/takes'
 import { readWav } from '#simulator/audio/wav.js'
+import { seedTake } from '#simulator/seed-take.js'
 import { openWorld } from './phones.js'
-import { seedTake } from './seed-take.js'
 
 /**
  * One phone, off the network, with a stored take open in the Mixer. Tracks are as `seedTake` takes them, less the name.
