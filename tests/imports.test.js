@@ -5,7 +5,7 @@ import { test } from 'node:test'
 
 const ROOT = join(import.meta.dirname, '..')
 /** A feature imports only those before it, so there is no cycle. */
-const FEATURES = ['utils', 'time-map', 'notices', 'profile', 'link', 'room', 'input', 'clock', 'sound-check', 'takes', 'recording', 'transfer', 'mixer', 'export', 'session']
+const FEATURES = ['utils', 'time-map', 'notices', 'profile', 'link', 'room', 'input', 'clock', 'sound-check', 'takes', 'recording', 'transfer', 'mixer', 'music', 'export', 'session']
 
 function sourcesIn (folder) {
   const paths = readdirSync(join(ROOT, folder), { recursive: true }).filter(path => /(?<!\.test)\.js$/.test(path)).map(path => join(folder, path))

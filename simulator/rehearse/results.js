@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { getProfile } from '#core/profile'
 import { getRoom } from '#core/room'
 import { getTake, tracksOf } from '#core/takes'
-import { exportTake } from '../band.js'
+import { exportTake, openMixer } from '../band.js'
 import { RehearsalError } from '../scenario/parse.js'
 
 const RESULT_NAMES = { '.': /^(mix\.(wav|m4a)|report\.json)$/, solo: /^\d\.wav$/, raw: /^\d(-\d+)?\.aac$/ }
@@ -33,6 +33,7 @@ function tracksByPhone ({ phones }, take) {
 /** Has the host export the take, and copies each file out before the next is made. Resolves to the report. */
 export async function writeResults (world, takeId, { folder, m4a, progress }) {
   const [host] = world.phones
+  await openMixer(world, takeId)
   const take = getTake(host.state(), takeId)
   const parts = tracksByPhone(world, take)
   const copyOut = (path, name) => writeFile(join(folder, name), host.disk.chunks(path))

@@ -18,14 +18,15 @@ export function takeMsAt (timeMap, frame) {
   return fromMs + (frame - fromFrame) / (toFrame - fromFrame) * (toMs - fromMs)
 }
 
-export const gapFramesOf = timeMap => timeMap.filter(([frame], index) => frame === timeMap[index - 1]?.[0]).map(([frame]) => frame)
+export const gapFramesOf = timeMap =>
+  timeMap.filter(([frame], index) => frame === timeMap[index - 1]?.[0]).map(([frame]) => frame)
 
 /**
  * Call before a take. It notes where each track starts among the microphone's frames, on every launch of every phone.
  * @returns {(take: object, track: object) => { phone: object, firstFrame: number, roomMsAt: (frame: number) => number }}
  */
 export function watchTracks (world) {
-  const starts = new Map()
+  const starts = []
   function watch (phone) {
     const { input, timing } = phone.app.services
     const { follow } = timing
@@ -39,7 +40,9 @@ export function watchTracks (world) {
     timing.follow = track => {
       const { opening, base } = latest ?? { opening: phone.truth.openings.at(-1), base: 0 }
       const roomMsAt = frame => opening.roomMsOfFrame(base + track.firstFrame + frame)
-      starts.set(`${track.startAtHostMs} ${getInput(phone.state()).opening}`, { phone, firstFrame: track.firstFrame, roomMsAt })
+      const truth = { phone, firstFrame: track.firstFrame, roomMsAt }
+      const ids = { deviceId: idOf(phone), opening: getInput(phone.state()).opening }
+      starts.push({ ...ids, atHostMs: track.startAtHostMs, truth })
       return follow(track)
     }
   }
@@ -47,7 +50,11 @@ export function watchTracks (world) {
     watch(phone)
     phone.onAppChange(() => phone.isRunning() && watch(phone))
   }
-  return (take, track) => starts.get(`${take.startAtHostMs} ${track.opening}`)
+  return (take, track) => {
+    const own = starts.filter(start => start.atHostMs === take.startAtHostMs && start.deviceId === track.deviceId)
+    // Version 1.0.0 had one track a phone, which named no opening.
+    return own.findLast(start => track.opening === undefined || start.opening === track.opening)?.truth
+  }
 }
 
 /**
@@ -59,7 +66,8 @@ export function errorsOf (tracks, durationMs) {
   return Array.from({ length: PROBES }, (_, probe) => tracks.map(({ timeMap, latencyMs, roomMsAt }) => {
     const frame = Math.round(msToFrames(durationMs * (probe + 0.5) / PROBES - timeMap[0][1]))
     const isNearGap = gapFramesOf(timeMap).some(gap => Math.abs(gap - frame) < NEAR_GAP_FRAMES)
-    return frame < 0 || frame >= timeMap.at(-1)[0] || isNearGap ? NaN : takeMsAt(timeMap, frame) - latencyMs - roomMsAt(frame)
+    if (frame < 0 || frame >= timeMap.at(-1)[0] || isNearGap) return NaN
+    return takeMsAt(timeMap, frame) - latencyMs - roomMsAt(frame)
   }))
 }
 
@@ -71,7 +79,10 @@ export const worstPairOf = (tracks, durationMs) =>
 export function scoreSoundCheck ({ phones }) {
   const hearings = Object.fromEntries(phones.map(phone => [idOf(phone), phone.app.services.timing.marks()]))
   const solved = solveTrackLatencies({ hearings }, phones.map(phone => ({
-    deviceId: idOf(phone), opening: getInput(phone.state()).opening, ...phone.app.services.input.describe(), timing: 'fitted'
+    deviceId: idOf(phone),
+    opening: getInput(phone.state()).opening,
+    ...phone.app.services.input.describe(),
+    timing: 'fitted'
   })))
   const errorsMs = phones.flatMap((phone, index) => {
     const frame = phone.truth.openings.at(-1).frames - 1

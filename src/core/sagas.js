@@ -3,6 +3,7 @@ import { clockSagas } from '#core/clock'
 import { exportSagas } from '#core/export'
 import { inputSagas } from '#core/input'
 import { mixerSagas } from '#core/mixer'
+import { musicSagas } from '#core/music'
 import { noticesSagas } from '#core/notices'
 import { profileSagas } from '#core/profile'
 import { recordingSagas } from '#core/recording'
@@ -17,7 +18,7 @@ const RESTART_MS = 1000
 
 const sagas = [
   noticesSagas, profileSagas, takesSagas, roomSagas, inputSagas, clockSagas, soundCheckSagas,
-  recordingSagas, transferSagas, mixerSagas, exportSagas, sessionSagas
+  recordingSagas, transferSagas, mixerSagas, musicSagas, exportSagas, sessionSagas
 ].flat()
 
 /** A fault in one feature must not stop another, least of all a running take. */

@@ -1,10 +1,11 @@
 import { buffers, channel } from 'redux-saga'
 import { call, cancel, fork, put, race, select, take, takeEvery } from 'redux-saga/effects'
 import { getMix, loadLevels, loadMix } from '#core/mixer'
+import { alignByMusic } from '#core/music'
 import { noticeActions } from '#core/notices'
 import { safeFileName } from '#core/profile'
 import { takesActions } from '#core/takes'
-import { getDevice, until, watch } from '#core/utils'
+import { explainFailure, getDevice, until, watch } from '#core/utils'
 import { FORMATS, estimateExportBytes, formatMegabytes } from './formats.js'
 import { getExportJob, getExportSource } from './selectors.js'
 import { exportActions } from './slice.js'
@@ -17,13 +18,16 @@ const SPARE_BYTES = 5e6
 
 const NO_TAKE = 'This take is no longer on the phone.'
 const NO_AUDIO = 'The audio of this take could not be read.'
-const NOT_WRITTEN = 'The export did not finish. Your take is unchanged. Check that the phone has space, then try again.'
+const FAILURES = {
+  storage: 'The phone ran out of space. Your take is unchanged. Free some space, then try again.',
+  fault: 'The export did not finish. Your take is unchanged, so try again.'
+}
 const NOT_SHARED = 'The share sheet did not open. Tap Share to try again.'
 
 class Refusal extends Error {}
 
 // What cannot be removed now is tried again before the next export.
-const clearFolder = files => files.remove(FOLDER).catch(() => {})
+const clearFolder = ({ files, crashReports }) => files.remove(FOLDER).catch(crashReports.report)
 
 async function checkSpace (files, durationMs, format) {
   const missingBytes = estimateExportBytes(durationMs, format) + SPARE_BYTES - await files.freeBytes()
@@ -36,7 +40,7 @@ async function checkSpace (files, durationMs, format) {
 async function makeFile (device, options) {
   const { files } = device
   const { name, durationMs, format, isCancelled } = options
-  await clearFolder(files)
+  await clearFolder(device)
   await checkSpace(files, durationMs, format)
   await files.makeFolder(FOLDER)
   const path = `${FOLDER}/unfinished.part`
@@ -57,6 +61,7 @@ function * runJob ({ id, takeId, format }) {
   const device = yield getDevice()
   const progress = channel(buffers.sliding(1))
   yield call(loadMix, takeId)
+  yield call(alignByMusic, takeId)
   const source = yield select(getExportSource, takeId)
   const isUnwanted = state => getExportJob(state)?.id !== id || getExportSource(state, takeId) !== source
   let isCancelled = false
@@ -71,11 +76,12 @@ function * runJob ({ id, takeId, format }) {
     const mix = yield select(getMix, takeId)
     const options = { ...source, parts, mix, format, onProgress: progress.put, isCancelled: () => isCancelled }
     const result = isCancelled ? null : yield call(makeFile, device, options)
-    if (isCancelled) yield call(clearFolder, device.files)
+    if (isCancelled) yield call(clearFolder, device)
     else yield put(exportActions.finished({ id, ...result }))
   } catch (error) {
-    yield call(clearFolder, device.files)
-    yield put(exportActions.failed({ id, problem: error instanceof Refusal ? error.message : NOT_WRITTEN }))
+    const problem = error instanceof Refusal ? error.message : FAILURES[yield call(explainFailure, device, error)]
+    yield call(clearFolder, device)
+    yield put(exportActions.failed({ id, problem }))
   } finally {
     yield cancel(followers)
   }
@@ -84,12 +90,12 @@ function * runJob ({ id, takeId, format }) {
 const getRenderingJob = state => getExportJob(state)?.state === 'rendering' && getExportJob(state)
 
 function * runJobs () {
-  const { files } = yield getDevice()
-  yield call(clearFolder, files) // a kill may have left half a file
+  const device = yield getDevice()
+  yield call(clearFolder, device) // a kill may have left half a file
   while (true) {
     const { job } = yield race({ job: until(getRenderingJob), deleted: take(takesActions.deleted) })
     if (job) yield call(runJob, job)
-    else if (!(yield select(getExportJob))) yield call(clearFolder, files) // a deleted take leaves no copy
+    else if (!(yield select(getExportJob))) yield call(clearFolder, device) // a deleted take leaves no copy
   }
 }
 
@@ -112,7 +118,8 @@ function * share () {
     if (job?.state !== 'ready') return
     try {
       yield call(device.share.file, job.outputPath, FORMATS[job.format].mimeType)
-    } catch {
+    } catch (error) {
+      device.crashReports.report(error)
       yield put(noticeActions.noticeRaised({ text: NOT_SHARED, tone: 'bad' }))
     }
   })

@@ -1,5 +1,6 @@
 import { call, fork, put, select, takeEvery } from 'redux-saga/effects'
 import { noticeActions } from '#core/notices'
+import { soundCheckActions } from '#core/sound-check'
 import { getTake } from '#core/takes'
 import { getDevice, getServices, listen, until, watch } from '#core/utils'
 import { SoundRefused } from './player.js'
@@ -57,6 +58,7 @@ function * followOpenTake () {
 function * followPlayer () {
   const { audio, crashReports } = yield getDevice()
   const { player } = yield getServices()
+  yield watch(getIsPlaying, function * (isPlaying) { yield put(soundCheckActions.playbackChanged(isPlaying)) })
   yield listen(player.onStop, function * (error) {
     yield put(mixerActions.playbackEnded())
     if (!error) return

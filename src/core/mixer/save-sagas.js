@@ -2,7 +2,7 @@ import { buffers, channel } from 'redux-saga'
 import { call, flush, put, select, take, takeEvery } from 'redux-saga/effects'
 import { noticeActions } from '#core/notices'
 import { getAllTakes, getTake, getTakesLoaded, takesActions } from '#core/takes'
-import { getDevice, until } from '#core/utils'
+import { explainFailure, getDevice, until } from '#core/utils'
 import { getOpenTakeId, getSaveState, getSettings, getStoredState } from './selectors.js'
 import { mixerActions } from './slice.js'
 import { readMix, removeMix, writeMix } from './stored-mix.js'
@@ -12,7 +12,10 @@ const READ_PROBLEMS = {
   damaged: 'The saved mix is damaged, so everyone is back at 100%.',
   later: 'This mix was saved by a newer version of the app. Update the app to hear or change it.'
 }
-const NOT_SAVED = 'The mix could not be saved. Your last saved mix is kept. Check the phone’s free space, then tap Save.'
+const NOT_SAVED = {
+  storage: 'The mix could not be saved, because the phone is full. Free some space, then tap Save.',
+  fault: 'The mix could not be saved. Your last saved mix is kept. Tap Save to try again.'
+}
 
 const complain = text => put(noticeActions.noticeRaised({ text, tone: 'bad' }))
 
@@ -21,10 +24,12 @@ export function * loadMix (takeId) {
   yield until(getTakesLoaded)
   const take = yield select(getTake, takeId)
   if (!take || !['unread', 'unreadable'].includes(yield select(getStoredState, takeId))) return
+  const device = yield getDevice()
   let result
   try {
-    result = yield call(readMix, yield getDevice(), take)
-  } catch {
+    result = yield call(readMix, device, take)
+  } catch (error) {
+    device.crashReports.report(error)
     result = { found: 'unreadable' }
   }
   yield put(mixerActions.mixRead({ takeId, ...result }))
@@ -50,12 +55,13 @@ function * save (takeId, isAskedFor) {
   // What could not be read, or understood, is never written over.
   const stored = yield select(getStoredState, takeId)
   if (stored === 'later') return yield call(fail, READ_PROBLEMS.later)
-  if (stored === 'unread' || stored === 'unreadable') return yield call(fail, NOT_SAVED)
+  if (stored === 'unread' || stored === 'unreadable') return yield call(fail, NOT_SAVED.fault)
   const settings = yield select(getSettings, takeId)
+  const device = yield getDevice()
   try {
-    yield call(writeMix, yield getDevice(), takeId, settings)
-  } catch {
-    return yield call(fail, NOT_SAVED)
+    yield call(writeMix, device, takeId, settings)
+  } catch (error) {
+    return yield call(fail, NOT_SAVED[yield call(explainFailure, device, error)])
   }
   yield put(mixerActions.saved({ takeId, isLatest: settings === (yield select(getSettings, takeId)) }))
   if (isAskedFor) yield put(noticeActions.noticeRaised({ text: 'Mix saved', tone: 'good' }))

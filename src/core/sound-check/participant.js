@@ -48,8 +48,7 @@ export function * takePart () {
     try {
       yield raising
       if (yield call(isTooLate, byHostMs)) return reply({ wasLate: true, atHostMs: null })
-      // A speaker that fails is the same as one that nobody hears.
-      playing = speaker.play(chirpSamples()).catch(() => {})
+      playing = orReport(speaker.play(chirpSamples()))
       const frame = yield call(ear.findOwn, recentAudio.endFrame())
       const hostMsAt = frame !== null && opening === playedIn && timing.fitFrames()
       reply({ wasLate: false, atHostMs: hostMsAt ? hostMsAt(frame) : null })
