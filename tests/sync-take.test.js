@@ -4,10 +4,10 @@ import { test } from 'node:test'
 import { getTake } from '#core/takes'
 import { SAMPLE_RATE, framesToMs, msToFrames } from '#core/utils'
 import { readWav } from '#simulator/audio/wav.js'
-import { exportTake, gatherBand, gatherTake, recordTake, startTake, stopTake } from '#simulator/band.js'
-import { createEventScheduler } from '#simulator/events.js'
+import { exportTake, gatherBand, gatherTake, recordTake } from '#simulator/band.js'
 import { randomBand, withDifferences } from '#simulator/trials/bands.js'
-import { gapFramesOf, spreadOf, watchTracks, worstPairOf } from '#simulator/trials/truth.js'
+import { recordTrial, scoreTrial } from '#simulator/trials/trial.js'
+import { spreadOf } from '#simulator/trials/truth.js'
 import { openWorld } from './support/phones.js'
 
 const LOBBY_MS = 20000
@@ -49,21 +49,10 @@ test('acceptance 6: three phones record a common click for 30 s, and its onsets 
   assert.ok(worstMs < 1, `${worstMs} ms`)
 })
 
-/** Records a take through these events. Gives the host's stored tracks, and their worst distance by the simulator's truth. */
-async function recordThrough (t, { seconds, events = [], lobbyMs = LOBBY_MS, band = withDifferences(randomBand(11, 3)) }) {
-  const world = await openWorld(t, band.phones, band)
-  const truthOf = watchTracks(world)
-  await gatherBand(world)
-  await world.scheduler.runTo(lobbyMs)
-  const { startMs } = await startTake(world)
-  const schedule = createEventScheduler(world)
-  for (const event of events) schedule(event, startMs + event.atSeconds * 1000)
-  await world.scheduler.runTo(startMs + seconds * 1000)
-  await stopTake(world)
-  const takeId = await gatherTake(world, { withinMs: 600000 })
-  const take = getTake(world.phones[0].state(), takeId)
-  const worstMs = worstPairOf(take.tracks.map(track => ({ ...track, ...truthOf(take, track) })), seconds * 1000)
-  return { tracks: take.tracks, worstMs }
+async function recordThrough (t, { events = [], ...lengths }) {
+  const band = withDifferences(randomBand(11, 3))
+  const take = await recordTrial(await openWorld(t, band.phones, { ...band, events }), lengths)
+  return { ...take, ...scoreTrial(take) }
 }
 
 const at = (atSeconds, phone, what, ms) => ({ atSeconds, phone, do: what, ms })
@@ -76,13 +65,13 @@ for (const [name, take] of Object.entries({
   'every screen locked': { seconds: 60, events: [0, 1, 2].map(phone => at(2, phone, 'lock', 50000)) },
   'events that reach JavaScript later from some moment on': { seconds: 40, events: [at(10, 1, 'slow', 4), at(25, 0, 'slow', 12)] },
   'another microphone, plugged in mid-take': { seconds: 30, events: [at(10, 1, 'change-input', 80)] },
-  'a lobby of ten minutes': { seconds: 10, lobbyMs: 600000 },
+  'a lobby of ten minutes': { seconds: 10, lobbySeconds: 600 },
   'a take of two seconds': { seconds: 2 }
 })) {
   test(`tracks stay within 1 ms through ${name}`, async t => {
-    const { tracks, worstMs } = await recordThrough(t, take)
+    const { tracks, worstMs, gapCount } = await recordThrough(t, take)
     const lost = take.events?.filter(event => event.do === 'drop-audio') ?? []
-    assert.equal(tracks.flatMap(track => gapFramesOf(track.timeMap)).length, lost.length)
+    assert.equal(gapCount, lost.length)
     assert.ok(tracks.every(track => track.soundChecked))
     t.diagnostic(`${worstMs.toFixed(2)} ms`)
     assert.ok(worstMs < 1, `${worstMs} ms`)

@@ -2,8 +2,8 @@ import { framesToMs } from '#core/utils'
 
 const CLIPPING_PEAK = 0.99
 const CLIPPING_HOLD_MS = 3000
-// -80 dBFS is under any live microphone's own noise, so a player who rests is not called silent.
-const SILENT_PEAK = 0.0001
+// -100 dBFS. An unprocessed input hisses near -90 dBFS, so a player who rests is not called silent.
+const SILENT_PEAK = 0.00001
 const SILENT_AFTER_MS = 2000
 const LEVEL_HALF_LIFE_MS = 100
 

@@ -74,12 +74,16 @@ async function placeFrom (first, likelihoods, rest) {
  * @returns {Promise<A[]>}
  */
 export async function keepAgreeing (arrivals, rest) {
+  // A phone that is fed by cable, or lies in another room, has only chance peaks.
+  const sharesSound = arrivals.map((row, track) =>
+    row.some((there, other) => [...there, ...arrivals[other][track]].some(arrival => arrival.provesSharing)))
   const pairs = []
   const likelihoods = arrivals.map(() => [])
   for (let to = 0; to < arrivals.length; to++) {
     for (let from = 0; from < to; from++) {
       await rest()
-      const readings = readingsOf(arrivals[from][to], arrivals[to][from])
+      const areHeard = sharesSound[from] && sharesSound[to]
+      const readings = areHeard ? readingsOf(arrivals[from][to], arrivals[to][from]) : readingsOf([], [])
       pairs.push({ from, to, readings })
       likelihoods[from][to] = likelihoodsOf(readings)
       likelihoods[to][from] = likelihoods[from][to].slice().reverse()

@@ -2,7 +2,12 @@
 import { REACH, powerBefore } from './own-notes.js'
 import { BANDS, FFT_SIZE, HOP, SAMPLES_PER_MS, fft } from './spectrogram.js'
 
-/** @typedef {{ ms: number, chance: number }} Arrival A lag, and the chance that it is the direct sound. */
+/**
+ * @typedef {object} Arrival
+ * @property {number} ms how much later the sound is in the other track
+ * @property {number} chance that this is the player's direct sound
+ * @property {boolean} provesSharing whoever's sound it is, both phones heard it
+ */
 
 const SHIFTS = 2 * REACH + 1
 // A cell counts for less in a band that was already sounding.
@@ -15,10 +20,16 @@ const LEAD_IN = 12 * SAMPLES_PER_MS
 const CHANCE_CLARITY = 20
 const ODDS_POWER = 2.5
 const MOST_ARRIVALS = 4
+const MOMENT_CELLS = 8 * BANDS
+// Two players who share no sound still hit the same note together now and then.
+const SURE_MOMENTS = 16
+
+const [COSINES, SINES] = [Math.cos, Math.sin]
+  .map(wave => Float64Array.from({ length: FFT_SIZE }, (_, at) => wave(2 * Math.PI * at / FFT_SIZE)))
 
 /** Leaves each cell its phase, and a length near 1 only where the sound is new. */
 export function keepOnsets ({ re, im, power }) {
-  for (let cell = 0; cell < power.length; cell++) {
+  for (let cell = 0, { length } = power; cell < length; cell++) {
     const before = cell < 3 * BANDS ? Infinity : powerBefore(power, cell)
     const scale = Math.sqrt(power[cell]) / (power[cell] + RINGING_WEIGHT * before)
     re[cell] *= scale
@@ -30,15 +41,18 @@ export function keepOnsets ({ re, im, power }) {
 function crossSpectra (notesByExcerpt, spectrograms) {
   const spectra = new Float64Array(2 * SHIFTS * BANDS)
   const weights = new Float64Array(BANDS)
+  const { length } = spectra
   spectrograms.forEach((heard, excerpt) => {
     if (!heard) return
     const { re: heardRe, im: heardIm } = heard
     for (const { cell, weight, re, im } of notesByExcerpt[excerpt]) {
       const band = cell % BANDS
       weights[band] += weight
-      for (let at = 2 * band, other = cell - REACH * BANDS; at < spectra.length; at += 2 * BANDS, other += BANDS) {
-        spectra[at] += re * heardRe[other] + im * heardIm[other]
-        spectra[at + 1] += re * heardIm[other] - im * heardRe[other]
+      for (let at = 2 * band, other = cell - REACH * BANDS; at < length; at += 2 * BANDS, other += BANDS) {
+        const otherRe = heardRe[other]
+        const otherIm = heardIm[other]
+        spectra[at] += re * otherRe + im * otherIm
+        spectra[at + 1] += re * otherIm - im * otherRe
       }
     }
   })
@@ -71,6 +85,28 @@ function clarityOf (envelope, peak) {
   return envelope[peak] ** 2 / Math.sqrt(sum / (LEAD_IN - PEAK_WIDTH))
 }
 
+/** About how many moments of the music, each an eighth of a second, agree on a lag. Chance gives a few. */
+function momentsBehind (lag, notesByExcerpt, spectrograms) {
+  const shift = Math.round(lag / HOP)
+  const turn = (lag - shift * HOP + FFT_SIZE) % FFT_SIZE
+  const moments = []
+  spectrograms.forEach((heard, excerpt) => {
+    if (!heard) return
+    let moment = null
+    for (const { cell, re, im } of notesByExcerpt[excerpt]) {
+      if (!(cell < moment?.endCell)) moments.push(moment = { re: 0, im: 0, endCell: cell + MOMENT_CELLS })
+      const other = cell + shift * BANDS
+      const crossRe = re * heard.re[other] + im * heard.im[other]
+      const crossIm = re * heard.im[other] - im * heard.re[other]
+      const angle = cell % BANDS * turn % FFT_SIZE
+      moment.re += crossRe * COSINES[angle] - crossIm * SINES[angle]
+      moment.im += crossRe * SINES[angle] + crossIm * COSINES[angle]
+    }
+  })
+  const sumOf = valueOf => moments.reduce((sum, moment) => sum + valueOf(moment), 0)
+  return (sumOf(({ re }) => re) ** 2 + sumOf(({ im }) => im) ** 2) / sumOf(({ re, im }) => re * re + im * im)
+}
+
 /**
  * @param {import('./own-notes.js').Note[][]} notesByExcerpt one track's
  * @param {(import('./spectrogram.js').Spectrogram | null)[]} spectrograms another track's, after `keepOnsets`
@@ -80,10 +116,13 @@ export function findArrivals (notesByExcerpt, spectrograms) {
   const envelope = envelopeOf(crossSpectra(notesByExcerpt, spectrograms))
   const isPeak = at => envelope[at] > LEAST_PEAK &&
     envelope.subarray(Math.max(0, at - PEAK_WIDTH + 1), at + PEAK_WIDTH).every(value => value <= envelope[at])
-  const peaks = [...envelope.keys()].filter(isPeak).map(at => ({
-    ms: (at - envelope.length / 2) / SAMPLES_PER_MS,
-    odds: (clarityOf(envelope, at) / CHANCE_CLARITY) ** ODDS_POWER
-  }))
+  const peaks = [...envelope.keys()].filter(isPeak)
+    .map(at => ({ lag: at - envelope.length / 2, odds: (clarityOf(envelope, at) / CHANCE_CLARITY) ** ODDS_POWER }))
+    .sort((a, b) => b.odds - a.odds)
   const total = peaks.reduce((sum, { odds }) => sum + odds, 1)
-  return peaks.sort((a, b) => b.odds - a.odds).slice(0, MOST_ARRIVALS).map(({ ms, odds }) => ({ ms, chance: odds / total }))
+  return peaks.slice(0, MOST_ARRIVALS).map(({ lag, odds }, rank) => ({
+    ms: lag / SAMPLES_PER_MS,
+    chance: odds / total,
+    provesSharing: rank === 0 && momentsBehind(lag, notesByExcerpt, spectrograms) >= SURE_MOMENTS
+  }))
 }

@@ -3,7 +3,7 @@ import { readPeaks } from '#core/takes'
 import { msToFrames, wait } from '#core/utils'
 import { keepAgreeing } from './agreement.js'
 import { findArrivals, keepOnsets } from './arrivals.js'
-import { EXCERPT_MS, chooseExcerpts, covers } from './excerpts.js'
+import { chooseExcerpts, covers } from './excerpts.js'
 import { findOwnNotes } from './own-notes.js'
 import { spectrogramOf } from './spectrogram.js'
 
@@ -26,10 +26,10 @@ async function openSource (device, track) {
 }
 
 /** Null where the track has no sound, or none that can be trusted. */
-async function readExcerpt ({ track, read }, fromMs, rest) {
-  if (!covers(track, fromMs)) return null
-  const samples = new Float32Array(msToFrames(EXCERPT_MS))
-  const { hasAudio, isDamaged } = await read(Math.round(msToFrames(fromMs)), samples)
+async function readExcerpt ({ track, read }, excerpt, rest) {
+  if (!covers(track, excerpt)) return null
+  const samples = new Float32Array(msToFrames(excerpt.toMs - excerpt.fromMs))
+  const { hasAudio, isDamaged } = await read(msToFrames(excerpt.fromMs), samples)
   await rest()
   return hasAudio && !isDamaged ? spectrogramOf(samples, rest) : null
 }
@@ -44,9 +44,9 @@ export async function measureLags (device, tracks, durationMs) {
   const rest = createRest(device.clock)
   const sources = await Promise.all(tracks.map(track => openSource(device, track)))
   const excerpts = []
-  for (const fromMs of chooseExcerpts(sources, durationMs)) {
+  for (const excerpt of chooseExcerpts(sources, durationMs)) {
     const spectrograms = []
-    for (const source of sources) spectrograms.push(await readExcerpt(source, fromMs, rest))
+    for (const source of sources) spectrograms.push(await readExcerpt(source, excerpt, rest))
     if (spectrograms.filter(Boolean).length > 1) excerpts.push(spectrograms)
   }
   if (excerpts.length === 0) return []

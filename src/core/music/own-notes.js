@@ -58,7 +58,7 @@ function scoreCells (power, near, total) {
 
 function notesAbove (threshold, scores, { re, im, power }) {
   const notes = []
-  for (let cell = 0; cell < scores.length; cell++) {
+  for (let cell = 0, { length } = scores; cell < length; cell++) {
     if (scores[cell] <= threshold) continue
     const weight = Math.log(scores[cell] / threshold)
     const scale = weight / Math.sqrt(power[cell])

@@ -23,7 +23,7 @@ export const fft = new FFT(FFT_SIZE)
 /** What folds down from above 4 kHz keeps its timing, so a plain sum is filter enough. */
 function decimate (samples) {
   const slow = new Float32Array(Math.floor(samples.length / DECIMATION))
-  for (let to = 0, at = 0; to < slow.length; to++, at += DECIMATION) {
+  for (let to = 0, at = 0, { length } = slow; to < length; to++, at += DECIMATION) {
     slow[to] = samples[at] + samples[at + 1] + samples[at + 2] + samples[at + 3] + samples[at + 4] + samples[at + 5]
   }
   return slow
