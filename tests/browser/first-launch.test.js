@@ -39,6 +39,7 @@ test('Settings changes the name and the default format for good, and shows the l
   await phone.tap('Settings')
   assert.ok(await phone.screen.getByRole('radio', { name: 'WAV' }).isChecked())
 
+  assert.equal(await phone.screen.getByText(/feedback/i).count(), 0, 'app.json gives no address for it')
   await phone.tap('Licences')
   await phone.screen.getByRole('button', { name: /^FFmpeg/ }).click()
   await phone.screen.getByText(/GNU LESSER GENERAL PUBLIC LICENSE/i).first().waitFor()

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { readWav } from '#simulator/audio/wav.js'
 import { between, toDb, toneLevel } from '../support/sound.js'
-import { openSimulator } from './support/index.js'
+import { openTake, openTones } from './support/stored-take.js'
 
 const TONES = { Ana: 300, Bo: 1100, Cy: 2300 }
 const LEVEL = 0.2
@@ -10,25 +10,10 @@ const CENTRED = LEVEL * Math.SQRT1_2
 const HEARD_FRAMES = 9600
 
 /** A phone in the Mixer, on a take in which each player holds one tone, which it plays as captured. */
-async function openMixer (t, { seconds = 4, tones = TONES, ...settings } = {}) {
-  const simulator = await openSimulator(t, { phones: 1, ...settings })
-  await simulator.run(async ({ world, seedTake }, { seconds, tones, level }) => {
-    const tracks = Object.entries(tones).map(([memberName, hz]) => ({
-      memberName, samples: new Float32Array(seconds * 48000).map((_, frame) => level * Math.sin(2 * Math.PI * hz * frame / 48000))
-    }))
-    await world.finish(seedTake(world.phones[0].device, { name: 'Jam', durationMs: seconds * 1000, tracks }))
-  }, { seconds, tones, level: LEVEL })
-  const [phone] = simulator.phones
-  await reopen(phone, 'Jam')
-  await phone.role('switch', 'Auto level').click()
-  return { ...simulator, phone }
-}
-
-async function reopen (phone, takeName) {
-  await phone.relaunch()
-  await phone.tap('Takes')
-  await phone.text(takeName).click()
-  await phone.role('slider', 'Ana volume').waitFor()
+async function openMixer (t, settings) {
+  const simulator = await openTones(t, { tones: TONES, level: LEVEL, ...settings })
+  await simulator.phone.role('switch', 'Auto level').click()
+  return simulator
 }
 
 /** Plays the take from the start to its end, and gives the last moments that the phone sent to its speaker. */
@@ -117,7 +102,7 @@ test('acceptance 9: a new name and the mix are still there after a relaunch', as
   await phone.tap('Save')
   await phone.sees('Dec new song take 3')
   await mixer.run(({ world }) => world.run(100))
-  await reopen(phone, 'Dec new song take 3')
+  await openTake(phone, 'Dec new song take 3')
 
   for (const words of [`${percent}%`, 'R100', 'Muted']) await phone.sees(words)
   const { name, sides: [left, right] } = await exportWav(mixer)
@@ -182,9 +167,57 @@ test('the fader, undo, Save and the transport answer to a finger', async t => {
     await phone.tap('End loop')
   })
 
+  await t.test('B can be set once the take has played to its end, and a seek past B ends a loop', async () => {
+    const timeline = phone.role('slider', 'Position')
+    const loop = () => run(({ world, core }) => core.mixer.getLoop(world.phones[0].state()))
+    await drag(page, timeline, [], 0.92)
+    await phone.tap('Loop A–B: set A here')
+    await phone.tap('Play')
+    await phone.role('button', 'Pause').waitFor()
+    await phone.role('button', 'Play').waitFor()
+    await phone.tap('Set B here')
+    const { fromMs, toMs } = await loop()
+    assert.ok(fromMs > 17000 && toMs === 20000, `${fromMs} to ${toMs} ms`)
+    await phone.tap('End loop')
+
+    await drag(page, timeline, [], 0.1)
+    await phone.tap('Loop A–B: set A here')
+    await drag(page, timeline, [], 0.4)
+    await phone.tap('Set B here')
+    await drag(page, timeline, [], 0.8)
+    await phone.role('button', 'Loop A–B: set A here').waitFor()
+  })
+
+  await t.test('Play during a call says so', async () => {
+    await run(({ world }) => world.phones[0].call(60000))
+    await phone.tap('Play')
+    await phone.screen.getByText(/on a call, tap Play when it ends/).waitFor()
+  })
+
   await t.test('a missing file is named on its strip', async () => {
     await run(({ world, core }) => world.phones[0].disk.remove(core.takes.getTakes(world.phones[0].state())[0].tracks[1].filePath))
-    await reopen(phone, 'Jam')
+    await openTake(phone, 'Jam')
     await phone.role('group', 'Bo').getByText('Audio missing or damaged').waitFor()
   })
+})
+
+test('at 360 by 640 four faders are in sight, with 44-point targets, and a long title keeps its end', async t => {
+  const names = ['Ana', 'Bo', 'Cy', 'Dee', 'Eli']
+  const name = 'The long slow one with the false ending, from the top (2)'
+  const tones = Object.fromEntries(names.map(player => [player, 300]))
+  const { phone } = await openTones(t, { name, tones, level: 0.01, options: { codec: 'blank' } })
+  await phone.role('switch', 'Solo Ana').click()
+  await phone.role('group', 'Bo').getByText('Another track is soloed').waitFor()
+  await phone.role('group', 'Ana').getByText(/^Trim \+2\d dB$/).waitFor()
+
+  const foot = await phone.role('slider', 'Position').boundingBox()
+  for (const player of names.slice(0, 4)) {
+    for (const control of [phone.role('slider', `${player} volume`), phone.role('switch', `Mute ${player}`)]) {
+      const { y, width, height } = await control.boundingBox()
+      assert.ok(width >= 44 && height >= 44 && y + height <= foot.y, `${player}: ${width} by ${height}, at ${y}`)
+    }
+  }
+  const title = phone.role('heading', name)
+  const [whole, ending] = [await title.boundingBox(), await title.getByText(/\(2\)$/).boundingBox()]
+  assert.ok(whole.width < 360 && ending.x + ending.width <= whole.x + whole.width + 1)
 })

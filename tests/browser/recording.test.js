@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { openSimulator } from './support/index.js'
-import { rowOf, seesInRow } from './support/steps.js'
+import { rowOf, seesInRow, tapTwice } from './support/steps.js'
 
 /** A band that is ready in its lobby. Room time moves only when the test says, so nothing brief can be missed. */
 async function openLobby (t, phones) {
@@ -135,6 +135,18 @@ test('one song follows the last in three taps, and a false start can be discarde
   await pass(1000)
   await ana.sees('Your room')
   assert.deepEqual(await run(({ world, core }) => core.takes.getTakes(world.phones[0].state()).map(take => take.name.slice(-6))), ['take 1'])
+})
+
+test('a second tap on Stop does not skip the naming', async t => {
+  const { page, phones: [ana], pass } = await openLobby(t, 2)
+  await ana.tap('Record')
+  await pass(4000)
+  await tapTwice(page, ana.role('button', 'Stop'), async () => {
+    await pass(600)
+    await ana.role('button', 'Save and mix').waitFor()
+  })
+  await pass(1000)
+  assert.ok(await ana.role('button', 'Save and mix').isVisible())
 })
 
 test('a host whose own disk is full is told so, and no member is blamed', async t => {

@@ -31,3 +31,18 @@ export async function exportWav (phone) {
   await phone.screen.getByRole('radio', { name: 'WAV' }).click()
   await phone.tap('Export and share')
 }
+
+/** Taps a control, and after `between()` taps the same place, whatever lies there by then. */
+export async function tapTwice (page, control, between) {
+  await control.hover()
+  const { x, y, width, height } = await control.boundingBox()
+  // A busy computer must not turn the double tap into two slow ones.
+  const frame = await (await control.elementHandle()).ownerFrame()
+  await frame.evaluate(() => {
+    const { setTimeout } = window
+    window.setTimeout = (run, ms, ...rest) => setTimeout(run, ms > 700 ? 5 * ms : ms, ...rest)
+  })
+  await page.mouse.click(x + width / 2, y + height / 2)
+  await between()
+  await page.mouse.click(x + width / 2, y + height / 2)
+}
