@@ -31,20 +31,26 @@ function refuse (message) {
 // Each command loads only its own code, so the relay needs no audio library.
 const commands = {
   async relay (operands, options) {
-    if (operands.length > 0 || Object.keys(options).length > 0) refuse('relay takes no arguments. Its settings are environment variables.')
+    if (operands.length > 0 || Object.keys(options).length > 0) {
+      refuse('relay takes no arguments. Its settings are environment variables.')
+    }
     const { runRelay } = await import('#server/index.js')
     await runRelay()
   },
 
   async rehearse ([scenario, ...extra], { out = 'rehearsal', m4a = false }) {
     // `npm run rehearse file --out dir`, with no `--`, keeps the option for npm and passes its value on.
-    if (extra.length > 0) refuse('rehearse takes one scenario. With npm, put "--" first: npm run rehearse -- SCENARIO --out DIR')
+    if (extra.length > 0) {
+      refuse('rehearse takes one scenario. With npm, put "--" first: npm run rehearse -- SCENARIO --out DIR')
+    }
     if (out === '') refuse('--out needs a folder.')
     // npm runs a script in the project's root, but the user's paths start where they typed them.
     const start = process.env.npm_lifecycle_event === 'rehearse' ? process.env.INIT_CWD ?? '.' : '.'
     const { RehearsalError, rehearse } = await import('#simulator/rehearse/index.js')
     try {
-      console.log(await rehearse({ scenarioPath: scenario && resolve(start, scenario), folder: resolve(start, out), m4a }))
+      console.log(
+        await rehearse({ scenarioPath: scenario && resolve(start, scenario), folder: resolve(start, out), m4a })
+      )
     } catch (error) {
       console.error(error instanceof RehearsalError ? error.message : error)
       process.exitCode = 1

@@ -7,7 +7,9 @@ import { join, resolve } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 const root = fileURLToPath(new URL('..', import.meta.url))
-const HERMESC = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' }[process.platform]
+const HERMESC = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' }[
+  process.platform
+]
 
 const [platform, folder = join(root, 'build')] = process.argv.slice(2)
 if (!['ios', 'android'].includes(platform)) {
@@ -20,8 +22,27 @@ const run = (program, args) => execFileSync(program, args, { cwd: root, stdio: '
 
 mkdirSync(folder, { recursive: true })
 run(process.execPath, [
-  'node_modules/react-native/cli.js', 'bundle', '--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false',
-  '--bundle-output', output('jsbundle'), '--sourcemap-output', output('jsbundle.map')
+  'node_modules/react-native/cli.js',
+  'bundle',
+  '--platform',
+  platform,
+  '--entry-file',
+  'index.js',
+  '--dev',
+  'false',
+  '--minify',
+  'false',
+  '--bundle-output',
+  output('jsbundle'),
+  '--sourcemap-output',
+  output('jsbundle.map')
 ])
-run(join(root, 'node_modules/hermes-compiler/hermesc', HERMESC), ['-emit-binary', '-O0', '-w', '-out', output('hbc'), output('jsbundle')])
+run(join(root, 'node_modules/hermes-compiler/hermesc', HERMESC), [
+  '-emit-binary',
+  '-O0',
+  '-w',
+  '-out',
+  output('hbc'),
+  output('jsbundle')
+])
 console.log(`${output('hbc')}: ${(statSync(output('hbc')).size / 1e6).toFixed(1)} MB`)

@@ -33,12 +33,36 @@ function drawPng (pixels, shape) {
   const image = Buffer.alloc(size * size * 4)
   for (let i = 0; i < size * size; i++) {
     const [x, y] = [i % size, Math.floor(i / size)].map(at => ((at + 0.5) / size - 0.5) * SHOWN)
-    image.set([...isOnBar(x, y) ? [255, 255, 255] : accent, shape === 'square' || Math.hypot(x, y) < SHOWN / 2 ? 255 : 0], i * 4)
+    image.set(
+      [...isOnBar(x, y) ? [255, 255, 255] : accent, shape === 'square' || Math.hypot(x, y) < SHOWN / 2 ? 255 : 0],
+      i * 4
+    )
   }
-  return execFileSync('ffmpeg', [
-    '-v', 'error', '-f', 'rawvideo', '-pix_fmt', 'rgba', '-s', `${size}x${size}`, '-i', '-', '-vf', `scale=${pixels}:-1:flags=area+full_chroma_inp+full_chroma_int`,
-    '-pix_fmt', shape === 'square' ? 'rgb24' : 'rgba', '-c:v', 'png', '-f', 'image2pipe', '-'
-  ], { input: image })
+  return execFileSync(
+    'ffmpeg',
+    [
+      '-v',
+      'error',
+      '-f',
+      'rawvideo',
+      '-pix_fmt',
+      'rgba',
+      '-s',
+      `${size}x${size}`,
+      '-i',
+      '-',
+      '-vf',
+      `scale=${pixels}:-1:flags=area+full_chroma_inp+full_chroma_int`,
+      '-pix_fmt',
+      shape === 'square' ? 'rgb24' : 'rgba',
+      '-c:v',
+      'png',
+      '-f',
+      'image2pipe',
+      '-'
+    ],
+    { input: image }
+  )
 }
 
 function writeImageSet (folder, shape, slots) {
@@ -47,13 +71,21 @@ function writeImageSet (folder, shape, slots) {
     write(`${IOS}/${folder}/${filename}`, drawPng(points * scale, shape))
     return { ...slot, scale: `${scale}x`, filename }
   })
-  write(`${IOS}/${folder}/Contents.json`, JSON.stringify({ images, info: { author: 'xcode', version: 1 } }, null, 2) + '\n')
+  write(
+    `${IOS}/${folder}/Contents.json`,
+    JSON.stringify({ images, info: { author: 'xcode', version: 1 } }, null, 2) + '\n'
+  )
 }
 
 function writeVector (name, dp, units) {
   const round = number => Number(number.toFixed(2))
-  const path = bars.map(({ x, y, height }) => `M${round(units / 2 + x - BAR_WIDTH / 2)},${round(units / 2 + y - height / 2)}h${BAR_WIDTH}v${height}h-${BAR_WIDTH}z`)
-  write(`${ANDROID}/drawable/${name}.xml`, `<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  const path = bars.map(
+    ({ x, y, height }) =>
+      `M${round(units / 2 + x - BAR_WIDTH / 2)},${round(units / 2 + y - height / 2)}h${BAR_WIDTH}v${height}h-${BAR_WIDTH}z`
+  )
+  write(
+    `${ANDROID}/drawable/${name}.xml`,
+    `<vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="${dp}dp" android:height="${dp}dp" android:viewportWidth="${units}" android:viewportHeight="${units}">
     <path android:fillColor="#FFFFFF" android:pathData="${path.join(' ')}" />
 </vector>
@@ -67,6 +99,8 @@ writeImageSet('AppIcon.appiconset', 'square', [
 ])
 writeImageSet('LaunchMark.imageset', 'round', [2, 3].map(scale => ({ idiom: 'universal', points: 120, scale })))
 
-for (const [density, pixels] of Object.entries(ANDROID_PIXELS)) write(`${ANDROID}/mipmap-${density}/ic_launcher.png`, drawPng(pixels, 'round'))
+for (const [density, pixels] of Object.entries(ANDROID_PIXELS)) {
+  write(`${ANDROID}/mipmap-${density}/ic_launcher.png`, drawPng(pixels, 'round'))
+}
 writeVector('ic_launcher_foreground', 108, 108)
 writeVector('ic_notification', 24, 48)

@@ -6,11 +6,19 @@ import { createRelay } from './relay.js'
 export function createLocalRelay ({ clock, random }) {
   const relay = createRelay({ clock, random, limits: DEFAULT_LIMITS })
 
-  /** `source` stands for the client's public address. The events 'message' and 'close' come in order, and never from inside `send`. */
+  /**
+   * `source` stands for the client's public address. The events 'message' and 'close' come in order, and never from
+   * inside `send`.
+   */
   function connect (source) {
     const events = { message: createEmitter(), close: createEmitter() }
-    const soon = emit => value => { Promise.resolve().then(() => emit(value)) }
-    const { receive, hangUp } = relay.accept(source, { send: soon(events.message.emit), close: soon(events.close.emit) })
+    const soon = emit => value => {
+      Promise.resolve().then(() => emit(value))
+    }
+    const { receive, hangUp } = relay.accept(source, {
+      send: soon(events.message.emit),
+      close: soon(events.close.emit)
+    })
     return { send: receive, close: hangUp, on: (event, listener) => events[event].on(listener) }
   }
 

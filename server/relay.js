@@ -34,7 +34,9 @@ export function createRelay ({ clock, random, limits }) {
 
   function answer (client, json) {
     const message = json.length <= limits.maxMessageBytes ? parseJson(json) : null
-    if (message?.protocol !== undefined && message.protocol !== PROTOCOL) return { code: 'unsupported_protocol', protocol: PROTOCOL }
+    if (message?.protocol !== undefined && message.protocol !== PROTOCOL) {
+      return { code: 'unsupported_protocol', protocol: PROTOCOL }
+    }
     const request = read(requestSchema, message)
     const code = request ? handle(client, request) : 'bad_message'
     return code && { code }

@@ -9,7 +9,8 @@ const hostOf = entry => entry.clients.get(entry.room.hostDeviceId)
 const isSameRoom = (a, b) => a.code === b.code && a.sessionId === b.sessionId && a.hostDeviceId === b.hostDeviceId
 
 /**
- * What the relay does with each valid message. Returns `handle(client, request)`, which gives an error code if it refuses.
+ * What the relay does with each valid message.
+ * Returns `handle(client, request)`, which gives an error code if it refuses.
  * A room made by the app is a mirror of its host's; any other is ruled here. docs/protocol.md says why.
  */
 export function createRequestHandler ({ clock, random, limits, directory, seating }) {
@@ -42,10 +43,13 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
     list(client, rules.openRoom({ code, sessionId, createdAt }, { ...request, token }), { isMirror })
   }
 
-  /** A host brings a room that has its code already: after a restart, a dropped socket, or a start without the relay. */
+  /**
+   * A host brings a room that has its code already: after a restart, a dropped socket, or a start without the relay.
+   */
   function register (client, { room, token, ageMs }) {
     const entry = directory.find(room.code)
-    const isItsHost = entry?.isMirror && isSameRoom(entry.room, room) && token === rules.tokenOf(entry.room, room.hostDeviceId)
+    const isItsHost =
+      entry?.isMirror && isSameRoom(entry.room, room) && token === rules.tokenOf(entry.room, room.hostDeviceId)
     // A host that closed its room with no network says so later.
     if (isItsHost && room.state === 'closed') seating.setRoom(entry, room)
     if (room.state === 'closed' || room.expired || ageMs >= rules.ROOM_LIFE_MS) return 'expired'
@@ -59,9 +63,11 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
   function rejoinMirror (client, entry, { deviceId, token }) {
     const { room } = entry
     if (!token || token !== rules.tokenOf(room, deviceId)) return 'not_found'
-    if (!rules.seatOf(room, deviceId)) client.send({ type: 'error', code: 'removed', seq: room.seq, proofs: room.proofs })
-    else if (room.state === 'closed') client.send(membersMessage(room))
-    else welcome(client, entry, deviceId, room)
+    if (!rules.seatOf(room, deviceId)) {
+      client.send({ type: 'error', code: 'removed', seq: room.seq, proofs: room.proofs })
+    } else if (room.state === 'closed') {
+      client.send(membersMessage(room))
+    } else welcome(client, entry, deviceId, room)
   }
 
   /** The spec's clients know no token, so the session's id or an empty seat will do. The host's seat needs both. */
@@ -74,7 +80,10 @@ export function createRequestHandler ({ clock, random, limits, directory, seatin
   function joinRuled (client, entry, request) {
     const { deviceId } = request
     if (rules.seatOf(entry.room, deviceId) && !mayRetake(client, entry, request)) return 'seat_taken'
-    const { room, error } = rules.join(entry.room, { ...request, token: rules.tokenOf(entry.room, deviceId) ?? random.uuid() })
+    const { room, error } = rules.join(entry.room, {
+      ...request,
+      token: rules.tokenOf(entry.room, deviceId) ?? random.uuid()
+    })
     return error ?? welcome(client, entry, deviceId, room)
   }
 

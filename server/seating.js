@@ -26,7 +26,9 @@ export function createSeating (directory, clock) {
       // A removal keeps the token. Without one, the host has lost the seat in a relaunch and will give it again.
       if (!rules.tokenOf(room, client.deviceId)) dismiss(client, 'not_found')
       else if (!rules.seatOf(room, client.deviceId)) dismiss(client, 'removed', { seq: room.seq, proofs: room.proofs })
-      else if (!entry.isMirror || client.deviceId !== room.hostDeviceId) client.sendJson(json ??= JSON.stringify(membersMessage(room)))
+      else if (!entry.isMirror || client.deviceId !== room.hostDeviceId) {
+        client.sendJson(json ??= JSON.stringify(membersMessage(room)))
+      }
     }
     if (room.state !== 'closed') return
     for (const client of entry.clients.values()) detach(client)

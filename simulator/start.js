@@ -17,7 +17,11 @@ try {
   await buildPage(folder)
   const relay = await startRelay({ host: '127.0.0.1', port: 0 })
   running.push(relay)
-  const page = await servePage(folder, { port: Number(process.env.PORT || PAGE_PORT), open: Boolean(process.stdout.isTTY), settings: { relayUrl: relay.url } })
+  const page = await servePage(folder, {
+    port: Number(process.env.PORT || PAGE_PORT),
+    open: Boolean(process.stdout.isTTY),
+    settings: { relayUrl: relay.url }
+  })
   running.push(page)
   console.log(`Relay:  ${relay.url}\nPhones: ${page.url}\nPress Ctrl+C to stop.`)
   await signalled

@@ -8,13 +8,20 @@ const standardText = licence => read(new URL(`texts/${licence}.txt`, import.meta
 const reflow = text => text.trim().split(/\n\s*\n/).map(paragraph => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n')
 
 /** The paths of the modules in a bundle, from Metro's source map. */
-export const readSources = sourceMap => JSON.parse(read(sourceMap)).sections.flatMap(({ map }) => map.sources).map(path => path.replaceAll('\\', '/'))
+export const readSources = sourceMap =>
+  JSON.parse(read(sourceMap))
+    .sections.flatMap(({ map }) => map.sources)
+    .map(path => path.replaceAll('\\', '/'))
 
 function describePackage (folder) {
   const { name, license: licence, author } = JSON.parse(read(join(folder, 'package.json')))
   const file = readdirSync(folder).find(file => /^licen[cs]e/i.test(file))
   const holder = (author?.name ?? author)?.replace(/\s*[<(].*/, '') || `the authors of ${name}`
-  return { name, licence, text: reflow(file ? read(join(folder, file)) : `Copyright ${holder}\n\n${standardText(licence)}`) }
+  return {
+    name,
+    licence,
+    text: reflow(file ? read(join(folder, file)) : `Copyright ${holder}\n\n${standardText(licence)}`)
+  }
 }
 
 /**
@@ -33,7 +40,11 @@ export function collectLicences (sources) {
 
   const native = JSON.parse(read(new URL('native.json', import.meta.url)))
   return [
-    ...native.map(({ name, licence, copyright }) => ({ name, licence, text: reflow(`${copyright}\n\n${standardText(licence)}`) })),
+    ...native.map(({ name, licence, copyright }) => ({
+      name,
+      licence,
+      text: reflow(`${copyright}\n\n${standardText(licence)}`)
+    })),
     ...[...byText].map(([text, { names, licence }]) => ({ name: [...names].join(', '), licence, text }))
   ]
 }

@@ -11,4 +11,7 @@ const sources = ['ios', 'android'].flatMap(platform => {
   execFileSync(process.execPath, [inRoot('scripts/bundle.js'), platform], { stdio: 'inherit' })
   return readSources(inRoot(`build/${platform}.jsbundle.map`))
 })
-writeFileSync(inRoot('src/views/pages/settings/licences.json'), JSON.stringify(collectLicences(sources), null, 2) + '\n')
+writeFileSync(
+  inRoot('src/views/pages/settings/licences.json'),
+  JSON.stringify(collectLicences(sources), null, 2) + '\n'
+)

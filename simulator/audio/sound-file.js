@@ -12,7 +12,9 @@ let kernel = null
 /** Band-limited, and with no delay: frame 0 stays at time 0. */
 function convertRate (samples, sampleRate) {
   if (sampleRate === SAMPLE_RATE) return samples
-  kernel ??= new Float32Array(ZERO_CROSSINGS * STEPS_PER_CROSSING + 1).map((_, at) => windowedSinc(at / STEPS_PER_CROSSING, ZERO_CROSSINGS))
+  kernel ??= new Float32Array(ZERO_CROSSINGS * STEPS_PER_CROSSING + 1).map((_, at) =>
+    windowedSinc(at / STEPS_PER_CROSSING, ZERO_CROSSINGS)
+  )
   const step = sampleRate / SAMPLE_RATE
   const cutoff = Math.min(1, 1 / step)
   const reach = ZERO_CROSSINGS / cutoff
@@ -39,7 +41,9 @@ async function decodeCompressed (bytes) {
 function toMono (channels) {
   const mono = new Float32Array(channels[0].length)
   for (const samples of channels) {
-    for (let frame = 0; frame < mono.length; frame++) if (Number.isFinite(samples[frame])) mono[frame] += samples[frame] / channels.length
+    for (let frame = 0; frame < mono.length; frame++) {
+      if (Number.isFinite(samples[frame])) mono[frame] += samples[frame] / channels.length
+    }
   }
   return mono
 }

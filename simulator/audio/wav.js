@@ -35,7 +35,9 @@ export function readWav (bytes) {
 
   const [tag, channelCount, bits] = [0, 2, 14].map(at => format.getUint16(at, true))
   const sampleRate = format.getUint32(4, true)
-  if (channelCount === 0 || sampleRate < RATES[0] || sampleRate > RATES[1]) throw new Error(`its header says ${channelCount} channels at ${sampleRate} Hz`)
+  if (channelCount === 0 || sampleRate < RATES[0] || sampleRate > RATES[1]) {
+    throw new Error(`its header says ${channelCount} channels at ${sampleRate} Hz`)
+  }
 
   const coding = tag === EXTENSIBLE && format.byteLength >= 26 ? format.getUint16(24, true) : tag
   const readSample = SAMPLE_READERS[`${coding}/${bits}`]

@@ -17,5 +17,10 @@ export async function attend ({ scheduler }, { isDone, glance, whyNot, withinMs 
 
 /** Picks the phone up: waits for a killed or frozen app, and unlocks the screen. */
 export function pickUp (world, phone) {
-  return attend(world, { isDone: () => canBeTapped(phone), glance: phone.unlock, whyNot: () => `${phone.name}'s app does not answer`, withinMs: Infinity })
+  return attend(world, {
+    isDone: () => canBeTapped(phone),
+    glance: phone.unlock,
+    whyNot: () => `${phone.name}'s app does not answer`,
+    withinMs: Infinity
+  })
 }

@@ -42,7 +42,10 @@ export async function exportTake (world, takeId, format = 'wav', options = {}) {
   })
 
   if (wasKilled()) {
-    await attend(world, { isDone: () => getTake(phone.state(), takeId), whyNot: () => 'The take is gone after a relaunch' })
+    await attend(world, {
+      isDone: () => getTake(phone.state(), takeId),
+      whyNot: () => 'The take is gone after a relaunch'
+    })
     return exportTake(world, takeId, format, options)
   }
   if (job()?.state !== 'ready') throw new RehearsalError(`The export failed: ${job()?.problem}`)

@@ -29,7 +29,10 @@ function whyNotReady (phone, host) {
 
 /** Who is not ready and why, a phrase for each. */
 function describeUnready (phones) {
-  return phones.map(phone => [phone.name, whyNotReady(phone, phones[0])]).filter(([, why]) => why).map(([name, why]) => `${name}: ${why}`)
+  return phones
+    .map(phone => [phone.name, whyNotReady(phone, phones[0])])
+    .filter(([, why]) => why)
+    .map(([name, why]) => `${name}: ${why}`)
 }
 
 /**

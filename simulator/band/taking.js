@@ -39,7 +39,8 @@ export async function stopTake (world, host = world.phones[0]) {
   await pickUp(world, host)
   await attend(world, {
     isDone: hasStopped,
-    glance: () => canBeTapped(host) && getStage(host.state()) === 'recording' && host.dispatch(recordingActions.stopTapped()),
+    glance: () =>
+      canBeTapped(host) && getStage(host.state()) === 'recording' && host.dispatch(recordingActions.stopTapped()),
     whyNot: () => 'The take did not stop'
   })
 }
@@ -59,10 +60,17 @@ export async function gatherTake (world, { host = world.phones[0], name, withinM
   await attend(world, {
     withinMs,
     isDone: () => canBeTapped(host) && gathering()?.complete && missing().length === 0,
-    whyNot: () => `Not every track reached the host. ${missing()?.map(row => `${row.displayName}: ${row.status}`).join('; ') ?? 'It is not gathering'}`,
+    whyNot: () =>
+      `Not every track reached the host. ${
+        missing()
+          ?.map(row => `${row.displayName}: ${row.status}`)
+          .join('; ') ?? 'It is not gathering'
+      }`,
     glance () {
       if (!canBeTapped(host)) return
-      for (const row of missing() ?? []) if (row.status === 'failed') host.dispatch(transferActions.retryTapped(row.deviceId))
+      for (const row of missing() ?? []) {
+        if (row.status === 'failed') host.dispatch(transferActions.retryTapped(row.deviceId))
+      }
     }
   })
   const { takeId } = gathering()

@@ -13,9 +13,16 @@ const STORAGE_KINDS = ['full disk', 'failing reads', 'failing writes', 'damaged 
 function runsOf (log, phone, hearing) {
   const dateChanges = subtract(log.spansOf(phone, 'date'), hearing.map(([from, to]) => [from, to - PINGS_MS]))
   const storageFaults = log.spansOf(phone, ...STORAGE_KINDS)
-  const relaunches = log.closed(phone).filter(([, to]) =>
-    overlaps(storageFaults, 0, to + PINGS_MS) || overlaps(log.spansOf(phone, 'date'), 0, to))
-  return subtract([[0, log.nowMs()]], log.spansOf(phone, 'reboot', 'power cut'), log.asleep(phone), dateChanges, relaunches)
+  const relaunches = log
+    .closed(phone)
+    .filter(([, to]) => overlaps(storageFaults, 0, to + PINGS_MS) || overlaps(log.spansOf(phone, 'date'), 0, to))
+  return subtract(
+    [[0, log.nowMs()]],
+    log.spansOf(phone, 'reboot', 'power cut'),
+    log.asleep(phone),
+    dateChanges,
+    relaunches
+  )
 }
 
 /**

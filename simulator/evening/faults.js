@@ -52,12 +52,32 @@ export const FAULTS = {
     state: 'full',
     end: ({ phone }) => phone.setFreeBytes(PLENTY_BYTES)
   },
-  'failing reads': { start: fault => { fault.phone.failReads(strikes(fault)) } },
-  'failing writes': { start: fault => { fault.phone.failWrites(strikes(fault)) } },
-  'broken encoder': { start: fault => { fault.phone.breakEncoder(strikes(fault)) } },
-  'Wi-Fi off': { start: ({ phone }) => phone.setWifi(false), state: 'offline', end: ({ phone }) => phone.setWifi(true) },
+  'failing reads': {
+    start: fault => {
+      fault.phone.failReads(strikes(fault))
+    }
+  },
+  'failing writes': {
+    start: fault => {
+      fault.phone.failWrites(strikes(fault))
+    }
+  },
+  'broken encoder': {
+    start: fault => {
+      fault.phone.breakEncoder(strikes(fault))
+    }
+  },
+  'Wi-Fi off': {
+    start: ({ phone }) => phone.setWifi(false),
+    state: 'offline',
+    end: ({ phone }) => phone.setWifi(true)
+  },
   'new address': { start: ({ phone }) => phone.changeAddress(), isInstant: true },
-  'relay down': { start: ({ world }) => world.relay.stop(), state: 'no relay', end: ({ world }) => world.relay.start() },
+  'relay down': {
+    start: ({ world }) => world.relay.stop(),
+    state: 'no relay',
+    end: ({ world }) => world.relay.start()
+  },
   leave: {
     start: ({ phone, players }) => players.leave(phone),
     state: 'out',

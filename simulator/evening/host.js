@@ -74,7 +74,9 @@ export function createHost ({ world, log, deal }) {
       } else if (gathering && scheduler.nowMs() >= nextRetryMs) {
         sinceMs ??= scheduler.nowMs()
         for (const { deviceId, displayName, status } of gathering.rows.slice(1)) {
-          const isAbsent = log.away(phones.findIndex(phone => displayName.startsWith(phone.name))).at(-1)[1] > log.takes.at(-1).recordMs
+          const isAbsent =
+            log.away(phones.findIndex(phone => displayName.startsWith(phone.name))).at(-1)[1] >
+            log.takes.at(-1).recordMs
           const skips = scheduler.nowMs() >= sinceMs + (isAbsent ? Math.min(skipAfterMs, RETRY_MS) : skipAfterMs)
           if (['done', 'skipped'].includes(status) || (!skips && status !== 'failed')) continue
           log.tell(`${host.name} taps ${skips ? 'Skip' : 'Retry'} for ${displayName}`)
@@ -91,7 +93,8 @@ export function createHost ({ world, log, deal }) {
     const lastId = roomOf(host).take?.id
     const hasBegun = () => host.app === app && ![lastId, undefined].includes(roomOf(host).take?.id)
     const isAsked = () => canBeTapped(host) && getDialog(host.state())
-    const runUntil = isDone => scheduler.runTo(Math.max(scheduler.nowMs(), log.calmAtMs()) + RETRY_MS, () => isDone() || host.app !== app)
+    const runUntil = isDone =>
+      scheduler.runTo(Math.max(scheduler.nowMs(), log.calmAtMs()) + RETRY_MS, () => isDone() || host.app !== app)
     let question = ''
     host.dispatch(recordingActions.recordTapped())
     await runUntil(() => hasBegun() || isAsked())
@@ -105,13 +108,21 @@ export function createHost ({ world, log, deal }) {
     const recordMs = scheduler.nowMs()
     const leftOut = phones.filter(phone => question.includes(phone.name)).map(phone => phone.index)
     const { id } = roomOf(host).take
-    log.takes.push({ number: log.takes.length + 1, id, recordMs, startMs: recordMs + COUNTDOWN_MS, stopMs: Infinity, leftOut })
+    log.takes.push({
+      number: log.takes.length + 1,
+      id,
+      recordMs,
+      startMs: recordMs + COUNTDOWN_MS,
+      stopMs: Infinity,
+      leftOut
+    })
     log.tell(`${host.name} taps Record for take ${log.takes.length}, ${id.slice(0, 8)}`)
     return log.takes.at(-1)
   }
 
   async function startTake ({ isHasty }) {
-    const canRecord = () => getRecordButton(host.state()).enabled && ((isHasty && log.takes.length > 0) || isEveryoneReady())
+    const canRecord = () =>
+      getRecordButton(host.state()).enabled && ((isHasty && log.takes.length > 0) || isEveryoneReady())
     for (let tries = 0; tries < 5; tries++) {
       await waitFor('Record', canRecord, finisher())
       const take = await tapRecord()
@@ -142,7 +153,11 @@ export function createHost ({ world, log, deal }) {
 
     await waitFor('the host to start up', () => roomOf(host).phase !== 'starting')
     dealIn(planned, 'gathering')
-    await waitFor('the take to end', () => stageOf(host) === 'lobby' && roomOf(host).state === 'open', finisher(planned))
+    await waitFor(
+      'the take to end',
+      () => stageOf(host) === 'lobby' && roomOf(host).state === 'open',
+      finisher(planned)
+    )
     // With no tap on Stop, the take is owed up to the moment at which the host meant to tap.
     if (take.stopMs === Infinity) take.stopMs = take.startMs + planned.lengthMs
 
@@ -156,6 +171,7 @@ export function createHost ({ world, log, deal }) {
 
   return {
     playTake,
-    gather: () => waitFor('everyone to be ready', () => scheduler.nowMs() > log.calmAtMs() && isEveryoneReady(), finisher())
+    gather: () =>
+      waitFor('everyone to be ready', () => scheduler.nowMs() > log.calmAtMs() && isEveryoneReady(), finisher())
   }
 }

@@ -56,7 +56,9 @@ function judgePlacing ({ log, fail, counts }, take, tracks) {
 function judgeStrips ({ log, fail }, take, tracks) {
   for (const { error } of tracks) if (error) fail('unreadable', take, error.message)
   for (const part of new Set(tracks.map(track => track.part))) {
-    const phones = new Set(tracks.filter(track => track.part === part).flatMap(({ marks }) => marks.map(mark => mark.phone)))
+    const phones = new Set(
+      tracks.filter(track => track.part === part).flatMap(({ marks }) => marks.map(mark => mark.phone))
+    )
     if (phones.size > 1) fail('misplaced', take, `one strip holds ${[...phones].map(log.nameOf).join(' and ')}`)
   }
   for (let phone = 0; phone < log.phoneCount; phone++) {
@@ -69,7 +71,9 @@ function judgeStrips ({ log, fail }, take, tracks) {
 function judgeKeeping ({ removals, fail, counts }, take, { name, index }, { owed, tracks, onDisks }) {
   for (const { atMs, lastCopy } of removals.filter(removal => removal.phone === index)) {
     const gone = audible(intersect(owed, lastCopy))
-    if (gone.length > 0) fail('deleted', take, `at ${showMs(atMs)} s ${name} removed the only copy of ${showSpans(gone)}`)
+    if (gone.length > 0) {
+      fail('deleted', take, `at ${showMs(atMs)} s ${name} removed the only copy of ${showSpans(gone)}`)
+    }
   }
   if (take.isDeleted) return
 
@@ -77,7 +81,9 @@ function judgeKeeping ({ removals, fail, counts }, take, { name, index }, { owed
   const missing = audible(subtract(owed, ...tracks.map(({ marks }) => spansOfMarks(marks, index))))
   const [stranded, lost] = [intersect(missing, onDisks), subtract(missing, onDisks)].map(audible)
   if (lost.length > 0) fail('lost', take, `${name}'s audio of ${showSpans(lost)} is on no disk`)
-  if (stranded.length > 0) fail('missing', take, `${name}'s audio of ${showSpans(stranded)} is on a disk, but the host cannot play it`)
+  if (stranded.length > 0) {
+    fail('missing', take, `${name}'s audio of ${showSpans(stranded)} is on a disk, but the host cannot play it`)
+  }
 }
 
 function judgeUnplaced ({ log, fail, counts }, take, tracks, owed) {
@@ -118,7 +124,9 @@ export function judgeErrors ({ phones }, log) {
   return phones.flatMap(({ errors, index, name }) => {
     const expected = log.faultsOn(index, ...Object.keys(EXPECTED_ERRORS)).map(({ kind }) => EXPECTED_ERRORS[kind])
     const own = errors.filter(error => !expected.some(pattern => pattern.test(describeError(error))))
-    const texts = own.map(error => `${name} reported ${describeError(error)} ${error.stack?.split('\n')[1]?.trim() ?? ''}`)
+    const texts = own.map(
+      error => `${name} reported ${describeError(error)} ${error.stack?.split('\n')[1]?.trim() ?? ''}`
+    )
     return [...new Set(texts)].map(text => ({ kind: 'error', text }))
   })
 }

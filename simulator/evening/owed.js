@@ -79,7 +79,11 @@ function outages (log, phone) {
 /** Whether the phone had a chance to store what it learnt at `learntMs`, before its app closed at `closedMs`. */
 function couldStore (log, phone, learntMs, closedMs) {
   const obstacles = [...unwritable(log, phone), ...frozen(log, phone)]
-  const wasRefused = overlaps(unwritable(log, phone), learntMs - STORE_RETRY_MS, endOfClearRun(obstacles, learntMs, STORE_MS))
+  const wasRefused = overlaps(
+    unwritable(log, phone),
+    learntMs - STORE_RETRY_MS,
+    endOfClearRun(obstacles, learntMs, STORE_MS)
+  )
   return endOfClearRun(obstacles, learntMs, wasRefused ? STORE_RETRY_MS : STORE_MS) <= closedMs
 }
 
@@ -105,7 +109,9 @@ function isLeftOut (log, take, phone) {
   if (overlaps(log.away(phone), take.recordMs, take.recordMs + 1)) return true
   const trouble = [...apart(log, phone), ...outages(log, phone), ...log.spansOf(phone, 'date', 'failing reads')]
   const hostTrouble = log.spansOf(HOST, 'date')
-  return take.leftOut.includes(phone) && overlaps([...trouble, ...hostTrouble], take.recordMs - RECONNECT_MS, take.recordMs)
+  return (
+    take.leftOut.includes(phone) && overlaps([...trouble, ...hostTrouble], take.recordMs - RECONNECT_MS, take.recordMs)
+  )
 }
 
 /**
@@ -116,7 +122,8 @@ function isLeftOut (log, take, phone) {
 export function owedAudio (log, take, phone, firstHeardMs = Infinity) {
   if (phone !== HOST && isLeftOut(log, take, phone)) return []
   const learntMs = phone === HOST ? take.recordMs : Math.min(firstHeardMs, hearsFromHost(log, phone, take.recordMs))
-  const owedFromMs = learntMs <= take.startMs ? take.startMs : recoveredAt(log, phone, learntMs) - RECOVERY_MS + STORE_MS
+  const owedFromMs =
+    learntMs <= take.startMs ? take.startMs : recoveredAt(log, phone, learntMs) - RECOVERY_MS + STORE_MS
   const leftMs = log.away(phone).find(([from]) => from > take.recordMs)?.[0] ?? Infinity
   const mustAskAgain = log.closed(phone)
     .filter(([from]) => phone !== HOST && from > take.recordMs && !couldStore(log, phone, learntMs, from))

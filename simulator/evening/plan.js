@@ -45,7 +45,14 @@ function drawEpisode (random, phoneCount, take) {
   const windowMs = { lobby: 500, countdown: 1500, recording: take.lengthMs, gathering: 800, export: 200 }[phase]
   let afterMs = Math.round(windowMs * random.next() ** 2)
   return Array.from({ length: pick(random, [1, 2, 2, 3]) }, () => {
-    const fault = { kind: pick(random, KINDS), phone, phase, afterMs, forMs: drawLengthMs(random), chance: random.next() }
+    const fault = {
+      kind: pick(random, KINDS),
+      phone,
+      phase,
+      afterMs,
+      forMs: drawLengthMs(random),
+      chance: random.next()
+    }
     afterMs += wholeBetween(random, 0, fault.forMs)
     return fault
   })

@@ -41,7 +41,9 @@ export function startPlayers ({ phones, scheduler }, log) {
     player.nextTryMs = scheduler.nowMs() + TRY_AGAIN_MS
     const { problem } = roomOf(phone)
     const wayOn = problem?.nextSteps.find(step => step.action?.type === roomActions.localRoomChosen.type)?.action
-    log.tell(`${phone.name} ${phone === host ? 'creates a room' : 'enters the code'}${problem ? ` after "${problem.message}"` : ''}`)
+    log.tell(
+      `${phone.name} ${phone === host ? 'creates a room' : 'enters the code'}${problem ? ` after "${problem.message}"` : ''}`
+    )
     phone.dispatch(wayOn ?? (phone === host ? roomActions.createTapped() : roomActions.codeEntered(roomOf(host).code)))
   }
 
@@ -49,8 +51,11 @@ export function startPlayers ({ phones, scheduler }, log) {
     const hostsRoom = host.isRunning() && roomOf(host).phase === 'inside' && roomOf(host).sessionId
     const isStranded = hostsRoom && hostsRoom !== roomOf(phone).sessionId
     player.strandedSinceMs = isStranded ? player.strandedSinceMs ?? scheduler.nowMs() : null
-    if (player.wantsOut || (isStranded && scheduler.nowMs() > player.strandedSinceMs + NOTICE_NEW_ROOM_MS)) tapLeave(phone)
-    else if (hostsRoom && !isStranded) log.setState(phone.index, 'away', false)
+    if (player.wantsOut || (isStranded && scheduler.nowMs() > player.strandedSinceMs + NOTICE_NEW_ROOM_MS)) {
+      tapLeave(phone)
+    } else if (hostsRoom && !isStranded) {
+      log.setState(phone.index, 'away', false)
+    }
   }
 
   function glance (phone) {
@@ -74,7 +79,9 @@ export function startPlayers ({ phones, scheduler }, log) {
     const { phase, hostReachable, sessionId, state, take } = roomOf(phone)
     const shown = phase === 'inside' && hostReachable && `${sessionId} ${state} ${take?.id}`
     const player = players[phone.index]
-    if (shown && shown !== player.shown) log.newsFromHost(phone.index).push([scheduler.nowMs() - GLANCE_MS, scheduler.nowMs()])
+    if (shown && shown !== player.shown) {
+      log.newsFromHost(phone.index).push([scheduler.nowMs() - GLANCE_MS, scheduler.nowMs()])
+    }
     player.shown = shown
   }
 

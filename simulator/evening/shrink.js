@@ -9,7 +9,9 @@ function * simplerPlans (plan) {
   if (takes.length > 1) for (const index of takes.keys()) yield { ...plan, takes: without(takes, index) }
   for (const [index, take] of takes.entries()) {
     for (const at of take.faults.keys()) yield withTake(index, { faults: without(take.faults, at) })
-    for (const choice of ['isHasty', 'skipAfterMs', 'then']) if (take[choice]) yield withTake(index, { [choice]: undefined })
+    for (const choice of ['isHasty', 'skipAfterMs', 'then']) {
+      if (take[choice]) yield withTake(index, { [choice]: undefined })
+    }
   }
   if (plan.keepers.length > 0) yield { ...plan, keepers: [] }
   const isLastSpared = takes.every(take => take.faults.every(fault => fault.phone < phones.length - 1))

@@ -83,6 +83,11 @@ export async function servePage (outDir, { port = 0, open = false, settings = {}
       middlewares.use('/settings.json', (request, response) => response.end(JSON.stringify(settings)))
     }
   }
-  const server = await preview({ ...quietly, plugins: [answerSettings], build: { outDir }, preview: { host: '127.0.0.1', port, open } })
+  const server = await preview({
+    ...quietly,
+    plugins: [answerSettings],
+    build: { outDir },
+    preview: { host: '127.0.0.1', port, open }
+  })
   return { url: server.resolvedUrls.local[0], close: () => server.close() }
 }

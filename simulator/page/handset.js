@@ -24,8 +24,13 @@ export function createHandset ({ world, phone, musicians, getFontScale, say }) {
 
   function showSigns () {
     const network = controls.elsewhere.checked ? 'Other Wi-Fi' : 'Wi-Fi'
-    find('.status-bar span').textContent = [callsUnderWay > 0 && 'On a call', controls.wifi.checked ? network : 'No Wi-Fi'].filter(Boolean).join(' · ')
-    find('.cover').textContent = phone.isRunning() ? (phone.isLocked() ? 'Locked' : '') : 'The app is closed'
+    find('.status-bar span').textContent = [
+      callsUnderWay > 0 && 'On a call',
+      controls.wifi.checked ? network : 'No Wi-Fi'
+    ]
+      .filter(Boolean)
+      .join(' · ')
+    find('.cover').textContent = phone.isRunning() ? phone.isLocked() ? 'Locked' : '' : 'The app is closed'
     controls.lock.checked = phone.isLocked()
   }
 
@@ -70,7 +75,12 @@ export function createHandset ({ world, phone, musicians, getFontScale, say }) {
     back: () => [...backListeners].reverse().some(listener => listener())
   }
 
-  for (const [name, act] of Object.entries(actions)) controls[name].addEventListener('click', () => { act(); showSigns() })
+  for (const [name, act] of Object.entries(actions)) {
+    controls[name].addEventListener('click', () => {
+      act()
+      showSigns()
+    })
+  }
   controls.file.addEventListener('change', hearFile)
   controls.part.value = BAND_PARTS[phone.index] ?? 'nothing'
   controls.back.hidden = phone.os !== 'android'

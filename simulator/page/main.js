@@ -19,7 +19,10 @@ function showError (error) {
 async function openSimulator () {
   const { relayUrl, shown, speed, band, fontScale, scenario, options } = await loadSettings()
   const realRelay = relayUrl && { relayUrl, WebSocket: window.WebSocket }
-  const world = await createWorld({ musicFromSeconds: 0, ...scenario }, { startDateMs: Date.now(), ...realRelay, ...options })
+  const world = await createWorld(
+    { musicFromSeconds: 0, ...scenario },
+    { startDateMs: Date.now(), ...realRelay, ...options }
+  )
   for (const spare of world.phones.slice(shown)) spare.kill()
   const musicians = band && createMusicians(world, band)
   const handsets = []
@@ -27,7 +30,15 @@ async function openSimulator () {
   function addPhone () {
     const phone = world.phones[handsets.length]
     if (!phone.isRunning()) phone.launch()
-    handsets.push(createHandset({ world, phone, musicians, say, getFontScale: () => controls.largeText.checked ? LARGE_FONT_SCALE : fontScale }))
+    handsets.push(
+      createHandset({
+        world,
+        phone,
+        musicians,
+        say,
+        getFontScale: () => controls.largeText.checked ? LARGE_FONT_SCALE : fontScale
+      })
+    )
     controls.add.disabled = handsets.length === world.phones.length
   }
 

@@ -2,7 +2,9 @@ const DAY_MS = 24 * 60 * 60 * 1000
 const LONGEST_UPTIME_MS = 30 * DAY_MS
 const WORST_DATE_ERROR_MS = 2000
 
-/** A phone's two clocks: uptime, which stops while it sleeps and restarts at a reboot, and the date, which can be set. */
+/**
+ * A phone's two clocks: uptime, which stops while it sleeps and restarts at a reboot, and the date, which can be set.
+ */
 export function createSystemClock ({ scheduler, random, ppm, startDateMs }) {
   const rate = 1 + ppm / 1e6
   let uptimeAtZeroMs = random.between(DAY_MS / 24, LONGEST_UPTIME_MS)

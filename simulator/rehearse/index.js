@@ -19,7 +19,9 @@ function describePart ({ displayName, tracks, notes }, index) {
 }
 
 function summarise ({ take }, { folder, m4a }) {
-  const parts = [...new Set(take.tracks.map(track => track.deviceId))].map(id => partsOf(take).find(part => part.deviceId === id))
+  const parts = [...new Set(take.tracks.map(track => track.deviceId))].map(id =>
+    partsOf(take).find(part => part.deviceId === id)
+  )
   return [
     `Recorded ${(take.durationMs / 1000).toFixed(1)} s on ${parts.length} phones:`,
     ...parts.map(describePart),
@@ -31,7 +33,9 @@ function summarise ({ take }, { folder, m4a }) {
 export async function rehearse ({ scenarioPath, folder, m4a }) {
   const scenario = scenarioPath ? await loadScenario(scenarioPath) : builtInScenario()
   const { length } = scenario.phones
-  if (length < FEWEST_PHONES || length > MOST_PHONES) throw new RehearsalError(`phones must list ${FEWEST_PHONES} to ${MOST_PHONES} phones; it has ${length}`)
+  if (length < FEWEST_PHONES || length > MOST_PHONES) {
+    throw new RehearsalError(`phones must list ${FEWEST_PHONES} to ${MOST_PHONES} phones; it has ${length}`)
+  }
   await prepareFolder(folder)
 
   const progress = createProgress(process.stderr)

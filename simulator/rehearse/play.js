@@ -22,7 +22,10 @@ export async function playScenario (world, progress) {
   const schedule = createEventScheduler(world)
   const recordAtMs = recordAtSeconds * 1000
   const isInLobby = event => event.atSeconds * 1000 < -COUNTDOWN_MS
-  const lastFaultMs = Math.max(0, ...events.filter(event => event.do !== 'set-date').map(event => event.atSeconds * 1000 + (event.ms ?? 0)))
+  const lastFaultMs = Math.max(
+    0,
+    ...events.filter(event => event.do !== 'set-date').map(event => event.atSeconds * 1000 + (event.ms ?? 0))
+  )
 
   for (const event of events.filter(isInLobby)) schedule(event, recordAtMs + COUNTDOWN_MS + event.atSeconds * 1000)
   progress.say(`Room ${await gatherBand(world)}: ${world.phones.map(phone => phone.name).join(', ')}`)
@@ -31,7 +34,11 @@ export async function playScenario (world, progress) {
 
   const { startMs } = await startTake(world)
   const lateMs = startMs - COUNTDOWN_MS - recordAtMs
-  if (lateMs > LATE_MS) progress.say(`The band was not ready at ${recordAtSeconds} s, so Record was tapped ${(lateMs / 1000).toFixed(1)} s later`)
+  if (lateMs > LATE_MS) {
+    progress.say(
+      `The band was not ready at ${recordAtSeconds} s, so Record was tapped ${(lateMs / 1000).toFixed(1)} s later`
+    )
+  }
   for (const event of events.filter(event => !isInLobby(event))) schedule(event, startMs + event.atSeconds * 1000)
 
   await playUntil(world, startMs, startMs + takeSeconds * 1000, progress)

@@ -1,6 +1,8 @@
 const LOG_EVERY_MS = 10000
 
-/** Progress on one rewritten line in a terminal. In a log it is a line for each step, and one more every few seconds. */
+/**
+ * Progress on one rewritten line in a terminal. In a log it is a line for each step, and one more every few seconds.
+ */
 export function createProgress (stream) {
   let shown = {}
 

@@ -9,7 +9,9 @@ import { RehearsalError } from '../scenario/parse.js'
 const RESULT_NAMES = { '.': /^(mix\.(wav|m4a)|report\.json)$/, solo: /^\d\.wav$/, raw: /^\d(-\d+)?\.aac$/ }
 const PLAIN_STRIP = { volume: 1, pan: 0, muted: false, solo: false }
 
-/** Makes the folders and removes an earlier run's results, which could be taken for this one's. Nothing else is touched. */
+/**
+ * Makes the folders and removes an earlier run's results, which could be taken for this one's. Nothing else is touched.
+ */
 export async function prepareFolder (folder) {
   try {
     for (const [part, pattern] of Object.entries(RESULT_NAMES)) {
@@ -53,10 +55,16 @@ export async function writeResults (world, takeId, { folder, m4a, progress }) {
   const report = { room: { code, members }, take: { ...take, tracks } }
   await writeFile(join(folder, 'report.json'), `${JSON.stringify(report, null, 2)}\n`)
   for (const [index, part] of parts.entries()) {
-    for (const [number, track] of part.entries()) await copyOut(track.filePath, `raw/${index}${number > 0 ? `-${number + 1}` : ''}.aac`)
+    for (const [number, track] of part.entries()) {
+      await copyOut(track.filePath, `raw/${index}${number > 0 ? `-${number + 1}` : ''}.aac`)
+    }
   }
 
-  for (const name of m4a ? ['mix.wav', 'mix.m4a'] : ['mix.wav']) await exportAs(name, index => world.scenario.mix[index])
-  for (const alone of parts.keys()) await exportAs(`solo/${alone}.wav`, index => index === alone && { pan: -1, solo: true })
+  for (const name of m4a ? ['mix.wav', 'mix.m4a'] : ['mix.wav']) {
+    await exportAs(name, index => world.scenario.mix[index])
+  }
+  for (const alone of parts.keys()) {
+    await exportAs(`solo/${alone}.wav`, index => index === alone && { pan: -1, solo: true })
+  }
   return report
 }

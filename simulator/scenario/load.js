@@ -31,11 +31,14 @@ function parseJson (bytes) {
 export async function loadScenario (scenarioPath) {
   const scenario = parseScenario(await readAs('The scenario', scenarioPath, parseJson))
 
-  const load = (field, path, interpret) => typeof path === 'string' ? readAs(field, resolve(dirname(scenarioPath), path), interpret) : path
+  const load = (field, path, interpret) =>
+    typeof path === 'string' ? readAs(field, resolve(dirname(scenarioPath), path), interpret) : path
   const loadSound = (field, path) => load(field, path, bytes => decodeSound(bytes, basename(path)))
 
   scenario.wifi.trace = await load('wifi.trace', scenario.wifi.trace, bytes => parseTrace(toText(bytes)))
   scenario.roomResponse = await loadSound('roomResponse', scenario.roomResponse)
-  for (const [index, phone] of scenario.phones.entries()) phone.hears = await loadSound(`phones[${index}].hears`, phone.hears)
+  for (const [index, phone] of scenario.phones.entries()) {
+    phone.hears = await loadSound(`phones[${index}].hears`, phone.hears)
+  }
   return scenario
 }

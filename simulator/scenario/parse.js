@@ -22,7 +22,9 @@ function * crossFaults ({ phones, mix, events }) {
   for (const [at, { blocked, hotspot, network }] of phones.entries()) {
     for (const index of blocked) if (index >= phones.length) yield `phones[${at}].blocked ${noSuchPhone(index)}`
     const owner = phones.findIndex(other => other.hotspot && other.network === network)
-    if (hotspot && owner < at) yield `phones[${at}].hotspot is true, but phones[${owner}] is already that network's hotspot`
+    if (hotspot && owner < at) {
+      yield `phones[${at}].hotspot is true, but phones[${owner}] is already that network's hotspot`
+    }
   }
 
   for (const [at, event] of events.entries()) {

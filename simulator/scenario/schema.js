@@ -27,7 +27,11 @@ const whole = message => v.pipe(v.number(message), v.safeInteger(message))
 const phoneIndex = v.pipe(whole('must be the index of a phone'), v.minValue(0, 'must be the index of a phone'))
 
 /** A file's path, or what the file held once it has been read. */
-const file = isLoaded => v.nullish(v.custom(value => (typeof value === 'string' && value !== '') || isLoaded(value), 'must be the path of a file'), null)
+const file = isLoaded =>
+  v.nullish(
+    v.custom(value => (typeof value === 'string' && value !== '') || isLoaded(value), 'must be the path of a file'),
+    null
+  )
 const sound = file(value => value instanceof Float32Array)
 
 const PLACE = 'must be [x, y] in metres, within 1000'
@@ -58,7 +62,9 @@ const phone = fields({
 
 const network = fields({
   name: text,
-  prefix: v.optional(v.pipe(text, v.regex(/^\d{1,3}(\.\d{1,3}){2}$/, 'must be the first three numbers of an address, as in "192.168.1"'))),
+  prefix: v.optional(
+    v.pipe(text, v.regex(/^\d{1,3}(\.\d{1,3}){2}$/, 'must be the first three numbers of an address, as in "192.168.1"'))
+  ),
   isolated: flag(false),
   internet: flag(true),
   multicast: flag(true)
@@ -69,14 +75,29 @@ const wifi = fields({
   jitterMs: number(0, 60000, 2),
   spikeRate: number(0, 1, 0.03),
   spikeMs: number(0, 60000, 100),
-  trace: file(value => Array.isArray(value) && value.length > 0 && value.every(line => line?.length === 2 && line.every(Number.isFinite)))
+  trace: file(
+    value =>
+      Array.isArray(value) && value.length > 0 && value.every(line => line?.length === 2 && line.every(Number.isFinite))
+  )
 })
 
 const strip = fields({ volume: number(0, 1.5, 1), pan: number(-1, 1, 0), muted: flag(false), solo: flag(false) })
 
 const event = fields({
   atSeconds: between(-DAY_SECONDS, DAY_SECONDS),
-  do: oneOf('drop-audio', 'stall', 'set-date', 'wifi-off', 'lock', 'call', 'kill', 'reboot', 'slow', 'change-input', 'relay-down'),
+  do: oneOf(
+    'drop-audio',
+    'stall',
+    'set-date',
+    'wifi-off',
+    'lock',
+    'call',
+    'kill',
+    'reboot',
+    'slow',
+    'change-input',
+    'relay-down'
+  ),
   phone: v.optional(phoneIndex),
   ms: v.optional(v.pipe(v.number('must be a number'), v.finite('must be a number')))
 })

@@ -15,7 +15,11 @@ export function createSystemStandIns ({ scheduler, process, screen, disk, contai
     for (const state of states) process.post(() => stateChanged.emit(AppState.currentState = state))
   }
 
-  process.onExit(screen.onChange(isLocked => isLocked && os === 'ios' ? passThrough('inactive', 'background') : passThrough(stateNow())))
+  process.onExit(
+    screen.onChange(isLocked =>
+      isLocked && os === 'ios' ? passThrough('inactive', 'background') : passThrough(stateNow())
+    )
+  )
 
   /** Android puts an app in the background under a prompt or the share sheet. */
   const showSheet = () => passThrough(os === 'ios' ? 'inactive' : 'background', stateNow())
@@ -39,7 +43,9 @@ export function createSystemStandIns ({ scheduler, process, screen, disk, contai
 
   async function share ({ url, type, failOnCancel = true }) {
     const path = pathOfUrl(url, container)
-    if (/[ #?]/.test(url) || !disk.exists(decodeURIComponent(url).slice(`file://${container}`.length))) throw new Error('No such file')
+    if (/[ #?]/.test(url) || !disk.exists(decodeURIComponent(url).slice(`file://${container}`.length))) {
+      throw new Error('No such file')
+    }
     if (os === 'android' && !path.startsWith('cache/')) throw new Error('Failed to find configured root')
     if (process.isAlive()) signs.noteShared({ path, name: path.split('/').pop(), mimeType: type })
     showSheet()

@@ -165,7 +165,9 @@ export function createTcpSocketStandIn ({ scheduler, process, radio, air, os, is
     }
 
     close () {
-      if (!this.listening && !isIos) process.reportError(new Error('A server was closed twice, which can crash Android'))
+      if (!this.listening && !isIos) {
+        process.reportError(new Error('A server was closed twice, which can crash Android'))
+      }
       this.listening = false
       this.#listener?.close()
       listeners.delete(this.#listener)

@@ -13,8 +13,10 @@ const ANDROID_BLOCKS = [96, 192, 240, 256, 960, 1045]
 /** A few strong early echoes, and then noise that dies away by 60 dB in 0.3 to 0.9 s. */
 function roomResponse (random) {
   const frames = Math.round(random.between(0.3, 0.9) * SAMPLE_RATE)
-  const response = Float32Array.from({ length: frames }, (_, frame) => random.normal() * 10 ** (-3 * frame / frames))
-  for (let echo = 0; echo < EARLY_ECHOES; echo++) response[Math.round(msToFrames(random.between(5, 40)))] = random.between(-12, 12)
+  const response = Float32Array.from({ length: frames }, (_, frame) => random.normal() * 10 ** ((-3 * frame) / frames))
+  for (let echo = 0; echo < EARLY_ECHOES; echo++) {
+    response[Math.round(msToFrames(random.between(5, 40)))] = random.between(-12, 12)
+  }
   return response
 }
 
@@ -38,11 +40,17 @@ export function randomBand (seed, count) {
   return { seed, roomResponse: roomResponse(random), phones: Array.from({ length: count }, () => randomPhone(random)) }
 }
 
-export const withPhones = (band, change) => ({ ...band, phones: band.phones.map((phone, index) => ({ ...phone, ...change(phone, index) })) })
+export const withPhones = (band, change) => ({
+  ...band,
+  phones: band.phones.map((phone, index) => ({ ...phone, ...change(phone, index) }))
+})
 
 export const withSpeakersAt = (band, speakerDb) => withPhones(band, () => ({ speakerDb }))
 
-/** Hardware blocks of any size, a media volume that may be low or off, and iPhones and half of Androids reporting their latency. */
+/**
+ * Hardware blocks of any size, a media volume that may be low or off, and iPhones and half of Androids reporting their
+ * latency.
+ */
 export function withDifferences (band) {
   const random = createRandom(band.seed).fork('differences')
   return withPhones(band, ({ os, micLatencyMs }) => ({
@@ -57,8 +65,15 @@ export const withoutReports = band => withPhones(band, () => ({ reportedLatencyM
 /** A box of a room round the band, whose players each stand 0.3 to 1 m from their phone, in any direction. */
 export function liveRoomFor ({ seed, phones }) {
   const random = createRandom(seed).fork('live room')
-  const [low, high] = [() => -random.between(WALL_METRES, 1), axis => FLOOR_METRES[axis] + random.between(WALL_METRES, 1)]
-  const walls = [[low(), high(0)], [low(), high(1)], [0, random.between(2.4, 3.5)]]
+  const [low, high] = [
+    () => -random.between(WALL_METRES, 1),
+    axis => FLOOR_METRES[axis] + random.between(WALL_METRES, 1)
+  ]
+  const walls = [
+    [low(), high(0)],
+    [low(), high(1)],
+    [0, random.between(2.4, 3.5)]
+  ]
   const players = phones.map(({ at }) => {
     const [metres, angle] = [random.between(0.3, 1), random.between(0, 2 * Math.PI)]
     return [Math.cos(angle), Math.sin(angle)].map((share, axis) =>
@@ -75,7 +90,8 @@ export function withMusic (band, fromSeconds = 0) {
 
 /** Each phone hears another song, as when all play into their phones by cable. */
 export function withNoSharedSound (band) {
-  const soundOf = index => synthesiseBand({ seed: band.seed * 8 + index, phones: band.phones.slice(0, 1 + index % 3) }).at(-1)
+  const soundOf = index =>
+    synthesiseBand({ seed: band.seed * 8 + index, phones: band.phones.slice(0, 1 + (index % 3)) }).at(-1)
   return { ...withPhones(band, (_, index) => ({ hears: soundOf(index) })), musicFromSeconds: 0 }
 }
 
@@ -88,7 +104,10 @@ export function withBlockedPaths (band, chance) {
 /** The default Wi-Fi's base and jitter, plus `extraMs(random)`, which gives what each line adds up and down. */
 export function withWifiTrace (band, extraMs) {
   const random = createRandom(band.seed).fork('trace')
-  return { ...band, wifi: { trace: Array.from({ length: 5000 }, () => extraMs(random).map(ms => ms + 1.5 + random.exponential(2))) } }
+  return {
+    ...band,
+    wifi: { trace: Array.from({ length: 5000 }, () => extraMs(random).map(ms => ms + 1.5 + random.exponential(2))) }
+  }
 }
 
 /** A fifth of the Androids' drivers leave out most of the latency, add a buffer that is not there, or talk nonsense. */
@@ -102,7 +121,8 @@ function withMisreports (band) {
 }
 
 /**
- * Two to six phones whose sweeps range from faint to lost, with up to every path blocked and with drivers that misreport.
+ * Two to six phones whose sweeps range from faint to lost, with up to every path blocked and with drivers that
+ * misreport.
  * They hear a band in an echoing room, or noise, or each a song of its own.
  */
 export function hardRoom (seed) {
@@ -110,7 +130,9 @@ export function hardRoom (seed) {
   const phones = withMisreports(withDifferences(randomBand(seed, 2 + seed % 5)))
   const speakerDb = random.between(-65, -35)
   const blocked = withBlockedPaths(phones, pick(random, [0, 0.25, 0.5, 1]))
-  const band = withPhones(blocked, () => ({ speakerDb: random.next() < 0.1 ? null : speakerDb + random.between(-8, 8) }))
+  const band = withPhones(blocked, () => ({
+    speakerDb: random.next() < 0.1 ? null : speakerDb + random.between(-8, 8)
+  }))
   const kind = random.next()
   if (kind < 0.6) return withMusic(band)
   return kind < 0.8 ? withNoSharedSound(band) : { ...band, noiseDb: random.between(-60, -25) }

@@ -23,7 +23,8 @@ export const gapFramesOf = timeMap =>
 
 /**
  * Call before a take. It notes where each track starts among the microphone's frames, on every launch of every phone.
- * @returns {(take: object, track: object) => { phone: object, firstFrame: number, roomMsAt: (frame: number) => number }}
+ * @returns {(take: object, track: object) => { phone: object, firstFrame: number, roomMsAt: (frame: number) => number
+ *   }}
  */
 export function watchTracks (world) {
   const starts = []

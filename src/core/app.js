@@ -13,7 +13,8 @@ import { linkMessages } from './link-messages.js'
 import { reducers } from './reducers.js'
 import { rootSaga } from './sagas.js'
 
-// Services hold what is too fast or too large for Redux: sockets, audio, pings and meters. Each may use those before it.
+// Services hold what is too fast or too large for Redux: sockets, audio, pings and meters.
+// Each may use those before it.
 const serviceMakers = [
   createRoomServices, createInputServices, createClockServices, createSoundCheckServices,
   createTakesServices, createRecordingServices, createTransferServices, createMixerServices, createMusicServices

@@ -5,13 +5,18 @@ const INTEGRATIONS = ['ReactNativeErrorHandlers', 'RewriteFrames', 'Dedupe', 'Sd
 const BUNDLE = /^app:\/\/\/(main\.jsbundle|index\.android\.bundle)$/
 const EVENT_FIELDS = ['event_id', 'timestamp', 'level', 'platform', 'environment', 'release', 'sdk']
 
-const pick = (source = {}, fields) => Object.fromEntries(fields.filter(field => field in source).map(field => [field, source[field]]))
+const pick = (source = {}, fields) =>
+  Object.fromEntries(fields.filter(field => field in source).map(field => [field, source[field]]))
 
 function allowBreadcrumb ({ category, message, timestamp }) {
-  return CATEGORIES.includes(category) && typeof message === 'string' && EVENT_NAME.test(message) ? { category, message, timestamp } : null
+  return CATEGORIES.includes(category) && typeof message === 'string' && EVENT_NAME.test(message)
+    ? { category, message, timestamp }
+    : null
 }
 
-/** A message may quote a name, an address or a path in any form, so none is sent. The stack says where it was thrown. */
+/**
+ * A message may quote a name, an address or a path in any form, so none is sent. The stack says where it was thrown.
+ */
 function allowException ({ type, mechanism, stacktrace }) {
   const frames = (stacktrace?.frames ?? []).filter(({ filename }) => BUNDLE.test(filename))
   return {
@@ -32,7 +37,10 @@ function allowEvent (event) {
   }
 }
 
-/** Reports errors to Sentry, with the room and transfer events that led to them. Without a DSN they go only to the phone's log. */
+/**
+ * Reports errors to Sentry, with the room and transfer events that led to them. Without a DSN they go only to the
+ * phone's log.
+ */
 export function createCrashReports (Sentry, dsn, version) {
   if (!dsn) return { report: error => console.error(error), breadcrumb () {} }
 
@@ -40,7 +48,8 @@ export function createCrashReports (Sentry, dsn, version) {
     dsn,
     release: `synced-band@${version}`,
     // Sentry's native half sends its own crashes, sessions and breadcrumbs past `beforeSend`, with their messages,
-    // an installation id and stack memory that may hold audio. It also keeps events on disk where they should be dropped.
+    // an installation id and stack memory that may hold audio.
+    // It also keeps events on disk where they should be dropped.
     enableNative: false,
     enableNativeNagger: false,
     enableAutoSessionTracking: false,

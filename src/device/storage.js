@@ -1,6 +1,7 @@
 const DATABASE_NAME = 'synced-band'
 
-const mapValues = (record, change) => Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]))
+const mapValues = (record, change) =>
+  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]))
 const parse = text => JSON.parse(text ?? 'null')
 
 /** Small JSON records, on async-storage. Reading a damaged one rejects with a SyntaxError. */

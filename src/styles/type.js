@@ -1,6 +1,10 @@
 import { Platform } from 'react-native'
 
-const monospaced = Platform.select({ ios: 'Menlo', android: 'monospace', default: 'Menlo, Consolas, "DejaVu Sans Mono", monospace' })
+const monospaced = Platform.select({
+  ios: 'Menlo',
+  android: 'monospace',
+  default: 'Menlo, Consolas, "DejaVu Sans Mono", monospace'
+})
 
 export const type = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '300' },

@@ -55,11 +55,14 @@ function playInOpenAir (played, phones) {
 /**
  * Eight bars of a song made from the seed, as each phone hears them. Phone N lies by `BAND_PARTS[N]`.
  * @param {{ seed: number, phones: { at?: [number, number] }[] }} band
- * @param {import('./live-room.js').LiveRoom} [room] with this the music echoes, and players stand apart from their phones
+ * @param {import('./live-room.js').LiveRoom} [room] with this the music echoes, and players stand apart from their
+ *   phones
  * @returns {Float32Array[]} one loop of 48 kHz samples for each phone
  */
 export function synthesiseBand ({ seed, phones }, room) {
-  if (phones.length > PARTS.length) throw new RangeError(`The built-in band has ${PARTS.length} parts, not ${phones.length}`)
+  if (phones.length > PARTS.length) {
+    throw new RangeError(`The built-in band has ${PARTS.length} parts, not ${phones.length}`)
+  }
   const random = createRandom(`band ${seed}`)
   const song = composeSong(random.fork('song'))
   const played = phones.map((_, index) => playPart(PARTS[index], song, random.fork(PARTS[index].name)))

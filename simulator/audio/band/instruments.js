@@ -16,8 +16,9 @@ function render (seconds, sampleAt) {
 
 /** One cycle with these harmonics, as a function of phase in cycles. */
 function makeWave (harmonics) {
-  const cycle = new Float32Array(WAVE_FRAMES + 1)
-    .map((_, at) => harmonics.reduce((sum, level, index) => sum + level * Math.sin(TURN * (index + 1) * at / WAVE_FRAMES), 0))
+  const cycle = new Float32Array(WAVE_FRAMES + 1).map((_, at) =>
+    harmonics.reduce((sum, level, index) => sum + level * Math.sin((TURN * (index + 1) * at) / WAVE_FRAMES), 0)
+  )
   return phase => {
     const position = (phase - Math.floor(phase)) * WAVE_FRAMES
     const at = Math.floor(position)
@@ -38,7 +39,12 @@ export const handDrum = hz => render(0.25, time => fallingTone(time, hz, hz / 4)
 
 export function snare (random) {
   const hiss = makeHiss(random)
-  return render(0.25, time => 0.5 * fallingTone(time, 180, 60) * Math.exp(-30 * time) + (0.4 * hiss() + random.between(-0.3, 0.3)) * Math.exp(-20 * time))
+  return render(
+    0.25,
+    time =>
+      0.5 * fallingTone(time, 180, 60) * Math.exp(-30 * time) +
+      (0.4 * hiss() + random.between(-0.3, 0.3)) * Math.exp(-20 * time)
+  )
 }
 
 export function cymbal (random, seconds) {
@@ -67,12 +73,20 @@ const held = (harmonicsAt, { attackSeconds, vibrato }) => (hz, seconds) => {
 }
 
 /** The harmonics of a voice, shaped by a vowel's resonances. */
-const vowel = formantsHz => hz => Array.from({ length: Math.floor(4000 / hz) }, (_, index) =>
-  formantsHz.reduce((sum, formantHz) => sum + 1 / (1 + (((index + 1) * hz - formantHz) / 120) ** 2), 0.25) / (index + 1) ** 1.3)
+const vowel = formantsHz => hz =>
+  Array.from(
+    { length: Math.floor(4000 / hz) },
+    (_, index) =>
+      formantsHz.reduce((sum, formantHz) => sum + 1 / (1 + (((index + 1) * hz - formantHz) / 120) ** 2), 0.25) /
+      (index + 1) ** 1.3
+  )
 
 export const bass = struck([1, 0.5, 0.15], [0, 0.2, 0.3, 0.25, 0.15, 0.1], { decay: 2, brightDecay: 9 })
 export const piano = struck([1, 0.25, 0.06], [0, 0.3, 0.2, 0.15, 0, 0.05, 0.08], { decay: 1.6, brightDecay: 6 })
-export const guitar = struck([1, 0.6, 0.3, 0.1], [0, 0.3, 0.4, 0.4, 0.1, 0.25, 0.2, 0.15, 0.1, 0.05], { decay: 4, brightDecay: 11 })
+export const guitar = struck([1, 0.6, 0.3, 0.1], [0, 0.3, 0.4, 0.4, 0.1, 0.25, 0.2, 0.15, 0.1, 0.05], {
+  decay: 4,
+  brightDecay: 11
+})
 export const voiceAh = held(vowel([750, 1150, 2800]), { attackSeconds: 0.04, vibrato: 0.012 })
 export const voiceOo = held(vowel([350, 800, 2600]), { attackSeconds: 0.12, vibrato: 0.007 })
 export const organ = held(() => [1, 0.6, 0.35, 0.25, 0, 0.12, 0, 0.08], { attackSeconds: 0.03, vibrato: 0.002 })

@@ -40,7 +40,9 @@ function impulseResponse ({ walls, reverbSeconds }, source, listener, random) {
     for (const [dy, yWalls] of ys) {
       for (const [dz, zWalls] of zs) {
         const metres = Math.max(NEAREST_METRES, Math.sqrt(dx * dx + dy * dy + dz * dz))
-        if (metres < TRACED_METRES) response[Math.round(metres * FRAMES_PER_METRE)] += reflection ** (xWalls + yWalls + zWalls) / metres
+        if (metres < TRACED_METRES) {
+          response[Math.round(metres * FRAMES_PER_METRE)] += reflection ** (xWalls + yWalls + zWalls) / metres
+        }
       }
     }
   }

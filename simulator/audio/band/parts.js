@@ -14,7 +14,8 @@ const SUNG_ENDINGS = [[[0, 1], [1, 2]], [[0, 0.5], [0.5, 0.5], [1, 2]]]
 /** The notes of a chord, kept within the octave from `lowest`, so that chords move by small steps. */
 const voicing = (root, lowest) => TRIAD.map(step => lowest + (root + step - lowest + 70) % 7).sort((a, b) => a - b)
 
-const hits = (song, beats, level, sound) => song.bars.flatMap(bar => beats.map(beat => ({ beat: bar.beat + beat, level, sound })))
+const hits = (song, beats, level, sound) =>
+  song.bars.flatMap(bar => beats.map(beat => ({ beat: bar.beat + beat, level, sound })))
 
 /** Plays `stepsAt(bar, index)` on each note of a rhythm. A note that comes again is synthesised only once. */
 function notes (song, instrument, rhythmOf, stepsAt) {
@@ -39,7 +40,12 @@ function playDrums (song, random) {
 
 function playBass (song, random) {
   const line = pick(random, BASS_LINES)
-  return notes(song, bass, () => line, ({ root }, index) => [root - 7 + (index === line.length - 1 ? pick(random, [0, 2, 4]) : 0)])
+  return notes(
+    song,
+    bass,
+    () => line,
+    ({ root }, index) => [root - 7 + (index === line.length - 1 ? pick(random, [0, 2, 4]) : 0)]
+  )
 }
 
 function playKeys (song, random) {
@@ -55,15 +61,35 @@ function sing (song, random) {
   return notes(song, voiceAh, rhythmOf, (bar, index) => {
     step += pick(random, [-1, 1, 1, -1, 2])
     if (index === 0 || index === rhythmOf(bar).length - 1) {
-      step = voicing(bar.root, 7).reduce((nearest, tone) => Math.abs(tone - step) < Math.abs(nearest - step) ? tone : nearest)
+      step = voicing(bar.root, 7).reduce((nearest, tone) =>
+        Math.abs(tone - step) < Math.abs(nearest - step) ? tone : nearest
+      )
     }
     return [step]
   })
 }
 
-const playGuitar = song => notes(song, guitar, () => EIGHTHS.map(beat => [beat, 1]), ({ root }, index) => [voicing(root, 2)[[0, 1, 2, 1][index % 4]]])
-const playOrgan = song => notes(song, organ, () => [[0, 4]], ({ root }) => voicing(root, 9))
-const singHarmony = song => notes(song, voiceOo, () => [[0, 3.5]], ({ root }) => [voicing(root, 4)[1]])
+const playGuitar = song =>
+  notes(
+    song,
+    guitar,
+    () => EIGHTHS.map(beat => [beat, 1]),
+    ({ root }, index) => [voicing(root, 2)[[0, 1, 2, 1][index % 4]]]
+  )
+const playOrgan = song =>
+  notes(
+    song,
+    organ,
+    () => [[0, 4]],
+    ({ root }) => voicing(root, 9)
+  )
+const singHarmony = song =>
+  notes(
+    song,
+    voiceOo,
+    () => [[0, 3.5]],
+    ({ root }) => [voicing(root, 4)[1]]
+  )
 
 const playPercussion = (song, random) => [
   ...hits(song, EIGHTHS.map(beat => beat + 0.25), 0.2, cymbal(random, 0.06)),

@@ -33,7 +33,9 @@ export function openAacEncoder (ffmpeg, channelCount, bitRate) {
     for (let frame = 0; frame < frames; frame++) {
       for (let channel = 0; channel < channelCount; channel++) {
         const sample = planar[channel * frames + frame]
-        interleaved[filledFrames * channelCount + channel] = Number.isFinite(sample) ? Math.max(-LOUDEST, Math.min(LOUDEST, sample)) : 0
+        interleaved[filledFrames * channelCount + channel] = Number.isFinite(sample)
+          ? Math.max(-LOUDEST, Math.min(LOUDEST, sample))
+          : 0
       }
       if (++filledFrames === PACKET_FRAMES) send(packets)
     }

@@ -9,7 +9,18 @@ export function toAdts (packets, channelCount) {
   let at = 0
   for (const packet of packets) {
     const length = HEADER_BYTES + packet.length
-    stream.set([0xff, 0xf1, AAC_LC << 6 | RATE_INDEX_48_KHZ << 2, channelCount << 6 | length >> 11, length >> 3, length << 5 | 0x1f, 0xfc], at)
+    stream.set(
+      [
+        0xff,
+        0xf1,
+        (AAC_LC << 6) | (RATE_INDEX_48_KHZ << 2),
+        (channelCount << 6) | (length >> 11),
+        length >> 3,
+        (length << 5) | 0x1f,
+        0xfc
+      ],
+      at
+    )
     stream.set(packet, at + HEADER_BYTES)
     at += length
   }

@@ -12,7 +12,8 @@ const STATIC_DATA_BYTES = 2 ** 21
 
 function setDefaults ({ HEAPU8 }) {
   const words = new Int32Array(HEAPU8.buffer, 0, STATIC_DATA_BYTES / 4)
-  const startsWith = (address, name) => [...`${name}\0`].every((letter, at) => HEAPU8[address + at] === letter.charCodeAt(0))
+  const startsWith = (address, name) =>
+    [...`${name}\0`].every((letter, at) => HEAPU8[address + at] === letter.charCodeAt(0))
 
   for (const [name, value] of Object.entries(OPTIONS)) {
     const option = words.findIndex((word, at) => HEAPU8[word] === name.charCodeAt(0) && startsWith(word, name) &&

@@ -25,8 +25,13 @@ export function wrapChannels (channels, sampleRate = SAMPLE_RATE) {
 }
 
 export function createBuffer (channelCount, length, sampleRate) {
-  if (!(channelCount >= 1 && length > 0)) throw new RangeError(`A buffer cannot have ${channelCount} channels of ${length} frames`)
-  return wrapChannels(Array.from({ length: channelCount }, () => new Float32Array(length)), sampleRate)
+  if (!(channelCount >= 1 && length > 0)) {
+    throw new RangeError(`A buffer cannot have ${channelCount} channels of ${length} frames`)
+  }
+  return wrapChannels(
+    Array.from({ length: channelCount }, () => new Float32Array(length)),
+    sampleRate
+  )
 }
 
 /** Copies, because node-web-audio-api crashes the process when a view of a buffer outlives it. */

@@ -2,7 +2,9 @@ import { SAMPLE_RATE } from '#core/utils'
 import { createBuffer } from './audio-buffer.js'
 
 function assertTime (seconds) {
-  if (!(seconds >= 0 && seconds < Infinity)) throw new RangeError(`A time must be a finite non-negative number: ${seconds}`)
+  if (!(seconds >= 0 && seconds < Infinity)) {
+    throw new RangeError(`A time must be a finite non-negative number: ${seconds}`)
+  }
 }
 
 /**
@@ -31,8 +33,12 @@ export function createGraph ({ context, destination, process, onStart }) {
       return param
     }
     const param = Object.seal({
-      get value () { return inner.value },
-      set value (value) { param.setValueAtTime(value, 0) },
+      get value () {
+        return inner.value
+      },
+      set value (value) {
+        param.setValueAtTime(value, 0)
+      },
       setValueAtTime: automate('setValueAtTime'),
       linearRampToValueAtTime: automate('linearRampToValueAtTime')
     })
@@ -45,7 +51,9 @@ export function createGraph ({ context, destination, process, onStart }) {
     const inner = context.createWaveShaper()
     let curve = null
     return wrapNode(inner, {
-      get curve () { return curve },
+      get curve () {
+        return curve
+      },
       set curve (values) {
         if (curve) throw new Error('The curve can only be set once')
         inner.curve = curve = values.slice()
@@ -62,41 +70,55 @@ export function createGraph ({ context, destination, process, onStart }) {
     let hasStarted = false
     let onEnded = null
 
-    return wrapNode(inner, {
-      get buffer () { return buffer },
-      set buffer (given) {
-        if (buffer) throw new Error('The buffer can only be set once')
-        buffer = given
-        // At the context's rate whatever the buffer says, since the library converts nothing.
-        const copy = context.createBuffer(buffer.numberOfChannels, buffer.length, SAMPLE_RATE)
-        for (let channel = 0; channel < buffer.numberOfChannels; channel++) copy.copyToChannel(buffer.getChannelData(channel), channel)
-        inner.buffer = copy
+    return wrapNode(
+      inner,
+      {
+        get buffer () {
+          return buffer
+        },
+        set buffer (given) {
+          if (buffer) throw new Error('The buffer can only be set once')
+          buffer = given
+          // At the context's rate whatever the buffer says, since the library converts nothing.
+          const copy = context.createBuffer(buffer.numberOfChannels, buffer.length, SAMPLE_RATE)
+          for (let channel = 0; channel < buffer.numberOfChannels; channel++) {
+            copy.copyToChannel(buffer.getChannelData(channel), channel)
+          }
+          inner.buffer = copy
+        },
+        get onEnded () {
+          return onEnded
+        },
+        set onEnded (handle) {
+          onEnded = handle
+          inner.onended = () => process.deliver(() => onEnded?.({}))
+        },
+        start (when = 0, ...unmodelled) {
+          assertTime(when)
+          if (unmodelled.length > 0) throw new Error('The simulator plays whole buffers only')
+          if (hasStarted) throw new Error('Cannot call start more than once')
+          hasStarted = true
+          onStart?.(when, isDirect ? buffer?.getChannelData(0) : null)
+          inner.start(toWholeFrame(when))
+        },
+        stop (when = 0) {
+          assertTime(when)
+          if (!hasStarted) throw new Error('Cannot call stop without calling start first')
+          inner.stop(toWholeFrame(when))
+        }
       },
-      get onEnded () { return onEnded },
-      set onEnded (handle) {
-        onEnded = handle
-        inner.onended = () => process.deliver(() => onEnded?.({}))
-      },
-      start (when = 0, ...unmodelled) {
-        assertTime(when)
-        if (unmodelled.length > 0) throw new Error('The simulator plays whole buffers only')
-        if (hasStarted) throw new Error('Cannot call start more than once')
-        hasStarted = true
-        onStart?.(when, isDirect ? buffer?.getChannelData(0) : null)
-        inner.start(toWholeFrame(when))
-      },
-      stop (when = 0) {
-        assertTime(when)
-        if (!hasStarted) throw new Error('Cannot call stop without calling start first')
-        inner.stop(toWholeFrame(when))
+      target => {
+        isDirect ||= inners.get(target) === destination
       }
-    }, target => { isDirect ||= inners.get(target) === destination })
+    )
   }
 
   return {
     sampleRate: SAMPLE_RATE,
     destination: wrapNode(destination),
-    get currentTime () { return context.currentTime },
+    get currentTime () {
+      return context.currentTime
+    },
     createBuffer,
     createBufferSource,
     createWaveShaper,
@@ -106,5 +128,7 @@ export function createGraph ({ context, destination, process, onStart }) {
 }
 
 export function assertSampleRate (sampleRate) {
-  if (sampleRate !== SAMPLE_RATE) throw new Error(`Ask for ${SAMPLE_RATE} Hz: a phone's own rate may be another, and sources convert nothing`)
+  if (sampleRate !== SAMPLE_RATE) {
+    throw new Error(`Ask for ${SAMPLE_RATE} Hz: a phone's own rate may be another, and sources convert nothing`)
+  }
 }

@@ -36,11 +36,16 @@ export function defineAudioContext ({ scheduler, hardware, process, system }) {
     const forgetShutDown = system.onShutDown(close)
     const later = (act, ms = 0) => new Promise(resolve => scheduler.after(ms, () => resolve(process.answer(act()))))
 
-    return Object.defineProperties(createGraph({ context: output.context, destination: output.destination, process, onStart }), {
-      state: { get: () => isClosed ? 'closed' : system.isPlaying(output) ? 'running' : 'suspended' },
-      resume: { value: () => later(start, system.isPlaying(output) ? 0 : hardware.random.between(...DRIVER_START_MS)) },
-      suspend: { value: () => later(() => system.stopOutput(output)) },
-      close: { value: () => later(close) }
-    })
+    return Object.defineProperties(
+      createGraph({ context: output.context, destination: output.destination, process, onStart }),
+      {
+        state: { get: () => isClosed ? 'closed' : system.isPlaying(output) ? 'running' : 'suspended' },
+        resume: {
+          value: () => later(start, system.isPlaying(output) ? 0 : hardware.random.between(...DRIVER_START_MS))
+        },
+        suspend: { value: () => later(() => system.stopOutput(output)) },
+        close: { value: () => later(close) }
+      }
+    )
   }
 }

@@ -39,7 +39,11 @@ export function defineAudioRecorder ({ hardware, process, system, listening }) {
       }
 
       listening.add(recorder)
-      closeInput = hardware.openInput({ bufferFrames: opened.bufferLength, isSilenced: system.isInputSilenced, onBuffer })
+      closeInput = hardware.openInput({
+        bufferFrames: opened.bufferLength,
+        isSilenced: system.isInputSilenced,
+        onBuffer
+      })
     }
 
     const recorder = {

@@ -61,12 +61,18 @@ export function createSystem ({ hardware, process }) {
 
   function listOutputs () {
     if (isIos) return [hardware.hasHeadset() ? 'Headphones' : 'Speaker']
-    return ['Built-in Earpiece', 'Built-in Speaker', 'Other (18)', ...(hardware.hasHeadset() ? ['Wired Headphones'] : [])]
+    return [
+      'Built-in Earpiece',
+      'Built-in Speaker',
+      'Other (18)',
+      ...hardware.hasHeadset() ? ['Wired Headphones'] : []
+    ]
   }
 
   function speakerGain () {
     if (isCutOff()) return 0
-    const usesEarpiece = isIos && session.iosCategory === 'playAndRecord' && !session.iosOptions?.includes('defaultToSpeaker')
+    const usesEarpiece =
+      isIos && session.iosCategory === 'playAndRecord' && !session.iosOptions?.includes('defaultToSpeaker')
     return usesEarpiece ? EARPIECE_GAIN : 1
   }
 
@@ -131,7 +137,9 @@ export function createSystem ({ hardware, process }) {
     /** Why the recorder cannot start, or null once it may. */
     prepareInput () {
       if (!process.hasMicrophonePermission()) return 'Microphone permissions are not granted'
-      if (isIos && !['playAndRecord', 'record'].includes(session.iosCategory)) return 'Recorder input format is unavailable'
+      if (isIos && !['playAndRecord', 'record'].includes(session.iosCategory)) {
+        return 'Recorder input format is unavailable'
+      }
       return startEngine() ? null : 'Failed to start audio engine for recording'
     },
     /** Android gives a recorder that it has cut off digital silence, and no error. */

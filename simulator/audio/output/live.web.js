@@ -33,7 +33,11 @@ export function createLiveOutput ({ hardware: { taps, nextBlockFrame } }) {
   context.suspend().catch(() => {})
   destinationUrl ??= URL.createObjectURL(new Blob([DESTINATION_SOURCE], { type: 'text/javascript' }))
   const ready = context.audioWorklet.addModule(destinationUrl).then(() => {
-    const end = new AudioWorkletNode(context, 'destination', { channelCount: 2, channelCountMode: 'explicit', outputChannelCount: [2] })
+    const end = new AudioWorkletNode(context, 'destination', {
+      channelCount: 2,
+      channelCountMode: 'explicit',
+      outputChannelCount: [2]
+    })
     end.port.onmessage = report
     destination.connect(end).connect(context.destination)
   })

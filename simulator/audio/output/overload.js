@@ -19,7 +19,9 @@ export function scaleOverloads (channels) {
     const to = Math.min(length, from + QUANTUM_FRAMES)
     let peak = 1
     for (const samples of channels) {
-      for (let frame = from; frame < to; frame++) if (samples[frame] > peak || -samples[frame] > peak) peak = Math.abs(samples[frame])
+      for (let frame = from; frame < to; frame++) {
+        if (samples[frame] > peak || -samples[frame] > peak) peak = Math.abs(samples[frame])
+      }
     }
     if (peak === 1) continue
     for (const samples of channels) {

@@ -16,7 +16,10 @@ export function createTaps ({ clock, nextBlockFrame }) {
       stop () {
         changing.emit()
         open.delete(pieces)
-        const endFrame = pieces.reduce((end, { frame, channels }) => Math.max(end, frame + channels[0].length), nextBlockFrame())
+        const endFrame = pieces.reduce(
+          (end, { frame, channels }) => Math.max(end, frame + channels[0].length),
+          nextBlockFrame()
+        )
         const [left, right] = [0, 1].map(channel => {
           const sum = new Float32Array(endFrame - startFrame)
           for (const { frame, channels } of pieces) {

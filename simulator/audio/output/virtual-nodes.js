@@ -6,7 +6,10 @@ import { createParam } from './virtual-param.js'
 
 function mixInputs (inputs, frame, count) {
   const rendered = [...inputs].map(input => input.render(frame, count))
-  const mixed = Array.from({ length: Math.max(1, ...rendered.map(channels => channels.length)) }, () => new Float32Array(count))
+  const mixed = Array.from(
+    { length: Math.max(1, ...rendered.map(channels => channels.length)) },
+    () => new Float32Array(count)
+  )
   for (const channels of rendered) {
     mixed.forEach((sum, channel) => {
       const samples = channels[channel] ?? channels[0]

@@ -15,10 +15,13 @@ export function createParam (initialValue, { change, now }) {
     return last.value + (next.value - last.value) * (time - last.time) / (next.time - last.time)
   }
 
-  const add = event => change(() => {
-    valueAt(now())
-    if (events.length <= MOST_EVENTS) events.splice(Math.max(1, events.findLastIndex(({ time }) => time <= event.time) + 1), 0, event)
-  })
+  const add = event =>
+    change(() => {
+      valueAt(now())
+      if (events.length <= MOST_EVENTS) {
+        events.splice(Math.max(1, events.findLastIndex(({ time }) => time <= event.time) + 1), 0, event)
+      }
+    })
 
   return {
     valueAt,

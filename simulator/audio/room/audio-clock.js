@@ -7,7 +7,8 @@ const WARMING_MS = 15 * 60 * 1000
  * fast, and gains `micWarmPpm` more as the phone warms, two thirds of that in the first quarter of an hour.
  */
 export function createAudioClock ({ micPpm = 0, micWarmPpm = 0 }) {
-  const aheadMs = roomMs => 1e-6 * (micPpm * roomMs + micWarmPpm * (roomMs + WARMING_MS * Math.expm1(-roomMs / WARMING_MS)))
+  const aheadMs = roomMs =>
+    1e-6 * (micPpm * roomMs + micWarmPpm * (roomMs + WARMING_MS * Math.expm1(-roomMs / WARMING_MS)))
 
   return {
     frameAt: roomMs => msToFrames(roomMs + aheadMs(roomMs)),

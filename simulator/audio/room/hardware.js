@@ -53,7 +53,8 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
   function capture (frames, fromMs, toMs) {
     const samples = noise(frames)
     const inMusic = roomMs => msToFrames(roomMs - scenario.musicFromSeconds * 1000)
-    const heardMusic = hears && addResampled(samples, { samples: hears, loops: true, gain: 1 }, inMusic(fromMs), inMusic(toMs))
+    const heardMusic =
+      hears && addResampled(samples, { samples: hears, loops: true, gain: 1 }, inMusic(fromMs), inMusic(toMs))
     const heardSpeakers = air.addHeard(samples, index, fromMs, toMs)
     const isSpeechInput = os === 'android' && !unprocessedInput
     if (isSpeechInput) amplify(samples, SPEECH_INPUT_GAIN)
@@ -93,7 +94,14 @@ export function createHardware ({ scheduler, scenario, index, air, random }) {
     const level = gain * volumes.speaker
     if (speakerDb === null || hasHeadset || level === 0) return
     const startFrame = nextBlockFrame() + delayFrames
-    air.emit({ from: index, samples, gain: level * dbToGain(speakerDb), clock, startFrame, latencyMs: speakerLatencyMs })
+    air.emit({
+      from: index,
+      samples,
+      gain: level * dbToGain(speakerDb),
+      clock,
+      startFrame,
+      latencyMs: speakerLatencyMs
+    })
   }
 
   function call (ms) {

@@ -15,7 +15,10 @@ function tableAt (noiseDb) {
   return latest.table
 }
 
-/** White Gaussian noise at `noiseDb` dBFS RMS. Each call copies a random stretch of one table, which costs next to nothing. */
+/**
+ * White Gaussian noise at `noiseDb` dBFS RMS. Each call copies a random stretch of one table, which costs next to
+ * nothing.
+ */
 export function createNoise (noiseDb, random) {
   const table = tableAt(noiseDb)
   return frames => {

@@ -13,7 +13,10 @@ function bessel (x) {
 export function windowedSinc (x, halfWidth) {
   if (Math.abs(x) >= halfWidth) return 0
   if (Number.isInteger(x)) return x === 0 ? 1 : 0
-  return Math.sin(Math.PI * x) / (Math.PI * x) * bessel(KAISER_BETA * Math.sqrt(1 - (x / halfWidth) ** 2)) / bessel(KAISER_BETA)
+  return (
+    ((Math.sin(Math.PI * x) / (Math.PI * x)) * bessel(KAISER_BETA * Math.sqrt(1 - (x / halfWidth) ** 2))) /
+    bessel(KAISER_BETA)
+  )
 }
 
 let kernels = null
@@ -22,7 +25,10 @@ let nearby = new Float32Array(0)
 const makeKernels = () => Float32Array.from({ length: (PHASES + 1) * TAPS },
   (_, at) => windowedSinc(at % TAPS - TAPS_BEFORE - Math.floor(at / TAPS) / PHASES, TAPS / 2))
 
-/** Copies `count` frames from `first` on into `nearby`, with silence before the start and, unless it loops, after the end. */
+/**
+ * Copies `count` frames from `first` on into `nearby`, with silence before the start and, unless it loops, after the
+ * end.
+ */
 function gather ({ samples, loops }, first, count) {
   if (nearby.length < count) nearby = new Float32Array(2 * count)
   nearby.fill(0, 0, count)

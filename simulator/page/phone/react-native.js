@@ -6,11 +6,17 @@ export * from 'react-native-web'
 
 const { fontScale, backListeners } = window.frameElement.phone
 
-const withFontScale = Component => function Scaled ({ allowFontScaling = true, maxFontSizeMultiplier, style, ...props }) {
-  const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier || Infinity) : 1
-  const { fontSize, lineHeight } = Web.StyleSheet.flatten(style)
-  return <Component {...props} style={[style, fontSize && { fontSize: fontSize * scale }, lineHeight && { lineHeight: lineHeight * scale }]} />
-}
+const withFontScale = Component =>
+  function Scaled ({ allowFontScaling = true, maxFontSizeMultiplier, style, ...props }) {
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier || Infinity) : 1
+    const { fontSize, lineHeight } = Web.StyleSheet.flatten(style)
+    return (
+      <Component
+        {...props}
+        style={[style, fontSize && { fontSize: fontSize * scale }, lineHeight && { lineHeight: lineHeight * scale }]}
+      />
+    )
+  }
 
 export const Text = fontScale === 1 ? Web.Text : withFontScale(Web.Text)
 export const TextInput = fontScale === 1 ? Web.TextInput : withFontScale(Web.TextInput)

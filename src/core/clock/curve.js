@@ -17,7 +17,8 @@ export function searchSorted (xs, x) {
 }
 
 /** The mean of the floors, each turned the way of the shared slope. With two sides the network's delay cancels. */
-export const levelAt = (sides, slope, x) => sides.reduce((sum, side) => sum + side.sign * floorAt(side, slope, x), 0) / sides.length
+export const levelAt = (sides, slope, x) =>
+  sides.reduce((sum, side) => sum + side.sign * floorAt(side, slope, x), 0) / sides.length
 
 /**
  * Follows a floor that bends slowly, as crystals do when they warm. Each knot lies on a line fitted to the nearest

@@ -8,7 +8,8 @@
 
 const MAX_SLOPE = 0.002
 const HALVINGS = 22
-// How far the lowest few points lie apart says how sharp the floor is. Points further up than this many spreads have no say.
+// How far the lowest few points lie apart says how sharp the floor is.
+// Points further up than this many spreads have no say.
 const SPREAD_RANK = 6
 const SPREADS_HEARD = 4
 const UNEQUAL_SPREADS = 4
@@ -96,17 +97,22 @@ function pointsNear (side, hull, heights, spread) {
 
 /**
  * The one slope that lifts all the floors highest. The exact answer rests on just three points, so it is only the
- * first guess: letting every point near the floor have a say cuts the error by a third, and the sharper floor counts for more.
+ * first guess: letting every point near the floor have a say cuts the error by a third, and the sharper floor counts
+ * for more.
  *
  * @param {Side[]} sides
  * @param {number} usualSlope how steep such slopes tend to be, which steadies the fit while the points span little time
  */
 export function fitSlope (sides, usualSlope) {
   const middles = sides.map(({ xs }) => xs.reduce((sum, x) => sum + x, 0) / xs.length)
-  const search = floors => findSlope(slope => floors.reduce(
-    (sum, { points, middleX, spread }) => sum + gradientOf(points, slope, middleX, spread) * EVIDENCE_PER_SPREAD / spread,
-    -slope / usualSlope ** 2
-  ))
+  const search = floors =>
+    findSlope(slope =>
+      floors.reduce(
+        (sum, { points, middleX, spread }) =>
+          sum + (gradientOf(points, slope, middleX, spread) * EVIDENCE_PER_SPREAD) / spread,
+        -slope / usualSlope ** 2
+      )
+    )
   const hulls = sides.map((side, i) => ({ points: lowerHull(side), middleX: middles[i], spread: MIN_SPREAD_MS }))
   const guess = search(hulls)
 

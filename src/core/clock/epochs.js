@@ -23,8 +23,11 @@ const driftErrorMs = (gapMs, knownMs) => Math.max(0, gapMs) * Math.min(USUAL_DRI
 /** Joins the epochs of each clock, with their rounds in order and none twice. */
 export function mergeEpochs (epochs) {
   const roundsByClock = new Map()
-  for (const { clockId, rounds } of epochs) roundsByClock.set(clockId, (roundsByClock.get(clockId) ?? []).concat(rounds))
-  const tidy = rounds => rounds.sort((a, b) => a[0] - b[0]).filter((round, i) => i === 0 || round[0] - rounds[i - 1][0] > 0.001)
+  for (const { clockId, rounds } of epochs) {
+    roundsByClock.set(clockId, (roundsByClock.get(clockId) ?? []).concat(rounds))
+  }
+  const tidy = rounds =>
+    rounds.sort((a, b) => a[0] - b[0]).filter((round, i) => i === 0 || round[0] - rounds[i - 1][0] > 0.001)
   return [...roundsByClock]
     .filter(([, rounds]) => rounds.length > 0)
     .map(([clockId, rounds]) => ({ clockId, rounds: tidy(rounds) }))
@@ -35,7 +38,12 @@ export function mergeEpochs (epochs) {
 function tieOf (before, after, offsetMs) {
   const roundsErrorMs = ONE_ROUND_ERROR_MS / Math.sqrt(Math.min(before.rounds.length, after.rounds.length))
   const errorMs = roundsErrorMs + driftErrorMs(firstMs(after) - lastMs(before), Math.max(spanMs(before), spanMs(after)))
-  return { from: before.clockId, to: after.clockId, offsetMs: toMicroseconds(offsetMs), errorMs: toMicroseconds(errorMs) }
+  return {
+    from: before.clockId,
+    to: after.clockId,
+    offsetMs: toMicroseconds(offsetMs),
+    errorMs: toMicroseconds(errorMs)
+  }
 }
 
 /**

@@ -122,7 +122,9 @@ export function createEvidence ({ isHost, ownClockId }) {
 
     function addEpoch (pingedOn, epoch) {
       if (pingedOn !== ownId) return
-      pending.push(epoch.clockId === writtenClockId ? epoch.rounds.map(timingLines.round).join('') : timingLines.epoch(epoch))
+      pending.push(
+        epoch.clockId === writtenClockId ? epoch.rounds.map(timingLines.round).join('') : timingLines.epoch(epoch)
+      )
       writtenClockId = epoch.clockId
     }
 
@@ -164,5 +166,17 @@ export function createEvidence ({ isHost, ownClockId }) {
     }
   }
 
-  return { addBuffer, addRound, restore, addMark, placeMarks, hostClocks, hostClocksOn, epochsOn, fitFrames, forgetRoom, follow }
+  return {
+    addBuffer,
+    addRound,
+    restore,
+    addMark,
+    placeMarks,
+    hostClocks,
+    hostClocksOn,
+    epochsOn,
+    fitFrames,
+    forgetRoom,
+    follow
+  }
 }

@@ -41,13 +41,18 @@ function findSteps (points, slope) {
     return to
   }
 
-  /** Slow buffers from just before the gap are stairs too. The likeliest place for it leaves the most area under the floor. */
+  /**
+   * Slow buffers from just before the gap are stairs too. The likeliest place for it leaves the most area under the
+   * floor.
+   */
   function lastStairBefore (foot) {
     let first = foot
     while (rise(foot, first + 1) < MIN_GAP_MS) first++
     const areaAfter = stair => rise(foot, stair + 1) * (xOf(first) + HORIZON_MS - xOf(stair))
     let best = first
-    for (let stair = first + 1, end = beyond(first, DOUBT_MS); stair < end; stair++) if (areaAfter(stair) > areaAfter(best)) best = stair
+    for (let stair = first + 1, end = beyond(first, DOUBT_MS); stair < end; stair++) {
+      if (areaAfter(stair) > areaAfter(best)) best = stair
+    }
     return best
   }
 
@@ -82,5 +87,9 @@ export function findGaps (points, slope) {
   // A small step just ahead of another is a rare long run of slow buffers, and belongs to the one that follows.
   const isReal = ({ lastBefore, ms }, index) =>
     ms >= (xs[found[index + 1]?.lastBefore] - xs[lastBefore] < 3 * DOUBT_MS ? SURE_GAP_MS : MIN_GAP_MS / 2)
-  return sizeSteps(points, slope, found.filter(isReal).map(gap => gap.lastBefore)).filter(gap => gap.ms >= MIN_GAP_MS / 2)
+  return sizeSteps(
+    points,
+    slope,
+    found.filter(isReal).map(gap => gap.lastBefore)
+  ).filter(gap => gap.ms >= MIN_GAP_MS / 2)
 }

@@ -54,7 +54,9 @@ function roughSlope ({ xs, ys }) {
   for (let from = 0, to = 0; from < slopes.length; from++) {
     const width = SAME_DRIFT + Math.abs(slopes[from]) / 10
     while (slopes[to] <= slopes[from] + width) to++
-    if (to - from >= Math.max(2, slopes.length / 4)) return slopes[(from + searchSorted(slopes, slopes[from] + 2 * width)) >> 1]
+    if (to - from >= Math.max(2, slopes.length / 4)) {
+      return slopes[(from + searchSorted(slopes, slopes[from] + 2 * width)) >> 1]
+    }
   }
   return 0
 }
@@ -63,7 +65,8 @@ function roughSlope ({ xs, ys }) {
  * When each frame left the microphone, by this phone's system clock.
  *
  * @param {number[][]} batches of end frames and arrival times, as `createArrivals` keeps them
- * @returns {null | { gaps: { frame: number, ms: number }[], localMsAt: (frame: number) => number }} a gap comes just before its frame
+ * @returns {null | { gaps: { frame: number, ms: number }[], localMsAt: (frame: number) => number }} a gap comes just
+ *   before its frame
  */
 export function fitMicrophone (batches) {
   const points = pointsOf(batches)
@@ -75,7 +78,10 @@ export function fitMicrophone (batches) {
   const found = findGaps(points, rough - drift)
   const latenessAt = fitCurve([lowestEachSecond(points, found)], AUDIO_CLOCKS)
 
-  const gaps = found.map(({ lastBefore, ms }) => ({ frame: Math.round(msToFrames(points.xs[lastBefore] + GAP_AFTER_MS)), ms }))
+  const gaps = found.map(({ lastBefore, ms }) => ({
+    frame: Math.round(msToFrames(points.xs[lastBefore] + GAP_AFTER_MS)),
+    ms
+  }))
   const gapFrames = gaps.map(gap => gap.frame)
   const lostBefore = [0]
   for (const gap of gaps) lostBefore.push(lostBefore[lostBefore.length - 1] + gap.ms)

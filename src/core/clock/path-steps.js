@@ -31,7 +31,9 @@ function roughSlope (sides) {
       const block = ys.slice(from, from + BLOCK_ROUNDS)
       lows.push(from + block.indexOf(lowest(block)))
     }
-    for (let i = 2; i < lows.length; i++) slopes.push(sign * (ys[lows[i]] - ys[lows[i - 2]]) / (xs[lows[i]] - xs[lows[i - 2]]))
+    for (let i = 2; i < lows.length; i++) {
+      slopes.push((sign * (ys[lows[i]] - ys[lows[i - 2]])) / (xs[lows[i]] - xs[lows[i - 2]]))
+    }
   }
   const possible = ascending(slopes.filter(slope => Math.abs(slope) < MAX_DRIFT))
   return possible[possible.length >> 1]
@@ -118,7 +120,9 @@ function liftsOf (side, runs, slopeNear) {
   return runs.map((run, index) => {
     if (index === 0) return 0
     const slope = slopeNear(run.from)
-    const [before, after] = [runs[index - 1], run].map(each => heightsOf(partNear(side, each, run.from), slope, side.xs[run.from]))
+    const [before, after] = [runs[index - 1], run].map(each =>
+      heightsOf(partNear(side, each, run.from), slope, side.xs[run.from])
+    )
     liftMs += lowest(after) - lowest(before)
     // A floor blunted by load is measured badly, and that error should not outlast the load.
     if (Math.abs(liftMs) < MIN_STEP_MS / 2 + BLUNT_SPREADS * spreadOf(before)) liftMs = 0

@@ -14,7 +14,9 @@ const LONG_SILENCE_MS = 5000
 const CATCH_UP_PINGS = 100
 const CATCH_UP_MS = 3000
 
-/** A member's pings, from now until `stop()`. `onPing` gets the four timestamps of each, and the id of the host's clock. */
+/**
+ * A member's pings, from now until `stop()`. `onPing` gets the four timestamps of each, and the id of the host's clock.
+ */
 export function startPinging ({ clock, peers, levels, hostId, onPing }) {
   const caughtUp = createEmitter()
   let owedPings = PINGS_PER_ROUND // sent back to back
@@ -53,7 +55,9 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
     else if (unanswered === 0) ping()
   }
 
-  /** Resolves at once, unless the host has been silent of late: then after the burst on its return, or at a deadline. */
+  /**
+   * Resolves at once, unless the host has been silent of late: then after the burst on its return, or at a deadline.
+   */
   function catchUp () {
     const isBehind = owedPings > 0 || clock.nowMs() - heardAtMs > LONG_SILENCE_MS
     if (!isBehind) return Promise.resolve()

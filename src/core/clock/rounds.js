@@ -5,7 +5,7 @@ const SLACK_MS = 1
 const LONGEST_ROUND_MS = 10000
 
 /** t0 member send, t1 host receive, t2 host send, t3 member receive. The offset is host time less member time. */
-export const measurePing = ({ t0, t1, t2, t3 }) => ({ offsetMs: ((t1 - t0) + (t2 - t3)) / 2, rttMs: (t3 - t0) - (t2 - t1) })
+export const measurePing = ({ t0, t1, t2, t3 }) => ({ offsetMs: (t1 - t0 + (t2 - t3)) / 2, rttMs: t3 - t0 - (t2 - t1) })
 
 /**
  * Gathers pings in rounds of ten. `onRound(round, best)` gets the fastest trip each way, for the fit, and the
@@ -17,7 +17,9 @@ export function createRounds ({ onRound, onJump }) {
   let round, best
   let bounds = null
 
-  /** Nothing arrives before it is sent, so each ping bounds the offset. One that breaks the bounds saw another clock. */
+  /**
+   * Nothing arrives before it is sent, so each ping bounds the offset. One that breaks the bounds saw another clock.
+   */
   function hasJumped (t3, upMs, downMs) {
     const driftMs = bounds ? (t3 - bounds.atMs) * MAX_DRIFT : 0
     const lowMs = bounds ? bounds.lowMs - driftMs : -Infinity

@@ -14,10 +14,17 @@ export function createClockServices ({ device, services: { input, peers }, store
   const room = () => getRoom(store.getState())
   const ownClock = createOwnClock(device, input)
   const evidence = createEvidence({ isHost: () => room().isHost, ownClockId: ownClock.microphoneId })
-  const levels = createLevels({ clock, input, ownId: () => getProfile(store.getState()).deviceId, members: () => room().members })
+  const levels = createLevels({
+    clock,
+    input,
+    ownId: () => getProfile(store.getState()).deviceId,
+    members: () => room().members
+  })
   let pinger = null
 
-  input.onBuffer((samples, firstFrame, capturedAtMs) => evidence.addBuffer(firstFrame, firstFrame + samples.length, capturedAtMs))
+  input.onBuffer((samples, firstFrame, capturedAtMs) =>
+    evidence.addBuffer(firstFrame, firstFrame + samples.length, capturedAtMs)
+  )
 
   function pingHost (onGate) {
     const gateAfter = createGate()
@@ -48,7 +55,9 @@ export function createClockServices ({ device, services: { input, peers }, store
     return pinger.stop
   }
 
-  /** Pings or answers pings in this room, until the returned function is called. `onGate(gate, best)` hears each change. */
+  /**
+   * Pings or answers pings in this room, until the returned function is called. `onGate(gate, best)` hears each change.
+   */
   function keepInStep (onGate) {
     const stop = room().isHost ? answerPings({ clock, peers, levels, ownClock }) : pingHost(onGate)
     return () => {
@@ -70,7 +79,10 @@ export function createClockServices ({ device, services: { input, peers }, store
       keepInStep,
       toHostMs: localMs => evidence.hostClocks()?.on().toHostMs(localMs) ?? null,
       toLocalMs: hostMs => evidence.hostClocks()?.on().toLocalMs(hostMs) ?? null,
-      /** `{ clockId, toHostMs, toLocalMs }` for the host's latest clock. Null if this phone's has broken since it pinged. */
+      /**
+       * `{ clockId, toHostMs, toLocalMs }` for the host's latest clock. Null if this phone's has broken since it
+       * pinged.
+       */
       current: () => fitNow()?.on() ?? null,
       /** Between the host's clocks that this phone has pinged. */
       ties: () => fitNow()?.ties ?? [],

@@ -42,12 +42,16 @@ export function readTimingFile (timingFile) {
 
 /** A mark's label, with its time on the clock that the host had when it was made. */
 export function placeMark ({ label, frame, clockId = UNNAMED_CLOCK, atHostMs }, hostClocks, microphone) {
-  return { ...label, atHostMs: atHostMs ?? toMicroseconds(hostClocks.on(clockId).toHostMs(microphone.localMsAt(frame))) }
+  return {
+    ...label,
+    atHostMs: atHostMs ?? toMicroseconds(hostClocks.on(clockId).toHostMs(microphone.localMsAt(frame)))
+  }
 }
 
 /**
  * Fits a track's clocks over the whole of it, finished or recovered. Null when the file holds too little.
- * The time map is on the host's clock `clockId`, less the take's `startAtHostMs`. It is rough if pings were too far off.
+ * The time map is on the host's clock `clockId`, less the take's `startAtHostMs`.
+ * It is rough if pings were too far off.
  */
 export function fitTrackTiming (timingFile, frameCount) {
   const { head, arrivals, epochs, marks } = readTimingFile(timingFile)

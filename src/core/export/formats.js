@@ -11,4 +11,5 @@ export const FORMATS = {
 export const estimateExportBytes = (durationMs, format) => Math.ceil(durationMs / 1000 * FORMATS[format].bytesPerSecond)
 
 /** Rounded up, as befits a figure for the room that something needs. */
-export const formatMegabytes = bytes => `${bytes < 1e7 ? Math.max(0.1, Math.ceil(bytes / 1e5) / 10) : Math.ceil(bytes / 1e6)} MB`
+export const formatMegabytes = bytes =>
+  `${bytes < 1e7 ? Math.max(0.1, Math.ceil(bytes / 1e5) / 10) : Math.ceil(bytes / 1e6)} MB`

@@ -6,7 +6,8 @@ const FULL_SCALE = 32768
 // An Int16Array cuts off the fraction and wraps at 65536, so adding this rounds to nearest with no call of Math.round.
 const ROUNDING = 65536.5
 
-const littleEndian = (value, bytes) => String.fromCharCode(...Array.from({ length: bytes }, (_, index) => (value >>> 8 * index) & 255))
+const littleEndian = (value, bytes) =>
+  String.fromCharCode(...Array.from({ length: bytes }, (_, index) => (value >>> (8 * index)) & 255))
 
 function header (frames) {
   const dataBytes = frames * WAV_FRAME_BYTES

@@ -100,7 +100,9 @@ export function createChannel (connection, clock) {
     isSecure: () => sealedWriter !== null,
     isQuiet,
     heardAtMs: () => heardAtMs,
-    /** Replaces all of `onMessage(type, body, payload, receivedAtMs)`, `onQuietChange`, `onBulk(atMs)` and `onClose`. */
+    /**
+     * Replaces all of `onMessage(type, body, payload, receivedAtMs)`, `onQuietChange`, `onBulk(atMs)` and `onClose`.
+     */
     handle (next) { handlers = next },
     /** From now on everything is sealed both ways, and a frame in clear ends the channel. */
     secure ({ sendKey, receiveKey }) {

@@ -52,7 +52,9 @@ export function startExchange ({ isInitiator, password, channelId, sessionId, ra
     if (!secret) return null
     const own = joinParts(share, ownData)
     const theirs = joinParts(theirShare, theirData)
-    return sha512(concatBytes(joinParts(KEY_DOMAIN, sessionId, secret), ...(isInitiator ? [own, theirs] : [theirs, own])))
+    return sha512(
+      concatBytes(joinParts(KEY_DOMAIN, sessionId, secret), ...isInitiator ? [own, theirs] : [theirs, own])
+    )
   }
 
   return { share, finish }

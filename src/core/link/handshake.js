@@ -68,7 +68,9 @@ export function beginHandshake (meeting, random, secret, { onSecure, onFailed })
       if (type === 'error' && v.is(refusalSchema, body)) return fail(body.code)
       if (type !== 'handshake' || !v.is(answerSchema, body)) return fail('no_answer')
       const key = secret.key ?? exchange.keyWith(body.share)
-      if (!key || !isSameProof(body.proof, sign(key, 'host', context))) return fail(exchange ? 'wrong_code' : 'no_answer')
+      if (!key || !isSameProof(body.proof, sign(key, 'host', context))) {
+        return fail(exchange ? 'wrong_code' : 'no_answer')
+      }
       secureWith(channel, key, context, false)
       onSecure(key)
     }

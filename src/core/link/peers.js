@@ -59,7 +59,8 @@ export function createLinks (device, messageTable, getOwnId) {
     dropAll: () => [...channels.keys()].forEach(drop),
     /** Connected, and heard from in the last few seconds. */
     isLive: deviceId => channels.get(deviceId)?.isQuiet() === false,
-    hasLivePeerAt: address => [...channels.values()].some(channel => channel.remoteAddress === address && !channel.isQuiet()),
+    hasLivePeerAt: address =>
+      [...channels.values()].some(channel => channel.remoteAddress === address && !channel.isQuiet()),
     /** `fn(deviceId, heardAtMs)`, whenever `isLive` may have changed. */
     onChange: changed.on,
     onRedial: redialAsked.on,

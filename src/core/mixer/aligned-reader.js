@@ -32,7 +32,9 @@ export async function openAlignedReader ({ files, audio }, track) {
   async function salvage (fromFrame, samples) {
     let hasAudio = false
     for (let at = 0; at < samples.length; at += SALVAGE_FRAMES) {
-      if (await readIntact(fromFrame + at, samples.subarray(at, at + SALVAGE_FRAMES)).catch(() => false)) hasAudio = true
+      if (await readIntact(fromFrame + at, samples.subarray(at, at + SALVAGE_FRAMES)).catch(() => false)) {
+        hasAudio = true
+      }
     }
     return hasAudio
   }

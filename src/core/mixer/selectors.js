@@ -29,7 +29,11 @@ export const getParts = createSelector(getTake, take => take ? partsOf(take) : [
 
 /** All that a take's levels and readers are made from. It changes when tracks grow, move or are added. */
 export const getLevelsSource = createSelector(
-  [getParts, (state, takeId) => getTake(state, takeId)?.durationMs, (state, takeId) => getSettings(state, takeId).keptVolumes],
+  [
+    getParts,
+    (state, takeId) => getTake(state, takeId)?.durationMs,
+    (state, takeId) => getSettings(state, takeId).keptVolumes
+  ],
   (parts, durationMs = 0, keptVolumes = null) => ({ parts, durationMs, keptVolumes })
 )
 

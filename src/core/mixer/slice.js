@@ -56,7 +56,10 @@ export const { actions: mixerActions, reducer: mixerReducer } = createSlice({
     },
     mixCarriedOver (state, { payload: { takeId, strips, asCaptured = false } }) {
       const mix = mixOf(state, takeId)
-      const carried = Object.entries(strips).map(([deviceId, { volume, pan }]) => [deviceId, cleanSettings({ volume, pan })])
+      const carried = Object.entries(strips).map(([deviceId, { volume, pan }]) => [
+        deviceId,
+        cleanSettings({ volume, pan })
+      ])
       mergeUnder(mix, { strips: Object.fromEntries(carried), asCaptured })
       markChanged(mix)
     },

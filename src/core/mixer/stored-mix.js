@@ -11,7 +11,8 @@ const VERSION = 2
 
 const keyOf = takeId => `mix/${takeId}`
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value)
-const mapValues = (object, change) => Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]))
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]))
 const volumeOf = strip => cleanSettings(strip).volume ?? DEFAULT_STRIP.volume
 
 /** Version 1 had a strip for each track, and one track for each member. */

@@ -3,8 +3,11 @@ import { getTake, partsOf } from '#core/takes'
 
 /** Each member's longest track. That member's other tracks on the same input follow it. */
 function tracksToHear (take) {
-  const longestOf = tracks => tracks.filter(track => track.timing === 'fitted').sort((a, b) => b.frameCount - a.frameCount)[0]
-  return partsOf(take).map(part => longestOf(part.tracks)).filter(Boolean)
+  const longestOf = tracks =>
+    tracks.filter(track => track.timing === 'fitted').sort((a, b) => b.frameCount - a.frameCount)[0]
+  return partsOf(take)
+    .map(part => longestOf(part.tracks))
+    .filter(Boolean)
 }
 
 /**

@@ -14,7 +14,8 @@ function toLatinDigit (character) {
  * @returns {{ code: string } | { error: string }}
  */
 export function checkCode (text) {
-  const plain = typeof text === 'string' ? Array.from(text.normalize('NFKC').replace(SEPARATORS, ''), toLatinDigit).join('') : ''
+  const plain =
+    typeof text === 'string' ? Array.from(text.normalize('NFKC').replace(SEPARATORS, ''), toLatinDigit).join('') : ''
   const [, code] = /^\D*(\d{4})\D*$/.exec(plain) ?? []
   return code ? { code } : { error: 'Enter the 4-digit code' }
 }

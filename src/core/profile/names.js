@@ -38,7 +38,12 @@ function shorten (text, isShortEnough) {
 }
 
 /** What two names share when a reader would take one for the other. */
-const likeness = name => name.replace(/\p{Default_Ignorable_Code_Point}/gu, '').replace(/\s+/g, ' ').trim().toLowerCase()
+const likeness = name =>
+  name
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase()
 
 /** The name itself if it is free, else the first free of "name (2)", "name (3)" and so on, within the limit. */
 export function uniqueName (name, takenNames, limit) {

@@ -16,7 +16,9 @@ function * load () {
   const { uuid } = device.random
   const identified = { ...profile, deviceId: profile.deviceId ?? uuid(), deviceKey: profile.deviceKey ?? uuid() }
   // A copy that cannot be mended now is mended at the next launch.
-  if (!isWhole && profile.displayName) yield writeProfile(device, identified).catch(error => explainFailure(device, error))
+  if (!isWhole && profile.displayName) {
+    yield writeProfile(device, identified).catch(error => explainFailure(device, error))
+  }
   yield put(profileActions.profileLoaded(identified))
 }
 

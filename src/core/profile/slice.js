@@ -6,7 +6,14 @@ export const FORMATS = ['m4a', 'wav']
 /** `deviceId` is shown to bandmates. `deviceKey` never leaves the phone: each room's token is made from it. */
 export const { actions: profileActions, reducer: profileReducer } = createSlice({
   name: 'profile',
-  initialState: { loaded: false, displayName: null, deviceId: null, deviceKey: null, defaultFormat: FORMATS[0], keepTrack: false },
+  initialState: {
+    loaded: false,
+    displayName: null,
+    deviceId: null,
+    deviceKey: null,
+    defaultFormat: FORMATS[0],
+    keepTrack: false
+  },
   reducers: {
     profileLoaded: (state, { payload }) => ({ ...state, ...payload, loaded: true }),
     /** A name that the validator refuses changes nothing; the screen shows why beside the field. */

@@ -5,7 +5,8 @@ import { FORMATS } from './slice.js'
 
 const KEY = 'profile'
 const VERSION = 1
-// A phone that lost its id could never hand over, or take in, the tracks of earlier takes. So a file repeats the record.
+// A phone that lost its id could never hand over, or take in, the tracks of earlier takes.
+// So a file repeats the record.
 const BACKUP_FOLDER = 'profile'
 const BACKUP_PATH = `${BACKUP_FOLDER}/backup`
 const BACKUP_BYTES = 4096

@@ -20,7 +20,14 @@ function * startTake () {
   const { ownClock } = yield getServices()
   const { memberIds } = yield select(getLineUp)
   haptics.tap('record')
-  yield put(roomActions.takeStarted({ id: random.uuid(), clockId: ownClock.settle(), startAtHostMs: clock.nowMs() + COUNTDOWN_MS, memberIds }))
+  yield put(
+    roomActions.takeStarted({
+      id: random.uuid(),
+      clockId: ownClock.settle(),
+      startAtHostMs: clock.nowMs() + COUNTDOWN_MS,
+      memberIds
+    })
+  )
 }
 
 /** What the host should know before this take starts, most important first. */
@@ -28,7 +35,10 @@ function getWarnings (state) {
   const { isHostReady, leftOut, memberIds } = getLineUp(state)
   const names = listOf(leftOut.map(member => member.displayName))
   return [
-    leftOut.length > 0 && { title: `Record without ${names}?`, detail: 'A phone that is not ready is left out of this take.' },
+    leftOut.length > 0 && {
+      title: `Record without ${names}?`,
+      detail: 'A phone that is not ready is left out of this take.'
+    },
     getIsStorageLow(state) && describeStorage(state, memberIds.length),
     !isHostReady && HOST_NOT_READY
   ].filter(Boolean)

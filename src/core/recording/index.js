@@ -8,7 +8,14 @@ import { closeTrack, refitTrack } from './track-fitting.js'
 
 export { CHUNK_BYTES, COUNTDOWN_MS, GUARD_MS, TRACK_BYTES_PER_MINUTE } from './limits.js'
 export {
-  getHasRecorded, getIsStorageFull, getLifecycle, getOwnRoomTake, getPausedBy, getRecordButton, getRecording, getRunningTakeId
+  getHasRecorded,
+  getIsStorageFull,
+  getLifecycle,
+  getOwnRoomTake,
+  getPausedBy,
+  getRecordButton,
+  getRecording,
+  getRunningTakeId
 } from './selectors.js'
 export { recordingActions, recordingReducer } from './slice.js'
 export { openTake, recordTake, settleOwnPart } from './take-sagas.js'

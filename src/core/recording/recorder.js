@@ -38,7 +38,8 @@ export function startRecorder (app, takeId, newTrackId) {
     endTrack(cause)
     showProblem(cause)
     isPaused = true
-    const lacksRoom = async () => !finishing && cause === 'storage' && await files.freeBytes().catch(crashReports.report) < NO_STORAGE_BYTES
+    const lacksRoom = async () =>
+      !finishing && cause === 'storage' && await files.freeBytes().catch(crashReports.report) < NO_STORAGE_BYTES
     do await wait(clock, RETRY_MS)
     while (await lacksRoom())
     isPaused = false
@@ -47,11 +48,14 @@ export function startRecorder (app, takeId, newTrackId) {
   function beginTrack (firstFrame) {
     const take = getTake(store.getState(), takeId)
     if (!take) return
-    if (tracksOf(take, getProfile(store.getState()).deviceId).length >= MAX_TRACKS) return showProblem('too_many_tracks')
+    if (tracksOf(take, getProfile(store.getState()).deviceId).length >= MAX_TRACKS) {
+      return showProblem('too_many_tracks')
+    }
     const begun = startCapture(app, take, {
       id: newTrackId(),
       firstFrame,
-      // The date cannot be trusted, so this is recorded. But it may be another day, and is sent only if it can be placed.
+      // The date cannot be trusted, so this is recorded.
+      // But it may be another day, and is sent only if it can be placed.
       isStray: startAtLocalMs() === null && clock.dateMs() - Date.parse(take.createdAt) > TAKE_LIMIT_MS,
       onWritten: () => { if (capture === begun) showProblem(null) },
       onFailure: cause => { if (capture === begun) pause(cause) }
@@ -67,7 +71,9 @@ export function startRecorder (app, takeId, newTrackId) {
 
   function onBuffer (samples, firstFrame, capturedAtMs) {
     const isDue = () => capturedAtMs >= (startAtLocalMs() ?? -Infinity) - GUARD_MS
-    if (!capture && !isPaused && !finishing?.isFutile && getInput(store.getState()).isOpen && isDue()) beginTrack(firstFrame)
+    if (!capture && !isPaused && !finishing?.isFutile && getInput(store.getState()).isOpen && isDue()) {
+      beginTrack(firstFrame)
+    }
     capture?.write(samples)
     if (capturedAtMs >= finishing?.atMs) finishing.end()
   }

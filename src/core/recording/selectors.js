@@ -9,9 +9,13 @@ export const getLifecycle = state => state.recording.lifecycle
 export const getFreeBytes = state => state.recording.freeBytes
 
 /** The lifecycle while this phone is recording or finishing its tracks, and otherwise null. */
-export const getRecording = state => ['recording', 'finishing'].includes(getLifecycle(state).stage) ? getLifecycle(state) : null
+export const getRecording = state =>
+  ['recording', 'finishing'].includes(getLifecycle(state).stage) ? getLifecycle(state) : null
 
-/** Why this phone is in a take and not recording it: 'call', 'microphone', 'storage', 'fault', 'too_many_tracks' or null. */
+/**
+ * Why this phone is in a take and not recording it: 'call', 'microphone', 'storage', 'fault', 'too_many_tracks' or
+ * null.
+ */
 export function getPausedBy (state) {
   const { stage, writeProblem } = getLifecycle(state)
   if (stage !== 'recording') return null
@@ -53,8 +57,12 @@ export const getLineUp = createSelector(getRoom, ({ members, hostDeviceId }) => 
 })
 
 export const getRecordButton = createSelector(getRoom, getLineUp, getLifecycle, (room, { readyCount }, { stage }) => {
-  if (room.phase !== 'inside' || !room.isHost || room.state !== 'open' || stage !== 'idle') return { enabled: false, hint: null }
-  if (room.expired) return { enabled: false, hint: 'This room has been open for 3 hours. Close it and create a new one.' }
+  if (room.phase !== 'inside' || !room.isHost || room.state !== 'open' || stage !== 'idle') {
+    return { enabled: false, hint: null }
+  }
+  if (room.expired) {
+    return { enabled: false, hint: 'This room has been open for 3 hours. Close it and create a new one.' }
+  }
   if (readyCount < FEWEST_READY) return { enabled: false, hint: `Record needs ${FEWEST_READY} phones ready` }
   return { enabled: true, hint: null }
 })

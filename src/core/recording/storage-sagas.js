@@ -37,8 +37,10 @@ export function * watchStorage () {
       const { isHost, sessionId } = yield select(getRoom)
       if (!isHost && warnedIn !== sessionId && (yield select(getIsStorageLow))) {
         warnedIn = sessionId
-        const dialog = { ...(yield select(describeStorage, 1)), choices: [{ label: 'OK' }] }
-        yield put(noticeActions.dialogRaised(dialog, { showWhile: state => getIsInLobby(state) && getIsStorageLow(state) }))
+        const dialog = { ...yield select(describeStorage, 1), choices: [{ label: 'OK' }] }
+        yield put(
+          noticeActions.dialogRaised(dialog, { showWhile: state => getIsInLobby(state) && getIsStorageLow(state) })
+        )
       }
       yield sleep(MEASURE_EVERY_MS)
     }

@@ -4,8 +4,21 @@ import { noticeActions } from '#core/notices'
 import { getProfile } from '#core/profile'
 import { getRoom } from '#core/room'
 import {
-  END_SLACK_MS, TAKE_LIMIT_MS, defaultName, deleteTake, exactStopMsOf, getAllTakes, getTake, mergeTies, newTake, readWhole,
-  startsOf, takesActions, trackEndMs, trackPaths, tracksOf
+  END_SLACK_MS,
+  TAKE_LIMIT_MS,
+  defaultName,
+  deleteTake,
+  exactStopMsOf,
+  getAllTakes,
+  getTake,
+  mergeTies,
+  newTake,
+  readWhole,
+  startsOf,
+  takesActions,
+  trackEndMs,
+  trackPaths,
+  tracksOf
 } from '#core/takes'
 import { getDevice, getServices, keepTrying, sleep, until, watch } from '#core/utils'
 import { getLifecycle, getOwnRoomTake, getRunningTakeId } from './selectors.js'
@@ -64,7 +77,10 @@ function * findStart (takeId) {
   if (mergeTies(ties, hostClock.ties()) !== ties) yield put(takesActions.clocksTied({ takeId, ties: hostClock.ties() }))
   const startAtLocalMs = localMsOf(yield select(getTake, takeId), hostClock.current())
   const shownMs = (yield select(getLifecycle)).startAtLocalMs
-  const isSame = startAtLocalMs === null || shownMs === null ? startAtLocalMs === shownMs : Math.abs(startAtLocalMs - shownMs) < START_SLACK_MS
+  const isSame =
+    startAtLocalMs === null || shownMs === null
+      ? startAtLocalMs === shownMs
+      : Math.abs(startAtLocalMs - shownMs) < START_SLACK_MS
   if (!isSame) yield put(recordingActions.startMoved(startAtLocalMs))
   return startAtLocalMs
 }
@@ -87,7 +103,9 @@ const untilOver = takeId => until(state => getRunningTakeId(state) !== takeId)
 
 /** A take that ended in its countdown holds nothing of the band. Only a time on one unbroken clock can say so. */
 function isCancelled (take, endedInCountdown) {
-  const holdsNothing = take.tracks.every(track => track.timing !== 'none' && track.state === 'whole' && trackEndMs(track) < END_SLACK_MS)
+  const holdsNothing = take.tracks.every(
+    track => track.timing !== 'none' && track.state === 'whole' && trackEndMs(track) < END_SLACK_MS
+  )
   return holdsNothing && (endedInCountdown || (exactStopMsOf(take) ?? Infinity) <= 0)
 }
 

@@ -5,10 +5,18 @@ import { shiftTimeMap, trimTimeMap } from '#core/time-map'
 
 // These work on one of this phone's own tracks. `app` is `{ device, services, store }`.
 
-/** The fields that place a track, from a time map that counts from the take's `startAtHostMs` on the clock that it names. */
+/**
+ * The fields that place a track, from a time map that counts from the take's `startAtHostMs` on the clock that it
+ * names.
+ */
 export function placementOf (take, { clockId, timeMap, isRough }) {
   const [[, startMs]] = timeMap
-  return { clockId, isRough, recordedStartHostMs: take.startAtHostMs + startMs, timeMap: shiftTimeMap(timeMap, -startMs) }
+  return {
+    clockId,
+    isRough,
+    recordedStartHostMs: take.startAtHostMs + startMs,
+    timeMap: shiftTimeMap(timeMap, -startMs)
+  }
 }
 
 function applyFit ({ store }, { takeId, id: trackId, deviceId }, fit, changes) {
@@ -45,11 +53,15 @@ export async function closeTrack (app, { takeId, id: trackId }, { endedBy, mostF
   const fit = fitTrack(await readWhole(files, trackPaths(trackId).timing) + unwrittenTiming, measured.frameCount)
   if (!fit) {
     const timeMap = trimTimeMap(track.timeMap, measured.frameCount)
-    return store.dispatch(takesActions.trackChanged({ takeId, trackId, changes: { ...changes, timeMap, isRough: true } }))
+    return store.dispatch(
+      takesActions.trackChanged({ takeId, trackId, changes: { ...changes, timeMap, isRough: true } })
+    )
   }
   // A track that format 1 was writing names its opening only in its timing.
   changes.opening = track.opening ?? fit.hearings.at(-1)?.opening ?? null
   const canLendTo = other => other.state === 'whole' && other.clockId === null && other.ownClockId === track.ownClockId
-  for (const other of getTake(store.getState(), takeId)?.tracks.filter(canLendTo) ?? []) await refitTrack(app, other, fit.epochs)
+  for (const other of getTake(store.getState(), takeId)?.tracks.filter(canLendTo) ?? []) {
+    await refitTrack(app, other, fit.epochs)
+  }
   applyFit(app, track, fit, changes)
 }

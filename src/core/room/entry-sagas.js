@@ -13,8 +13,10 @@ export function * noteNetwork (network) {
   yield put(roomActions.networkRead({ kind: network.kind, address: network.address }))
 }
 
-const askMicrophone = async ({ permissions }) => await permissions.microphone() === 'granted' ? null : 'microphone_denied'
-const askLocalNetwork = async ({ permissions }) => await permissions.localNetwork() === 'granted' ? null : 'local_network_denied'
+const askMicrophone = async ({ permissions }) =>
+  await permissions.microphone() === 'granted' ? null : 'microphone_denied'
+const askLocalNetwork = async ({ permissions }) =>
+  await permissions.localNetwork() === 'granted' ? null : 'local_network_denied'
 
 function * checkPhone () {
   const device = yield getDevice()

@@ -2,7 +2,8 @@ import { searchForHost } from './host-search.js'
 import { isProblem } from './problems.js'
 
 const SEARCH_MS = 6000
-// The relay's "no" is not final, since a room made without it may have this code. But that is rare, so it gets less time.
+// The relay's "no" is not final, since a room made without it may have this code.
+// But that is rare, so it gets less time.
 const SEARCH_AFTER_REFUSAL_MS = 3000
 const ASK_AGAIN_MS = 2000
 // Each handshake lets a false host test one guess at the code, so an attempt tries only this many.
@@ -57,7 +58,9 @@ export function attemptJoin (phone, relay, code, { onSeated, onHeld, onFailed })
   function onReply (reply) {
     if (reply.type !== 'joined' && reply.type !== 'error') return
     stopAsking()
-    if (reply.type === 'joined' || reply.code === 'recording_in_progress') stopAsking = clock.after(ASK_AGAIN_MS, askRelay)
+    if (reply.type === 'joined' || reply.code === 'recording_in_progress') {
+      stopAsking = clock.after(ASK_AGAIN_MS, askRelay)
+    }
     if (reply.type === 'joined') {
       relayVerdict = reply.sameNetwork ? 'host_unreachable' : 'different_network'
       search.follow(reply.hostAddress)

@@ -21,7 +21,8 @@ const PROBLEMS = {
   },
   local_network_denied: {
     message: 'Allow local network access',
-    detail: 'The phones find each other and send their tracks over your Wi-Fi. Turn on Local Network for this app in Settings.',
+    detail:
+      'The phones find each other and send their tracks over your Wi-Fi. Turn on Local Network for this app in Settings.',
     first: openSettings
   },
   cannot_listen: {
@@ -73,7 +74,10 @@ const PROBLEMS = {
     message: 'The host needs to update the app',
     detail: 'A host nearby has an older version, which this one can’t join.'
   },
-  unsupported_protocol: { message: 'The server needs another version of the app', detail: 'Update the app on every phone.' },
+  unsupported_protocol: {
+    message: 'The server needs another version of the app',
+    detail: 'Update the app on every phone.'
+  },
   not_understood: { message: 'The host could not understand this phone', detail: 'Update the app on every phone.' }
 }
 
@@ -82,7 +86,13 @@ export const isProblem = kind => Object.keys(PROBLEMS).includes(kind)
 /** What the screen shows. `retry` is the action that began the attempt. */
 export function describeProblem (kind, retry) {
   const { code = kind, message, detail = null, first, only } = PROBLEMS[kind]
-  return { kind, code, message, detail, nextSteps: only ?? [first, { label: 'Try again', action: retry }].filter(Boolean) }
+  return {
+    kind,
+    code,
+    message,
+    detail,
+    nextSteps: only ?? [first, { label: 'Try again', action: retry }].filter(Boolean)
+  }
 }
 
 /** What a member is told when its membership ends by no choice of its own. */

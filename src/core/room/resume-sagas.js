@@ -11,7 +11,8 @@ const QUICK_READS = 4
 const QUICK_RETRY_MS = 250
 const SLOW_RETRY_MS = 2000
 
-const DAMAGED = 'This phone’s record of its last room was damaged. If the band is still playing, join again with the code.'
+const DAMAGED =
+  'This phone’s record of its last room was damaged. If the band is still playing, join again with the code.'
 const UNREADABLE = 'This phone can’t read its storage to see if it was in a room. It keeps trying.'
 
 const isOutside = state => getRoom(state).phase !== 'inside'

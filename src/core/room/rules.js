@@ -125,7 +125,10 @@ function unseat (room, deviceId) {
 
 function report (room, deviceId, status, details) {
   // Only coming back clears 'failed'. Word by way of the relay does not.
-  return changeSeat(room, deviceId, { ...details, status: seatOf(room, deviceId).status === 'failed' ? 'failed' : status })
+  return changeSeat(room, deviceId, {
+    ...details,
+    status: seatOf(room, deviceId).status === 'failed' ? 'failed' : status
+  })
 }
 
 function start (room, { startAtHostMs, clockId = null, takeId = String(startAtHostMs), memberIds }) {
@@ -145,7 +148,8 @@ const reopen = room => room.state === 'gathering' ? revise(room, { state: 'open'
 
 const COMMANDS = {
   ready: (room, { details }, senderId) => report(room, senderId, 'ready', details),
-  status: (room, { state, details }, senderId) => state === 'open' ? reopen(room) : report(room, senderId, state, details),
+  status: (room, { state, details }, senderId) =>
+    state === 'open' ? reopen(room) : report(room, senderId, state, details),
   leave: (room, _, senderId) => senderId === room.hostDeviceId ? close(room) : unseat(room, senderId),
   remove: (room, { deviceId }) => deviceId === room.hostDeviceId ? room : unseat(room, deviceId),
   start,
@@ -153,7 +157,8 @@ const COMMANDS = {
   close
 }
 
-export const isForHostOnly = ({ type, state }) => ['start', 'stop', 'close', 'remove'].includes(type) || state === 'open'
+export const isForHostOnly = ({ type, state }) =>
+  ['start', 'stop', 'close', 'remove'].includes(type) || state === 'open'
 
 /**
  * Carries out a seated phone's command. Repeating one changes nothing.

@@ -130,7 +130,11 @@ export function createRoomServices ({ device, store, linkMessages }) {
     }
     cancel()
     if (isHost) {
-      beginMembership(createHost, { ...seat, room: resumeRoom(room, device.clock.dateMs()), ageMs: seat.ageMs + awayMs })
+      beginMembership(createHost, {
+        ...seat,
+        room: resumeRoom(room, device.clock.dateMs()),
+        ageMs: seat.ageMs + awayMs
+      })
     } else {
       beginMembership(createMember, { ...seat, silentMs: seat.silentMs + awayMs })
     }

@@ -81,7 +81,15 @@ export const { actions: roomActions, reducer: roomReducer } = createSlice({
     /** Whatever has not changed keeps its identity, so that `take` can be watched. */
     roomChanged ({ current }, { payload: { room, ...standing } }) {
       const { code, sessionId, hostDeviceId, state, expired, members, take } = room
-      Object.assign(current, standing, { phase: 'inside', problem: null, code, sessionId, hostDeviceId, state, expired })
+      Object.assign(current, standing, {
+        phase: 'inside',
+        problem: null,
+        code,
+        sessionId,
+        hostDeviceId,
+        state,
+        expired
+      })
       if (!isSame(current.take, take)) current.take = take
       if (!isSame(current.members, members)) current.members = members
     },

@@ -8,7 +8,8 @@ import { getIsGathered, getNameDraft, transferActions } from '#core/transfer'
 import { getDevice, getServices, until } from '#core/utils'
 import { isGathering } from './selectors.js'
 
-const stopTake = (id, { clockId, atHostMs }) => put(roomActions.takeStopped({ id, stopClockId: clockId, stopAtHostMs: atHostMs }))
+const stopTake = (id, { clockId, atHostMs }) =>
+  put(roomActions.takeStopped({ id, stopClockId: clockId, stopAtHostMs: atHostMs }))
 
 /** The Stop is given on whatever clock this phone has now, and names it. */
 function * stopNow (takeId) {
@@ -54,7 +55,9 @@ function * untilNamed (takeId) {
   }
 }
 
-/** idle → recording → finishing → gathering → naming → idle. Closing the room ends it at any stage, with the take kept. */
+/**
+ * idle → recording → finishing → gathering → naming → idle. Closing the room ends it at any stage, with the take kept.
+ */
 export function * hostTake (takeId) {
   const { endedInCountdown } = yield call(record, takeId)
   yield call(settleOwnPart, takeId, endedInCountdown)
@@ -66,7 +69,9 @@ export function * hostTake (takeId) {
     isDiscarded: take(action => transferActions.discardConfirmed.match(action) && action.payload === takeId)
   })
   const draft = yield select(getNameDraft)
-  if (!isNamed && draft?.takeId === takeId && checkTakeName(draft.text).name) yield put(takesActions.renamed({ takeId, name: draft.text }))
+  if (!isNamed && draft?.takeId === takeId && checkTakeName(draft.text).name) {
+    yield put(takesActions.renamed({ takeId, name: draft.text }))
+  }
   yield put(recordingActions.becameIdle())
   if (yield select(isGathering, takeId)) yield put(roomActions.gatheringEnded())
   if (isDiscarded) yield call(deleteTake, takeId)

@@ -32,7 +32,9 @@ function * record (takeId) {
   if (copy && !copy.isStopped && reason && reason !== 'left') yield call(offerToSave, copy, reason)
 }
 
-/** idle → recording → finishing → sending → sent → idle. What is unsent when the host moves on follows from the lobby. */
+/**
+ * idle → recording → finishing → sending → sent → idle. What is unsent when the host moves on follows from the lobby.
+ */
 export function * joinTake (takeId) {
   yield call(record, takeId)
   const isAwaited = state => isGathering(state, takeId) && getTake(state, takeId)?.unsent
@@ -45,5 +47,8 @@ export function * joinTake (takeId) {
   })
   if (!isSent) return
   yield put(recordingActions.stageEntered({ stage: 'sent', takeId }))
-  yield race([sleep(SENT_SHOWN_MS), until(state => getRoom(state).phase !== 'inside' || getRoom(state).state === 'recording')])
+  yield race([
+    sleep(SENT_SHOWN_MS),
+    until(state => getRoom(state).phase !== 'inside' || getRoom(state).state === 'recording')
+  ])
 }

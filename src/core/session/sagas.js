@@ -16,7 +16,11 @@ function * driveMicrophone () {
 function * reportStatus () {
   const getReport = state => getRoom(state).phase === 'inside' && `${getOwnStatus(state)} ${getWaitingFor(state)}`
   yield watch(getReport, function * (isInside) {
-    if (isInside) yield put(roomActions.selfReported({ status: yield select(getOwnStatus), waitingFor: yield select(getWaitingFor) }))
+    if (isInside) {
+      yield put(
+        roomActions.selfReported({ status: yield select(getOwnStatus), waitingFor: yield select(getWaitingFor) })
+      )
+    }
   })
 }
 
@@ -37,8 +41,17 @@ function * followChoices () {
 /** Only the event's name goes into a crash report, never what it carried. */
 function * leaveBreadcrumbs () {
   const { crashReports } = yield getDevice()
-  const isCrumb = ({ type }) => /^(room|transfer)\//.test(type) && ![transferActions.progressed.type, transferActions.nameTyped.type].includes(type)
+  const isCrumb = ({ type }) =>
+    /^(room|transfer)\//.test(type) && ![transferActions.progressed.type, transferActions.nameTyped.type].includes(type)
   yield takeEvery(isCrumb, ({ type }) => crashReports.breadcrumb(type.split('/')[0], type))
 }
 
-export const sessionSagas = [followTakes, driveMicrophone, reportStatus, keepScreenAwake, followLeaveButton, followChoices, leaveBreadcrumbs]
+export const sessionSagas = [
+  followTakes,
+  driveMicrophone,
+  reportStatus,
+  keepScreenAwake,
+  followLeaveButton,
+  followChoices,
+  leaveBreadcrumbs
+]

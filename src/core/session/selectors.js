@@ -6,16 +6,25 @@ import { getIsStorageFull, getLifecycle, getOwnRoomTake, getPausedBy, getRecordi
 import { getRoom } from '#core/room'
 
 const SCREENS = {
-  starting: 'lobby', idle: 'lobby', recording: 'recording', finishing: 'recording', gathering: 'gathering', naming: 'gathering', sending: 'sending', sent: 'sending'
+  starting: 'lobby',
+  idle: 'lobby',
+  recording: 'recording',
+  finishing: 'recording',
+  gathering: 'gathering',
+  naming: 'gathering',
+  sending: 'sending',
+  sent: 'sending'
 }
 
 /** Where this phone is in an evening, which decides the room's screen. */
 export const getStage = state => getRoom(state).phase === 'inside' ? SCREENS[getLifecycle(state).stage] : 'outside'
 
-export const isGathering = (state, takeId) => getRoom(state).state === 'gathering' && getOwnRoomTake(state)?.id === takeId
+export const isGathering = (state, takeId) =>
+  getRoom(state).state === 'gathering' && getOwnRoomTake(state)?.id === takeId
 
 /** Transfers and exports keep the screen on too, since a phone that sleeps stops them. */
-export const getIsBusy = state => !['outside', 'lobby'].includes(getStage(state)) || getExportJob(state)?.state === 'rendering'
+export const getIsBusy = state =>
+  !['outside', 'lobby'].includes(getStage(state)) || getExportJob(state)?.state === 'rendering'
 
 export function getWantsMicrophone (state) {
   const { phase, expired } = getRoom(state)

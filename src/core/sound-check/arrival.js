@@ -23,7 +23,9 @@ function strongestOf (powers, from = 0, to = powers.length) {
 /** Each point with its neighbours, since a peak may fall between two, over the noise. */
 function overNoise (powers) {
   const sums = new Float32Array(powers.length)
-  for (let point = 1; point < powers.length - 1; point++) sums[point] = powers[point - 1] + powers[point] + powers[point + 1]
+  for (let point = 1; point < powers.length - 1; point++) {
+    sums[point] = powers[point - 1] + powers[point] + powers[point + 1]
+  }
   const sample = sums.filter((_, point) => point % NOISE_STRIDE === 1).sort()
   const noise = sample[sample.length >> 1]
   return sums.map(sum => noise > 0 ? sum / noise : 0)
@@ -38,8 +40,8 @@ function centreOf (powers, point) {
 /**
  * Finds the first arrival of a chirp, which is not always the loudest, in the responses to its two sweeps.
  *
- * @returns {null | { frame: number, leadMs: number, isClear: boolean }} `frame` counts from the window's start, and `leadMs`
- *   is how long before the strongest arrival it came. Null unless both sweeps show it.
+ * @returns {null | { frame: number, leadMs: number, isClear: boolean }} `frame` counts from the window's start, and
+ *   `leadMs` is how long before the strongest arrival it came. Null unless both sweeps show it.
  */
 export function findArrival (rising, falling) {
   const second = overNoise(falling)

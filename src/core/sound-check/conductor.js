@@ -10,7 +10,8 @@ const LEVEL_EVERY_MS = 250
 // A rest between two notes is no lull.
 const LULL_LEVELS = 6
 
-const getSeatsAndState = state => [getRoom(state).state, ...getRoom(state).members.map(member => member.deviceId)].join()
+const getSeatsAndState = state =>
+  [getRoom(state).state, ...getRoom(state).members.map(member => member.deviceId)].join()
 
 /** The loudest that any phone has been over the last few looks. */
 function createLoudness (levels) {

@@ -25,7 +25,10 @@ export function createEar (recentAudio) {
     return samples && prepare()(samples, direction)
   }
 
-  /** The rough frame of the chirp that this phone has just been told to play, whose speaker's latency is unknown; or null. */
+  /**
+   * The rough frame of the chirp that this phone has just been told to play, whose speaker's latency is unknown; or
+   * null.
+   */
   async function findOwn (playedAtFrame) {
     for (let index = 0; index < OWN_WINDOWS; index++) {
       const fromFrame = playedAtFrame + index * OWN_STEP_FRAMES

@@ -19,7 +19,10 @@ const mean = values => values.reduce((sum, value) => sum + value) / values.lengt
 /** Whether a measurement of one opening can stand for another of the same phone. */
 export function isSameInput (one, other) {
   const reportsMs = [one.reportedLatencyMs ?? NaN, other.reportedLatencyMs ?? NaN]
-  return (!one.route || !other.route || one.route === other.route) && !(Math.abs(reportsMs[0] - reportsMs[1]) > SAME_REPORT_MS)
+  return (
+    (!one.route || !other.route || one.route === other.route) &&
+    !(Math.abs(reportsMs[0] - reportsMs[1]) > SAME_REPORT_MS)
+  )
 }
 
 /** Least squares over all the pairs that can be reached from one node, which is put at zero to begin with. */
@@ -56,7 +59,9 @@ function tiesBetween (group, solved, inputs) {
   })
 }
 
-/** Starts from the first of `waiting`, and takes out of that list all that other openings of the same phones tie to it. */
+/**
+ * Starts from the first of `waiting`, and takes out of that list all that other openings of the same phones tie to it.
+ */
 function growGroup (waiting, inputs) {
   const group = new Map()
   function add (solved, shiftMs, errorMs, source) {
@@ -75,7 +80,9 @@ function growGroup (waiting, inputs) {
 
 /** Every opening that was heard or is asked about, by node. What is asked about has the later word on its input. */
 export function inputsOf (hearingsByDevice, asked) {
-  const heard = Object.entries(hearingsByDevice).flatMap(([deviceId, hearings]) => hearings.map(each => ({ ...each, deviceId })))
+  const heard = Object.entries(hearingsByDevice).flatMap(([deviceId, hearings]) =>
+    hearings.map(each => ({ ...each, deviceId }))
+  )
   return new Map([...heard, ...asked].map(input => [nodeOf(input.deviceId, input.opening), input]))
 }
 
@@ -92,8 +99,13 @@ export function groupOpenings (pairs, inputs, askedNodes) {
   const links = linksOf(pairs)
   const waiting = []
   for (const node of inputs.keys()) if (!waiting.some(solved => solved.has(node))) waiting.push(solvePairs(node, links))
-  const countAsked = group => countPhones(askedNodes.filter(node => group.has(node)), inputs)
-  const widestFirst = (a, b) => countAsked(b) - countAsked(a) || countPhones(b.keys(), inputs) - countPhones(a.keys(), inputs)
+  const countAsked = group =>
+    countPhones(
+      askedNodes.filter(node => group.has(node)),
+      inputs
+    )
+  const widestFirst = (a, b) =>
+    countAsked(b) - countAsked(a) || countPhones(b.keys(), inputs) - countPhones(a.keys(), inputs)
   // An opening that no sweep measured must hang on one that was measured, and not the other way round.
   waiting.sort((a, b) => (b.size > 1) - (a.size > 1) || widestFirst(a, b))
 

@@ -40,12 +40,17 @@ export function mergeHearings (older, newer) {
   const merged = { ...older }
   for (const [deviceId, hearings] of Object.entries(newer)) {
     const known = new Set(hearings.map(chirpOf))
-    merged[deviceId] = [...(older[deviceId] ?? []).filter(hearing => !known.has(chirpOf(hearing))), ...hearings].slice(-MAX_MARKS)
+    merged[deviceId] = [...(older[deviceId] ?? []).filter(hearing => !known.has(chirpOf(hearing))), ...hearings].slice(
+      -MAX_MARKS
+    )
   }
   return merged
 }
 
-/** A track's time map, and the chirps that its phone heard, both by the fit over the whole take. Null if the file is of no use. */
+/**
+ * A track's time map, and the chirps that its phone heard, both by the fit over the whole take. Null if the file is of
+ * no use.
+ */
 export function fitTrack (timingFile, frameCount) {
   const timing = fitTrackTiming(timingFile, frameCount)
   if (!timing) return null

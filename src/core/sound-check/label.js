@@ -1,8 +1,10 @@
 /** Two tracks that are each this close to the truth are within 2 ms of each other. */
 export const IN_SYNC_MS = 1
 
-const LOST_TIMING = 'This phone lost its timing during the take, so its track may be early or late. Record again to mend it.'
-const NOT_HEARD = 'This phone’s chirp was not heard. Before the next take, unplug headphones, uncover the phone ' +
+const LOST_TIMING =
+  'This phone lost its timing during the take, so its track may be early or late. Record again to mend it.'
+const NOT_HEARD =
+  'This phone’s chirp was not heard. Before the next take, unplug headphones, uncover the phone ' +
   'and keep quiet while the phones chirp.'
 
 /**

@@ -58,7 +58,9 @@ export function createMatchedFilter () {
     correlate(spectrum, templates[direction], product)
     narrow.inverseTransform(response, product)
     const powers = new Float32Array(SEARCH_FRAMES / FRAMES_PER_POINT)
-    for (let point = 0; point < powers.length; point++) powers[point] = response[2 * point] ** 2 + response[2 * point + 1] ** 2
+    for (let point = 0; point < powers.length; point++) {
+      powers[point] = response[2 * point] ** 2 + response[2 * point + 1] ** 2
+    }
     return powers
   }
 }

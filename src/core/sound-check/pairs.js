@@ -1,8 +1,8 @@
 import { chirpOf } from './hearings.js'
 
 /**
- * @typedef {{ from: string, to: string, ms: number, passes: number, isClear: boolean }} Pair By how much the input latency of
- *   `to` exceeds that of `from`. Each end is one opening of one phone's microphone.
+ * @typedef {{ from: string, to: string, ms: number, passes: number, isClear: boolean }} Pair By how much the input
+ *   latency of `to` exceeds that of `from`. Each end is one opening of one phone's microphone.
  */
 
 // Sound takes from nothing (less a phone's own length) to some 25 m between two phones in one room.
@@ -20,7 +20,10 @@ export function median (values) {
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2
 }
 
-/** What one pass says of phones A and B, from the four hearings of their two chirps. Distance and speaker latency cancel. */
+/**
+ * What one pass says of phones A and B, from the four hearings of their two chirps. Distance and speaker latency
+ * cancel.
+ */
 function figureOf ({ aHearsA, aHearsB, bHearsA, bHearsB }) {
   if (aHearsA.opening !== aHearsB.opening || bHearsA.opening !== bHearsB.opening) return null
   const chirpOfAMs = bHearsA.atHostMs - aHearsA.atHostMs

@@ -11,7 +11,8 @@ import { chirpSamples } from './sweep.js'
 const PREPARE_AFTER_MS = 100
 
 /** The id of the microphone's opening while this phone can take part, or else null. */
-const getUsableOpening = state => getInput(state).isOpen && getClockGate(state) === 'ok' ? getInput(state).opening : null
+const getUsableOpening = state =>
+  getInput(state).isOpen && getClockGate(state) === 'ok' ? getInput(state).opening : null
 
 /** Every phone's part, the host's included, for as long as it is in this room. */
 export function * takePart () {

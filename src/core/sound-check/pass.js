@@ -14,13 +14,21 @@ function * askToPlay (deviceId) {
   const { peers } = yield getServices()
   const withinMs = PLAY_WITHIN_MS + OWN_LISTEN_MS + REPLY_MS
   for (let asking = 0; asking < ASKINGS; asking++) {
-    const played = yield peers.request(deviceId, 'check_play', { byHostMs: clock.nowMs() + PLAY_WITHIN_MS }, { withinMs })
+    const played = yield peers.request(
+      deviceId,
+      'check_play',
+      { byHostMs: clock.nowMs() + PLAY_WITHIN_MS },
+      { withinMs }
+    )
     if (!played?.wasLate) return played
   }
   return null
 }
 
-/** On the host: each caller plays in turn while the others listen, and then all report. Returns who did not hear themselves. */
+/**
+ * On the host: each caller plays in turn while the others listen, and then all report. Returns who did not hear
+ * themselves.
+ */
 export function * conductPass ({ callers, listeners }) {
   const { clock, random } = yield getDevice()
   const { peers } = yield getServices()

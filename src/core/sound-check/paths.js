@@ -51,7 +51,8 @@ export function sweepPaths (hearingsByDevice) {
 }
 
 /**
- * @param {{ from: string, to: string, ms: number }[]} lags by track id: how much later the instrument beside `from` is in `to`
+ * @param {{ from: string, to: string, ms: number }[]} lags by track id: how much later the instrument beside `from` is
+ *   in `to`
  * @returns {Path[]}
  */
 export function musicPaths (lags, nodesByTrack) {

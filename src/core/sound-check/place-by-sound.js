@@ -44,18 +44,26 @@ export function placeBySound (groups, allPaths) {
 
   /** Sound both ways: the flight cancels. */
   function byPairs (index) {
-    const pairs = paths.filter(path => path.toGroup === index && isAnchor(path.fromGroup, index)).flatMap(there => {
-      const back = byEnds.get(keyOf(there.to, there.from))
-      const flightMs = (there.ms + back?.ms) / 2
-      // Sweeps heard both ways come here only if they were refused as a pair.
-      if (!(flightMs >= MIN_FLIGHT_MS && flightMs <= MAX_FLIGHT_MS)) return []
-      return [{ ms: placings[there.fromGroup].shiftMs + (there.ms - back.ms) / 2, sources: [there.source, back.source] }]
-    })
+    const pairs = paths
+      .filter(path => path.toGroup === index && isAnchor(path.fromGroup, index))
+      .flatMap(there => {
+        const back = byEnds.get(keyOf(there.to, there.from))
+        const flightMs = (there.ms + back?.ms) / 2
+        // Sweeps heard both ways come here only if they were refused as a pair.
+        if (!(flightMs >= MIN_FLIGHT_MS && flightMs <= MAX_FLIGHT_MS)) return []
+        return [
+          { ms: placings[there.fromGroup].shiftMs + (there.ms - back.ms) / 2, sources: [there.source, back.source] }
+        ]
+      })
     if (pairs.length === 0) return undefined
     const shiftMs = median(pairs.map(pair => pair.ms))
     const scatterMs = median(pairs.map(pair => Math.abs(pair.ms - shiftMs)))
     const source = pairs.some(pair => pair.sources.includes('music')) ? 'music' : 'one_way'
-    return { shiftMs, errorMs: Math.max(pairs.length > 1 ? BOTH_WAYS_ERROR_MS : ONE_PAIR_ERROR_MS, 2 * scatterMs), source }
+    return {
+      shiftMs,
+      errorMs: Math.max(pairs.length > 1 ? BOTH_WAYS_ERROR_MS : ONE_PAIR_ERROR_MS, 2 * scatterMs),
+      source
+    }
   }
 
   function flightMsOf (a, b) {
@@ -65,22 +73,28 @@ export function placeBySound (groups, allPaths) {
 
   /** The paths between the placed phones and the group's best connected phone, surest first. */
   function rangesOf (index) {
-    const ranges = paths.flatMap(path => {
-      const { from, to, fromGroup, toGroup, ms } = path
-      if (toGroup === index && isAnchor(fromGroup, index)) {
-        return [{ ...path, own: to, anchor: from, sign: 1, ms: ms + placings[fromGroup].shiftMs }]
-      }
-      const isHeard = fromGroup === index && isAnchor(toGroup, index)
-      return isHeard ? [{ ...path, own: from, anchor: to, sign: -1, ms: ms - placings[toGroup].shiftMs }] : []
-    }).sort((a, b) => a.sdMs - b.sdMs)
-    return ranges.map(({ own }) => ranges.filter(range => range.own === own)).sort((a, b) => b.length - a.length)[0] ?? []
+    const ranges = paths
+      .flatMap(path => {
+        const { from, to, fromGroup, toGroup, ms } = path
+        if (toGroup === index && isAnchor(fromGroup, index)) {
+          return [{ ...path, own: to, anchor: from, sign: 1, ms: ms + placings[fromGroup].shiftMs }]
+        }
+        const isHeard = fromGroup === index && isAnchor(toGroup, index)
+        return isHeard ? [{ ...path, own: from, anchor: to, sign: -1, ms: ms - placings[toGroup].shiftMs }] : []
+      })
+      .sort((a, b) => a.sdMs - b.sdMs)
+    return (
+      ranges.map(({ own }) => ranges.filter(range => range.own === own)).sort((a, b) => b.length - a.length)[0] ?? []
+    )
   }
 
   function byDistances (index) {
     const ranges = rangesOf(index)
     if (ranges.length === 0) return undefined
     const plan = layOut([...new Set(ranges.map(range => range.anchor))], flightMsOf)
-    const placed = ranges.filter(range => plan.has(range.anchor)).map(range => ({ ...range, ...plan.get(range.anchor) }))
+    const placed = ranges
+      .filter(range => plan.has(range.anchor))
+      .map(range => ({ ...range, ...plan.get(range.anchor) }))
     const { ms, errorMs } = locate(placed)
     const source = placed.some(range => range.source === 'music') ? 'music' : 'one_way'
     return { shiftMs: ms, errorMs: Math.max(ONE_WAY_ERROR_MS, errorMs), source }
@@ -102,6 +116,8 @@ export function placeBySound (groups, allPaths) {
   // Phones placed by distance are too unsure to place others, so all are worked out before any is put down.
   const hasFix = index => rangesOf(index).filter(range => range.source === 'one_way').length >= RANGES_FOR_A_FIX
   const located = [...paired.filter(hasFix), ...waiting()].map(index => ({ index, placing: byDistances(index) }))
-  for (const { index, placing } of located) if (placing && !(placings[index]?.errorMs < placing.errorMs)) placings[index] = placing
+  for (const { index, placing } of located) {
+    if (placing && !(placings[index]?.errorMs < placing.errorMs)) placings[index] = placing
+  }
   return placings
 }

@@ -37,13 +37,18 @@ export function createRoster () {
     const inputs = inputsOf(hearings, asked)
     const [group = new Map()] = groupOpenings(trustedPairs(hearings), inputs, nodes)
     const inSync = nodes.filter(node => group.get(node)?.errorMs <= IN_SYNC_MS)
-    solved = { key, checked: new Set(countPhones(inSync, inputs) > 1 ? inSync.map(node => inputs.get(node).deviceId) : []) }
+    solved = {
+      key,
+      checked: new Set(countPhones(inSync, inputs) > 1 ? inSync.map(node => inputs.get(node).deviceId) : [])
+    }
     return solved.checked
   }
 
   const isMute = deviceId => phones.get(deviceId)?.muteChirps >= MUTE_CHIRPS
 
-  /** `opening` is null while the phone cannot take part. Only a change of input, of output or of launch earns new tries. */
+  /**
+   * `opening` is null while the phone cannot take part. Only a change of input, of output or of launch earns new tries.
+   */
   function noteHeard (deviceId, { opening, route, reportedLatencyMs, hasHeadphones, isPlaying, hearings: heard }) {
     const phone = { ...NO_TRIES, ...phones.get(deviceId), isOpen: opening !== null, isPlaying }
     if (phone.isOpen) {
@@ -65,7 +70,13 @@ export function createRoster () {
 
   function awaitsLull (deviceId, room) {
     const triesLeft = LOBBY_WAITS_MS.length + LULL_TRIES - phones.get(deviceId)?.lobbyTries
-    return room.state === 'open' && triesLeft > 0 && triesLeft <= LULL_TRIES && !isMute(deviceId) && wantsCheck(deviceId, room)
+    return (
+      room.state === 'open' &&
+      triesLeft > 0 &&
+      triesLeft <= LULL_TRIES &&
+      !isMute(deviceId) &&
+      wantsCheck(deviceId, room)
+    )
   }
 
   /** How long until this phone's next try, or undefined if it is due none. */

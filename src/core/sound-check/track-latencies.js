@@ -33,7 +33,8 @@ function pathsByPhone (groups, inputs, paths) {
 /** With no two tracks joined by sweeps, the one that shares most sound with the others is the best to measure from. */
 function anchorFirst (groups, paths) {
   const isAnswered = path => paths.some(back => back.from === path.to && back.to === path.from)
-  const scoreOf = group => paths.filter(path => group.has(path.from)).reduce((sum, path) => sum + (isAnswered(path) ? 10 : 1), 0)
+  const scoreOf = group =>
+    paths.filter(path => group.has(path.from)).reduce((sum, path) => sum + (isAnswered(path) ? 10 : 1), 0)
   return [...groups].sort((a, b) => scoreOf(b) - scoreOf(a))
 }
 
@@ -48,8 +49,9 @@ function reportedShiftOf (group, inputs) {
 
 /** A report places a group that nothing else does, and sharpens a vague placing that it agrees with. */
 function withReports (placings, reportsMs) {
-  const zeros = placings
-    .flatMap((placing, index) => placing && reportsMs[index] !== undefined ? [{ ...placing, ms: reportsMs[index] - placing.shiftMs }] : [])
+  const zeros = placings.flatMap((placing, index) =>
+    placing && reportsMs[index] !== undefined ? [{ ...placing, ms: reportsMs[index] - placing.shiftMs }] : []
+  )
   const leastErrorMs = Math.min(...zeros.map(zero => zero.errorMs))
   const sureMs = zeros.filter(zero => zero.errorMs <= Math.max(REPORT_ERROR_MS, leastErrorMs)).map(zero => zero.ms)
   const knownMs = reportsMs.filter(ms => ms !== undefined)
@@ -62,7 +64,9 @@ function withReports (placings, reportsMs) {
     const reported = { shiftMs: reportsMs[index] - zeroMs, errorMs: REPORT_ERROR_MS, source: 'reported' }
     if (!placing) return reported
     const isSharper = placing.errorMs > REPORT_ERROR_MS && placing.errorMs > leastErrorMs
-    return isSharper && Math.abs(reported.shiftMs - placing.shiftMs) <= placing.errorMs + REPORT_ERROR_MS ? reported : placing
+    return isSharper && Math.abs(reported.shiftMs - placing.shiftMs) <= placing.errorMs + REPORT_ERROR_MS
+      ? reported
+      : placing
   })
 }
 
@@ -107,7 +111,11 @@ function estimate (allHearings, lags, tracks) {
     const index = groups.findIndex(group => group.has(node))
     const [placing, within] = [placings[index], groups[index].get(node)]
     if (!placing) return undefined
-    return { ms: placing.shiftMs + within.ms, errorMs: Math.hypot(placing.errorMs, within.errorMs), source: placing.source ?? within.source }
+    return {
+      ms: placing.shiftMs + within.ms,
+      errorMs: Math.hypot(placing.errorMs, within.errorMs),
+      source: placing.source ?? within.source
+    }
   })
 }
 

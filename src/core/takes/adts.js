@@ -13,7 +13,8 @@ export function findPackets (stream) {
   const edges = [0]
   for (let at = 0; at + HEADER_BYTES <= stream.length;) {
     if (stream.charCodeAt(at) !== 0xff || (stream.charCodeAt(at + 1) & 0xf6) !== 0xf0) break
-    const length = (stream.charCodeAt(at + 3) & 3) << 11 | stream.charCodeAt(at + 4) << 3 | stream.charCodeAt(at + 5) >> 5
+    const length =
+      ((stream.charCodeAt(at + 3) & 3) << 11) | (stream.charCodeAt(at + 4) << 3) | (stream.charCodeAt(at + 5) >> 5)
     if (length < HEADER_BYTES || at + length > stream.length) break
     at += length
     edges.push(at)

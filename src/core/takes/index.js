@@ -6,7 +6,17 @@ export { PACKET_FRAMES, PRIMING_FRAMES } from './adts.js'
 export { END_SLACK_MS } from './layout.js'
 export { partsOf } from './parts.js'
 export {
-  MAX_TRACKS, TAKE_LIMIT_MS, defaultName, hasAudio, isCopy, memberOf, newTake, newTrack, trackEndMs, trackStartMs, tracksOf
+  MAX_TRACKS,
+  TAKE_LIMIT_MS,
+  defaultName,
+  hasAudio,
+  isCopy,
+  memberOf,
+  newTake,
+  newTrack,
+  trackEndMs,
+  trackStartMs,
+  tracksOf
 } from './records.js'
 export { deleteTake, saveTakes, takesSagas } from './sagas.js'
 export { getAllTakes, getIsAllRead, getTake, getTakes, getTakesLoaded, getTrack } from './selectors.js'

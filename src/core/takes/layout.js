@@ -18,7 +18,12 @@ function moveTo (track, startMs, timing) {
   const byMs = toMicroseconds(startMs - trackStartMs(track))
   const timeMap = Math.abs(byMs) <= 0.001 ? track.timeMap : shiftTimeMap(track.timeMap, byMs)
   const trimOffsetMs = trackStartMs({ timeMap })
-  return revise(track, { timeMap, timing, trimOffsetMs, durationMs: toMicroseconds(trackEndMs({ timeMap }) - trimOffsetMs) })
+  return revise(track, {
+    timeMap,
+    timing,
+    trimOffsetMs,
+    durationMs: toMicroseconds(trackEndMs({ timeMap }) - trimOffsetMs)
+  })
 }
 
 const endOf = tracks => Math.max(0, ...tracks.filter(hasAudio).map(trackEndMs))
@@ -56,10 +61,16 @@ function isInterrupted (track, take, lengthMs) {
  */
 export function layOut (take) {
   const starts = startsOf(take)
-  const placed = take.tracks.filter(track => starts.has(track.clockId)).map(track => {
-    const { atHostMs, errorMs } = starts.get(track.clockId)
-    return moveTo(track, track.recordedStartHostMs - atHostMs, track.isRough || errorMs > ROUGH_TIE_MS ? 'rough' : 'fitted')
-  })
+  const placed = take.tracks
+    .filter(track => starts.has(track.clockId))
+    .map(track => {
+      const { atHostMs, errorMs } = starts.get(track.clockId)
+      return moveTo(
+        track,
+        track.recordedStartHostMs - atHostMs,
+        track.isRough || errorMs > ROUGH_TIE_MS ? 'rough' : 'fitted'
+      )
+    })
   const lengthMs = lengthOf(take, placed)
   const unplaced = layAfter(take.tracks.filter(track => !starts.has(track.clockId)), lengthMs)
 

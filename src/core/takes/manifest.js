@@ -3,7 +3,8 @@ import { readWhole, trackPaths } from './track-paths.js'
 
 // Each track's folder repeats what the take's record says of it, so that the folders alone can rebuild the take.
 
-const isSameBut = (a, b, ignored) => Boolean(a) && Object.keys(b).every(key => a[key] === b[key] || ignored.includes(key))
+const isSameBut = (a, b, ignored) =>
+  Boolean(a) && Object.keys(b).every(key => a[key] === b[key] || ignored.includes(key))
 
 const NOT_IN_HEADER = ['tracks', 'hearings', 'music', 'durationMs']
 /** These follow from the files and the rest of the record, and change with every chunk of a growing track. */
@@ -18,8 +19,11 @@ export function manifestLines (take, track, before) {
   return [
     !isSameBut(before, take, NOT_IN_HEADER) && toJsonLine('take', header),
     heard !== before?.hearings[track.deviceId] && toJsonLine('hearings', heard),
-    (isFirstAudio || !isSameBut(trackBefore, track, track.state === 'whole' ? [] : GROWING)) && toJsonLine('track', track)
-  ].filter(Boolean).join('')
+    (isFirstAudio || !isSameBut(trackBefore, track, track.state === 'whole' ? [] : GROWING)) &&
+      toJsonLine('track', track)
+  ]
+    .filter(Boolean)
+    .join('')
 }
 
 /** The last line of each kind: `{ take, track, hearings }`, any of which may be absent. */

@@ -45,6 +45,13 @@ export async function adoptAudio ({ clock, files }, trackId, { deviceId, display
     startAtHostMs: 0,
     band: [{ deviceId, displayName: displayName ?? 'Unknown' }]
   })
-  const track = newTrack(take, { id: trackId, deviceId, filePath, ...measured, timeMap: straightTimeMap(measured.frameCount), isRough: true })
+  const track = newTrack(take, {
+    id: trackId,
+    deviceId,
+    filePath,
+    ...measured,
+    timeMap: straightTimeMap(measured.frameCount),
+    isRough: true
+  })
   return layOut({ ...take, band: [{ ...take.band[0], state: 'complete' }], tracks: [track] })
 }

@@ -11,7 +11,17 @@ export const TAKE_LIMIT_MS = 60 * 60 * 1000
 export const MAX_TRACKS = 64
 
 /** A take as it stands at the tap on Record. */
-export const newTake = ({ id, name, createdAt, sessionId, hostDeviceId, clockId, startAtHostMs, band, unsent = false }) => ({
+export const newTake = ({
+  id,
+  name,
+  createdAt,
+  sessionId,
+  hostDeviceId,
+  clockId,
+  startAtHostMs,
+  band,
+  unsent = false
+}) => ({
   version: TAKE_VERSION,
   id,
   name,

@@ -42,7 +42,12 @@ function * confirmRename ({ payload: { name } }) {
   const { error } = checkTakeName(name)
   if (error) yield put(noticeActions.noticeRaised({ text: error, tone: 'bad' }))
   else if (!(yield call(saveTakes))) {
-    yield put(noticeActions.noticeRaised({ text: 'The name is not saved yet. Check this phone’s storage, and keep the app open.', tone: 'bad' }))
+    yield put(
+      noticeActions.noticeRaised({
+        text: 'The name is not saved yet. Check this phone’s storage, and keep the app open.',
+        tone: 'bad'
+      })
+    )
   }
 }
 
@@ -62,7 +67,12 @@ function * deleteByChoice ({ payload: takeId }) {
   const { takeStore } = yield getServices()
   yield call(deleteTake, takeId)
   if (takeStore.isDiscarding()) {
-    yield put(noticeActions.noticeRaised({ text: 'The take’s files could not be removed yet. The app keeps trying while it is open.', tone: 'bad' }))
+    yield put(
+      noticeActions.noticeRaised({
+        text: 'The take’s files could not be removed yet. The app keeps trying while it is open.',
+        tone: 'bad'
+      })
+    )
   }
 }
 

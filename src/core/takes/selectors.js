@@ -5,7 +5,8 @@ export const getTakesById = state => state.takes.byId
 export const getTakesLoaded = state => state.takes.loaded
 export const getIsAllRead = state => state.takes.isAllRead
 export const getTake = (state, takeId) => Object.hasOwn(state.takes.byId, takeId) ? state.takes.byId[takeId] : null
-export const getTrack = (state, takeId, trackId) => getTake(state, takeId)?.tracks.find(({ id }) => id === trackId) ?? null
+export const getTrack = (state, takeId, trackId) =>
+  getTake(state, takeId)?.tracks.find(({ id }) => id === trackId) ?? null
 
 /** Newest first, those still being recorded included. */
 export const getAllTakes = createSelector(getTakesById, byId =>

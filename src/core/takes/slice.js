@@ -16,7 +16,8 @@ const onTake = change => (state, { payload }) => {
 }
 
 /** Format 1 dropped them once every track was checked. Such a take keeps the latencies that it has. */
-const hasDroppedHearings = take => Object.keys(take.hearings).length === 0 && take.tracks.some(track => track.soundChecked)
+const hasDroppedHearings = take =>
+  Object.keys(take.hearings).length === 0 && take.tracks.some(track => track.soundChecked)
 
 /** Each new piece of evidence can move every track, since the latencies are solved together. */
 function align (take) {
@@ -28,7 +29,8 @@ function align (take) {
 /** A track that only grows keeps its latency, which saves solving again for every chunk. */
 function arrange (before, changed) {
   const take = layOut(changed)
-  const keyOf = ({ tracks }) => tracks.map(({ id, timing, state, reportedLatencyMs }) => [id, timing, state, reportedLatencyMs === null]).join()
+  const keyOf = ({ tracks }) =>
+    tracks.map(({ id, timing, state, reportedLatencyMs }) => [id, timing, state, reportedLatencyMs === null]).join()
   return keyOf(take) === keyOf(before) ? take : align(take)
 }
 
@@ -68,8 +70,23 @@ export const { actions: takesActions, reducer: takesReducer } = createSlice({
     }),
     trackAdded: onTake((take, { track }) => arrange(take, withTracks(take, [...take.tracks, track]))),
     trackChanged: onTake((take, { trackId, changes }) =>
-      arrange(take, withTracks(take, take.tracks.map(track => track.id === trackId ? revise(track, changes) : track)))),
-    emptyTrackRemoved: onTake((take, { trackId }) => arrange(take, withTracks(take, take.tracks.filter(({ id }) => id !== trackId)))),
+      arrange(
+        take,
+        withTracks(
+          take,
+          take.tracks.map(track => track.id === trackId ? revise(track, changes) : track)
+        )
+      )
+    ),
+    emptyTrackRemoved: onTake((take, { trackId }) =>
+      arrange(
+        take,
+        withTracks(
+          take,
+          take.tracks.filter(({ id }) => id !== trackId)
+        )
+      )
+    ),
     hearingsGathered: onTake((take, { hearings }) =>
       hasDroppedHearings(take) ? take : align({ ...take, hearings: mergeHearings(take.hearings, hearings) })),
     musicMeasured: onTake((take, { music }) => align({ ...take, music })),

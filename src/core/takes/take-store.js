@@ -7,7 +7,10 @@ const RETRY_MS = 2000
 
 export const takeKey = takeId => TAKE_PREFIX + takeId
 
-/** Keeps storage and the manifests in step with the takes in Redux. What a disk refuses stays usable, and is tried again. */
+/**
+ * Keeps storage and the manifests in step with the takes in Redux. What a disk refuses stays usable, and is tried
+ * again.
+ */
 export function createTakeStore (device, readTakes) {
   const { clock, files, storage } = device
   const enqueue = createQueue()

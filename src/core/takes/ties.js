@@ -19,7 +19,9 @@ export function startsOf ({ clockId, startAtHostMs, ties }) {
   function cross (from, to, offsetMs, tieErrorMs) {
     if (!starts.has(from)) return
     const errorMs = starts.get(from).errorMs + tieErrorMs
-    if (errorMs < (starts.get(to)?.errorMs ?? Infinity)) starts.set(to, { atHostMs: starts.get(from).atHostMs + offsetMs, errorMs })
+    if (errorMs < (starts.get(to)?.errorMs ?? Infinity)) {
+      starts.set(to, { atHostMs: starts.get(from).atHostMs + offsetMs, errorMs })
+    }
   }
   for (let pass = 0; pass < ties.length; pass++) {
     for (const { from, to, offsetMs, errorMs } of ties) {

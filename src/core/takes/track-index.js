@@ -9,13 +9,18 @@ export const INDEX_BYTES_PER_SECOND = Math.ceil(ENTRY_BYTES * SAMPLE_RATE / PACK
 const MAX_ENTRY_SPAN = PACKETS_PER_ENTRY * 1024
 const SCAN_BYTES = 256 * 1024
 
-export const indexEntry = offset => String.fromCharCode(offset & 255, offset >> 8 & 255, offset >> 16 & 255, offset >>> 24)
+export const indexEntry = offset =>
+  String.fromCharCode(offset & 255, (offset >> 8) & 255, (offset >> 16) & 255, offset >>> 24)
 
 /** The entries up to the first that cannot be right. The first packet is always at 0. */
 function soundEntries (index, byteLength) {
   const offsets = [0]
   for (let at = ENTRY_BYTES, last = 0; at + ENTRY_BYTES <= index.length; at += ENTRY_BYTES) {
-    const offset = index.charCodeAt(at) | index.charCodeAt(at + 1) << 8 | index.charCodeAt(at + 2) << 16 | index.charCodeAt(at + 3) << 24
+    const offset =
+      index.charCodeAt(at) |
+      (index.charCodeAt(at + 1) << 8) |
+      (index.charCodeAt(at + 2) << 16) |
+      (index.charCodeAt(at + 3) << 24)
     if (offset <= last || offset > last + MAX_ENTRY_SPAN || offset >= byteLength) break
     offsets.push(last = offset)
   }
@@ -30,7 +35,9 @@ export async function readIndex (files, { id, filePath, byteLength }) {
   const offsets = soundEntries(await readWhole(files, trackPaths(id).index), byteLength)
   for (let from = offsets.at(-1); byteLength - from > MAX_ENTRY_SPAN; from = offsets.at(-1)) {
     const edges = findPackets(await files.read(filePath, from, Math.min(SCAN_BYTES, byteLength - from)))
-    for (let packet = PACKETS_PER_ENTRY; packet < edges.length - 1; packet += PACKETS_PER_ENTRY) offsets.push(from + edges[packet])
+    for (let packet = PACKETS_PER_ENTRY; packet < edges.length - 1; packet += PACKETS_PER_ENTRY) {
+      offsets.push(from + edges[packet])
+    }
     if (offsets.at(-1) === from) break
   }
   return offsets

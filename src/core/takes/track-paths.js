@@ -4,7 +4,15 @@ export const TRACKS_FOLDER = 'tracks'
 export function trackPaths (trackId) {
   const folder = `${TRACKS_FOLDER}/${trackId}`
   const file = name => `${folder}/${name}`
-  return { folder, file, audio: file('audio.aac'), index: file('index'), manifest: file('manifest'), peaks: file('peaks'), timing: file('timing') }
+  return {
+    folder,
+    file,
+    audio: file('audio.aac'),
+    index: file('index'),
+    manifest: file('manifest'),
+    peaks: file('peaks'),
+    timing: file('timing')
+  }
 }
 
 /** The whole file, or '' if it was never written. */

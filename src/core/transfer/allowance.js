@@ -17,5 +17,9 @@ function longestMs (state, take, nowMs) {
 export function fitsAllowance (state, take, nowMs, tracks) {
   const seconds = Math.max(0, longestMs(state, take, nowMs)) / 1000 + SPARE_SECONDS
   const total = field => tracks.reduce((sum, track) => sum + track[field], 0)
-  return tracks.length <= MAX_TRACKS && total('frameCount') <= seconds * SAMPLE_RATE && total('byteLength') <= seconds * MAX_BYTES_PER_SECOND
+  return (
+    tracks.length <= MAX_TRACKS &&
+    total('frameCount') <= seconds * SAMPLE_RATE &&
+    total('byteLength') <= seconds * MAX_BYTES_PER_SECOND
+  )
 }

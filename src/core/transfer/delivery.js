@@ -52,7 +52,12 @@ function * sendAndVerify (link, take, uploads) {
   let afreshIds = []
   for (let resends = 0; resends <= MOST_RESENDS; resends++) {
     yield call(link.sendTracks, uploads, afreshIds)
-    yield call(link.ask, 'take_sent', { sourceIds: uploads.map(({ track }) => track.id), hearings: take.hearings[deviceId] ?? [] }, ['stored'])
+    yield call(
+      link.ask,
+      'take_sent',
+      { sourceIds: uploads.map(({ track }) => track.id), hearings: take.hearings[deviceId] ?? [] },
+      ['stored']
+    )
     if (uploads.length > 0) yield put(transferActions.takeSent(take.id))
     const hashes = yield all(uploads.map(({ track, size }) => call(hashStart, files, track, size)))
     const tracks = uploads.map(({ track, size }, i) => ({ sourceId: track.id, size, hash: hashes[i] }))
@@ -79,7 +84,14 @@ function * deliver (link, takeId) {
 
   const { name, kept } = yield select(getTake, takeId)
   const { keepTrack } = yield select(getProfile)
-  if (isAnyMissing) yield put(noticeActions.noticeRaised({ text: `Some of “${name}” is missing from this phone, and could not be sent.`, tone: 'bad' }))
+  if (isAnyMissing) {
+    yield put(
+      noticeActions.noticeRaised({
+        text: `Some of “${name}” is missing from this phone, and could not be sent.`,
+        tone: 'bad'
+      })
+    )
+  }
   const isGone = isAnyMissing && uploads.length === 0 && !mustKeep
   yield (keepTrack || kept || mustKeep) && !isGone ? put(takesActions.sendingEnded(takeId)) : call(deleteTake, takeId)
 }
@@ -95,7 +107,11 @@ export function * deliverTake (link, takeId) {
       // Asking again would not help, so the host is told to wait no longer.
       if (error instanceof BadMessageError) (yield getDevice()).crashReports.report(error)
       yield call(link.ask, 'take_sent', { sourceIds: [], hearings: [] }, ['stored'])
-      yield call(keepUnsent, takeId, name => `The host could not take all of your track for “${name}”. It stays in Takes.`)
+      yield call(
+        keepUnsent,
+        takeId,
+        name => `The host could not take all of your track for “${name}”. It stays in Takes.`
+      )
     } else throw error
   }
 }

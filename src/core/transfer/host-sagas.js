@@ -23,11 +23,16 @@ const getIsHosting = state => getRoom(state).phase === 'inside' && getRoom(state
 function * tellMember (deviceId) {
   const { peers } = yield getServices()
   const shared = (yield select(getHostedTakes)).filter(take => memberOf(take, deviceId))
-  const summaries = shared.map(take => summaryOf(take, deviceId)).filter((summary, i) => summary.isAwaited || i < RECENT_TAKES)
+  const summaries = shared
+    .map(take => summaryOf(take, deviceId))
+    .filter((summary, i) => summary.isAwaited || i < RECENT_TAKES)
   for (const summary of summaries) peers.send(deviceId, 'take_summary', summary)
 }
 
-/** Members hear of each take's name, Stop and ties, and whether the host waits for them, on connecting and on any change. */
+/**
+ * Members hear of each take's name, Stop and ties, and whether the host waits for them, on connecting and on any
+ * change.
+ */
 function * keepMembersTold (isHosting) {
   if (!isHosting) return
   const { peers } = yield getServices()
@@ -42,8 +47,13 @@ function * keepMembersTold (isHosting) {
     for (const take of takes) {
       const before = told.get(take.id)
       told.set(take.id, take)
-      if (take.hostDeviceId !== ownId || ['name', 'stop', 'ties', 'band'].every(field => take[field] === before?.[field])) continue
-      for (const { deviceId } of take.band) if (deviceId !== ownId) peers.send(deviceId, 'take_summary', summaryOf(take, deviceId))
+      if (
+        take.hostDeviceId !== ownId ||
+        ['name', 'stop', 'ties', 'band'].every(field => take[field] === before?.[field])
+      ) { continue }
+      for (const { deviceId } of take.band) {
+        if (deviceId !== ownId) peers.send(deviceId, 'take_summary', summaryOf(take, deviceId))
+      }
     }
   }
 }
@@ -65,11 +75,19 @@ function * retry ({ payload: deviceId }) {
 function * askToDiscard () {
   const gathering = yield select(getGathering)
   if (!gathering) return
-  yield put(noticeActions.dialogRaised({
-    title: 'Discard this take?',
-    detail: 'Its tracks are removed from this phone. This cannot be undone.',
-    choices: [{ label: 'Keep' }, { label: 'Discard', tone: 'danger', action: transferActions.discardConfirmed(gathering.takeId) }]
-  }, { showWhile: state => getGathering(state)?.takeId === gathering.takeId }))
+  yield put(
+    noticeActions.dialogRaised(
+      {
+        title: 'Discard this take?',
+        detail: 'Its tracks are removed from this phone. This cannot be undone.',
+        choices: [
+          { label: 'Keep' },
+          { label: 'Discard', tone: 'danger', action: transferActions.discardConfirmed(gathering.takeId) }
+        ]
+      },
+      { showWhile: state => getGathering(state)?.takeId === gathering.takeId }
+    )
+  )
 }
 
 function * announceLateTrack ({ payload: { takeId, deviceId, state } }) {
@@ -87,7 +105,9 @@ function * announceLateTrack ({ payload: { takeId, deviceId, state } }) {
 function * noteHearings () {
   const { soundCheck } = yield getServices()
   const { isHost, state, take } = yield select(getRoom)
-  if (isHost && state !== 'open') yield put(takesActions.hearingsGathered({ takeId: take.id, hearings: soundCheck.hearings() }))
+  if (isHost && state !== 'open') {
+    yield put(takesActions.hearingsGathered({ takeId: take.id, hearings: soundCheck.hearings() }))
+  }
 }
 
 export function * gatherTracks () {

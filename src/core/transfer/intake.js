@@ -9,7 +9,11 @@ import { transferActions } from './slice.js'
 import { createTrackIntake } from './track-intake.js'
 
 export const summaryOf = (take, deviceId) => ({
-  takeId: take.id, name: take.name, stop: take.stop, ties: take.ties, isAwaited: memberOf(take, deviceId).state !== 'complete'
+  takeId: take.id,
+  name: take.name,
+  stop: take.stop,
+  ties: take.ties,
+  isAwaited: memberOf(take, deviceId).state !== 'complete'
 })
 
 /** The host's answers to members that send tracks. Chunks are too large and too many for Redux, so this is no saga. */
@@ -55,7 +59,9 @@ export function startIntake (app) {
     const problem = ['storage', 'fault'].includes(outcome) ? outcome : null
     // Only a write that worked shows that the trouble is over.
     const isNews = problem || (['track_chunk', 'take_sent', 'take_verify'].includes(type) && outcome !== 'refused')
-    if (isNews && problem !== getProblemWith(getState(), deviceId)) dispatch(transferActions.intakeProblemChanged({ deviceId, problem }))
+    if (isNews && problem !== getProblemWith(getState(), deviceId)) {
+      dispatch(transferActions.intakeProblemChanged({ deviceId, problem }))
+    }
   }
 
   // One queue a member keeps its chunks in order, and lets members write side by side.

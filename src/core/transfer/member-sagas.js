@@ -42,9 +42,14 @@ function * persist (...args) {
 /** Sends each chunk of the running take when it is full, and each tie when it is found. */
 function * sendLive (hostId, takeId) {
   if (!takeId) return
-  yield watch(state => getTake(state, takeId)?.ties, function * (ties) {
-    if (ties?.length > 0) yield call(persist, hostId, takeId, link => queryTake(link, { id: takeId, hostDeviceId: hostId }))
-  })
+  yield watch(
+    state => getTake(state, takeId)?.ties,
+    function * (ties) {
+      if (ties?.length > 0) {
+        yield call(persist, hostId, takeId, link => queryTake(link, { id: takeId, hostDeviceId: hostId }))
+      }
+    }
+  )
   const sent = new WeakSet()
   // A track that cannot be placed may lie after the Stop, so it waits until that is known.
   const isDue = track => !sent.has(track) && track.timing !== 'none' && planLive(track)
@@ -78,7 +83,9 @@ function * sendFinished (hostId) {
 function * reportMissed (hostId) {
   while (true) {
     const takeId = yield until(getMissedTakeId)
-    yield call(persist, hostId, takeId, link => link.ask('take_sent', { sourceIds: [], hearings: [] }, ['stored', 'declined']))
+    yield call(persist, hostId, takeId, link =>
+      link.ask('take_sent', { sourceIds: [], hearings: [] }, ['stored', 'declined'])
+    )
     yield put(transferActions.summaryHeard({ takeId, isAwaited: false }))
   }
 }

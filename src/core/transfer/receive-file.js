@@ -16,7 +16,8 @@ export function createFileReceiver (files, path, size) {
       if (bytes.length !== Math.min(CHUNK_BYTES, size - offset) || checksumOf(bytes) !== checksum) return false
       const heldBytes = await held()
       if (heldBytes < offset) return false
-      // A chunk comes again when a kill tore it or the file failed its hash. What is held plays on until it is replaced.
+      // A chunk comes again when a kill tore it or the file failed its hash.
+      // What is held plays on until it is replaced.
       await (heldBytes === offset ? files.append(path, bytes) : files.overwrite(path, offset, bytes))
       return true
     }

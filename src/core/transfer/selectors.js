@@ -14,7 +14,9 @@ const getCurrentTake = state => getTake(state, getLifecycle(state).takeId)
 function statusOf (take, { deviceId, state }, seat, { problem, hasWifi }) {
   const tracks = tracksOf(take, deviceId)
   const isOwn = deviceId === take.hostDeviceId
-  if (isOwn || state === 'complete') return { status: (isOwn ? tracks.length > 0 : tracks.some(hasAudio)) ? 'done' : 'empty' }
+  if (isOwn || state === 'complete') {
+    return { status: (isOwn ? tracks.length > 0 : tracks.some(hasAudio)) ? 'done' : 'empty' }
+  }
   // Nobody waits for a member who has left. Its track still joins the take if it comes back.
   if (state === 'skipped' || !seat || seat.status === 'left') return { status: 'skipped' }
   if (problem) return { status: 'failed', cause: problem }
@@ -30,8 +32,13 @@ export const getGathering = createSelector(
     const rows = take.band.map(member => {
       const { deviceId, displayName } = member
       const seat = room.members.find(seat => seat.deviceId === deviceId)
-      const { status, cause = null } = statusOf(take, member, seat, { problem: problems[deviceId], hasWifi: network.usable })
-      const arrivedMs = tracksOf(take, deviceId).filter(hasAudio).reduce((sum, track) => sum + track.durationMs, 0)
+      const { status, cause = null } = statusOf(take, member, seat, {
+        problem: problems[deviceId],
+        hasWifi: network.usable
+      })
+      const arrivedMs = tracksOf(take, deviceId)
+        .filter(hasAudio)
+        .reduce((sum, track) => sum + track.durationMs, 0)
       const progress = status === 'done' ? 1 : Math.min(0.99, arrivedMs / Math.max(1, take.durationMs))
       return { deviceId, displayName, status, cause, progress }
     })
@@ -39,7 +46,8 @@ export const getGathering = createSelector(
   }
 )
 
-export const getIsGathered = state => getGathering(state)?.rows.every(row => ['done', 'empty', 'skipped'].includes(row.status))
+export const getIsGathered = state =>
+  getGathering(state)?.rows.every(row => ['done', 'empty', 'skipped'].includes(row.status))
 
 export const getSending = createSelector(getLifecycle, getRoom, getOutgoing, ({ stage, takeId }, room, outgoing) => {
   if (stage === 'sent') return { takeId, status: 'sent', progress: 1, problem: null }
@@ -51,7 +59,9 @@ export const getSending = createSelector(getLifecycle, getRoom, getOutgoing, ({ 
 /** The host's id while this member has a link to it. */
 export function getHostToSendTo (state) {
   const { phase, isHost, hostReachable, hostDeviceId } = getRoom(state)
-  return phase === 'inside' && !isHost && hostReachable && getLifecycle(state).stage !== 'starting' ? hostDeviceId : null
+  return phase === 'inside' && !isHost && hostReachable && getLifecycle(state).stage !== 'starting'
+    ? hostDeviceId
+    : null
 }
 
 /** The take that this member is recording, while it does. */
@@ -61,8 +71,13 @@ const isUnderWay = (state, takeId) => getRunningTakeId(state) === takeId || getR
 
 /** The next finished take to send. The room's latest goes first, since the host may be waiting for it. */
 export function getNextUnsentId (state, hostId, passedIds) {
-  const isDue = take => take.unsent && take.hostDeviceId === hostId && !passedIds.has(take.id) && !isUnderWay(state, take.id) &&
-    take.tracks.length > 0 && take.tracks.every(track => track.state === 'whole')
+  const isDue = take =>
+    take.unsent &&
+    take.hostDeviceId === hostId &&
+    !passedIds.has(take.id) &&
+    !isUnderWay(state, take.id) &&
+    take.tracks.length > 0 &&
+    take.tracks.every(track => track.state === 'whole')
   const due = getAllTakes(state).filter(isDue)
   return (due.find(take => take.id === getRoom(state).take?.id) ?? due[0])?.id
 }

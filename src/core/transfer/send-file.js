@@ -28,7 +28,8 @@ async function sendFrom (first, transport, { files, path, size, onProgress, befo
 }
 
 /**
- * Sends what the host lacks of a file's first `size` bytes, and sends a refused chunk again. Resolves to false if one is refused every time.
+ * Sends what the host lacks of a file's first `size` bytes, and sends a refused chunk again.
+ * Resolves to false if one is refused every time.
  * @param {TrackTransport} transport
  */
 export async function sendFile (transport, file) {

@@ -6,7 +6,8 @@ import { frameAtMs, trimTimeMap } from '#core/time-map'
 const TORN_BYTES = 1024
 
 /**
- * @typedef {{ track: object, size: number }} Upload A track as the host is to have it, and the bytes of its file to send.
+ * @typedef {{ track: object, size: number }} Upload A track as the host is to have it, and the bytes of its file to
+ *   send.
  */
 
 /** The full chunks of a track that is still growing, or all of one that has ended. @returns {Upload | null} */
@@ -19,11 +20,16 @@ async function planTrack (files, track, stopMs) {
   if (track.isStray && track.timing === 'none') return { upload: null, mustKeep: true }
   const isCut = stopMs !== null && track.timing !== 'none' && trackEndMs(track) > stopMs + END_SLACK_MS
   const mustKeep = isCut && track.timing !== 'fitted'
-  const measured = await measureAudio(files, track, isCut ? frameAtMs(track.timeMap, stopMs + GUARD_MS) : track.frameCount)
+  const measured = await measureAudio(
+    files,
+    track,
+    isCut ? frameAtMs(track.timeMap, stopMs + GUARD_MS) : track.frameCount
+  )
   if (measured.frameCount === 0) return { upload: null, mustKeep, isMissing: !isCut }
   const fileSize = await files.size(track.filePath)
   const size = !isCut && fileSize - measured.byteLength < TORN_BYTES ? fileSize : measured.byteLength
-  const timeMap = measured.frameCount === track.frameCount ? track.timeMap : trimTimeMap(track.timeMap, measured.frameCount)
+  const timeMap =
+    measured.frameCount === track.frameCount ? track.timeMap : trimTimeMap(track.timeMap, measured.frameCount)
   return { upload: { track: { ...track, ...measured, timeMap }, size }, mustKeep }
 }
 

@@ -21,12 +21,17 @@ export async function sendSideFiles (files, { id, frameCount }, held, send) {
   const sizes = await measureSideFiles(files, id)
   const offsets = { ...held }
   while (true) {
-    const parts = NAMES
-      .map(name => ({ name, offset: offsets[name], length: Math.min(sizes[name], maxBytes(name, frameCount)) - offsets[name] }))
+    const parts = NAMES.map(name => ({
+      name,
+      offset: offsets[name],
+      length: Math.min(sizes[name], maxBytes(name, frameCount)) - offsets[name]
+    }))
       .filter(part => part.length > 0)
       .map(part => ({ ...part, length: Math.min(part.length, MAX_PART_BYTES) }))
     if (parts.length === 0) return
-    const contents = await Promise.all(parts.map(({ name, offset, length }) => files.read(pathOf(id, name), offset, length)))
+    const contents = await Promise.all(
+      parts.map(({ name, offset, length }) => files.read(pathOf(id, name), offset, length))
+    )
     await send(parts, contents.join(''))
     for (const { name, length } of parts) offsets[name] += length
   }

@@ -1,5 +1,15 @@
 import { TRACK_BYTES_PER_MINUTE, getRecording } from '#core/recording'
-import { TAKE_LIMIT_MS, getTake, getTrack, measureAudio, memberOf, newTrack, takesActions, trackPaths, tracksOf } from '#core/takes'
+import {
+  TAKE_LIMIT_MS,
+  getTake,
+  getTrack,
+  measureAudio,
+  memberOf,
+  newTrack,
+  takesActions,
+  trackPaths,
+  tracksOf
+} from '#core/takes'
 import { straightTimeMap, trimTimeMap } from '#core/time-map'
 import { fitsAllowance } from './allowance.js'
 import { hashStart } from './hash-start.js'
@@ -13,8 +23,15 @@ const REFUSED = { outcome: 'refused' }
 const STORED = { outcome: 'stored' }
 
 /** The host's answer to each request about tracks. Each gets the take, the member's id, the body and the payload. */
-export function createTrackIntake ({ device: { clock, files, random }, services: { takeStore }, store: { dispatch, getState } }) {
-  /** The latest `{ size, details }` for each track, by its id here. After a relaunch a chunk is refused, and the member offers again. */
+export function createTrackIntake ({
+  device: { clock, files, random },
+  services: { takeStore },
+  store: { dispatch, getState }
+}) {
+  /**
+   * The latest `{ size, details }` for each track, by its id here. After a relaunch a chunk is refused, and the member
+   * offers again.
+   */
   const offers = new Map()
 
   const findTrack = (take, deviceId, sourceId) => tracksOf(take, deviceId).find(track => track.sourceId === sourceId)
@@ -37,7 +54,11 @@ export function createTrackIntake ({ device: { clock, files, random }, services:
     // A member that lost power may offer less than it has already sent.
     const measured = await measureAudio(files, track, Math.max(details.frameCount, track.frameCount))
     const isAll = measured.frameCount === details.frameCount
-    change(track, { ...details, ...measured, timeMap: isAll ? details.timeMap : trimTimeMap(details.timeMap, measured.frameCount) })
+    change(track, {
+      ...details,
+      ...measured,
+      timeMap: isAll ? details.timeMap : trimTimeMap(details.timeMap, measured.frameCount)
+    })
   }
 
   function addTrack (take, deviceId, sourceId, details) {
@@ -50,7 +71,9 @@ export function createTrackIntake ({ device: { clock, files, random }, services:
   async function offer (take, deviceId, { sourceId, size, track: details }) {
     // The first release did not note a track's id on its member, and had one track a member.
     const known = findTrack(take, deviceId, sourceId) ?? findTrack(take, deviceId, null)
-    const others = tracksOf(take, deviceId).filter(track => track !== known).map(track => offers.get(track.id)?.claim ?? track)
+    const others = tracksOf(take, deviceId)
+      .filter(track => track !== known)
+      .map(track => offers.get(track.id)?.claim ?? track)
     const claim = { byteLength: size, frameCount: details.frameCount }
     if (!fitsAllowance(getState(), take, clock.nowMs(), [...others, claim])) return { outcome: 'too_long' }
     if (await lacksRoom()) return { outcome: 'storage' }
@@ -73,7 +96,8 @@ export function createTrackIntake ({ device: { clock, files, random }, services:
     return await store(track, offers.get(track.id), body, bytes) ? STORED : REFUSED
   }
 
-  const storeFiles = ({ id }, { details }, { parts }, bytes) => storeSideFiles(files, { id, frameCount: details.frameCount }, parts, bytes)
+  const storeFiles = ({ id }, { details }, { parts }, bytes) =>
+    storeSideFiles(files, { id, frameCount: details.frameCount }, parts, bytes)
 
   async function storeChunk (track, { size }, { index, checksum }, bytes) {
     const isStored = await createFileReceiver(files, track.filePath, size).accept({ index, checksum, bytes })
@@ -84,10 +108,18 @@ export function createTrackIntake ({ device: { clock, files, random }, services:
   /** The member has sent all that it has. A track that it does not list stays as it is: incomplete. */
   async function finish (take, deviceId, { sourceIds, hearings }) {
     const tracks = sourceIds.map(sourceId => findTrack(take, deviceId, sourceId))
-    for (const track of tracks) if (!offers.has(track?.id) || (await files.size(track.filePath) ?? 0) < offers.get(track.id).size) return REFUSED
+    for (const track of tracks) {
+      if (!offers.has(track?.id) || (await files.size(track.filePath) ?? 0) < offers.get(track.id).size) {
+        return REFUSED
+      }
+    }
     for (const track of tracks) change(track, { state: 'whole' })
-    if (hearings.length > 0) dispatch(takesActions.hearingsGathered({ takeId: take.id, hearings: { [deviceId]: hearings } }))
-    if (memberOf(take, deviceId).state !== 'complete') dispatch(takesActions.memberChanged({ takeId: take.id, deviceId, state: 'complete' }))
+    if (hearings.length > 0) {
+      dispatch(takesActions.hearingsGathered({ takeId: take.id, hearings: { [deviceId]: hearings } }))
+    }
+    if (memberOf(take, deviceId).state !== 'complete') {
+      dispatch(takesActions.memberChanged({ takeId: take.id, deviceId, state: 'complete' }))
+    }
     return STORED
   }
 
@@ -106,5 +138,11 @@ export function createTrackIntake ({ device: { clock, files, random }, services:
     return { outcome: 'receipt' }
   }
 
-  return { track_offer: offer, track_files: onOffered(storeFiles), track_chunk: onOffered(storeChunk), take_sent: finish, take_verify: verify }
+  return {
+    track_offer: offer,
+    track_files: onOffered(storeFiles),
+    track_chunk: onOffered(storeChunk),
+    take_sent: finish,
+    take_verify: verify
+  }
 }

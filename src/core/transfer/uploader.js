@@ -25,7 +25,9 @@ export function createUploader ({ device: { clock, files }, services: { peers },
 
   const isTakeRunning = () => getRoom(store.getState()).state === 'recording'
 
-  /** One try at a take, which ends with `close()`. Chunks of the take being recorded go before those of earlier ones. */
+  /**
+   * One try at a take, which ends with `close()`. Chunks of the take being recorded go before those of earlier ones.
+   */
   function open (hostId, takeId, { isLive = false } = {}) {
     let isOpen = true
     if (isLive) liveSends++
@@ -37,7 +39,8 @@ export function createUploader ({ device: { clock, files }, services: { peers },
     }
 
     async function waitForTurn () {
-      const mustWait = () => isOpen && isTakeRunning() && (clock.nowMs() - lastChunkAtMs < CHUNK_EVERY_MS || (!isLive && liveSends > 0))
+      const mustWait = () =>
+        isOpen && isTakeRunning() && (clock.nowMs() - lastChunkAtMs < CHUNK_EVERY_MS || (!isLive && liveSends > 0))
       while (mustWait()) await wait(clock, TURN_POLL_MS)
       lastChunkAtMs = clock.nowMs()
     }
@@ -49,14 +52,22 @@ export function createUploader ({ device: { clock, files }, services: { peers },
       const transport = createTrackTransport({
         async nextChunk () {
           const { nextChunk, held } = await ask('track_offer', { sourceId, size, track: details }, ['resume'])
-          await sendSideFiles(files, track, held, (parts, bytes) => ask('track_files', { sourceId, parts }, ['stored'], bytes))
+          await sendSideFiles(files, track, held, (parts, bytes) =>
+            ask('track_files', { sourceId, parts }, ['stored'], bytes)
+          )
           return isAfresh ? 0 : nextChunk
         },
         async accept ({ bytes, ...chunk }) {
           return (await ask('track_chunk', { sourceId, ...chunk }, ['stored', 'refused'], bytes)).outcome === 'stored'
         }
       })
-      const isSent = await sendFile(transport, { files, path: track.filePath, size, onProgress, beforeChunk: waitForTurn })
+      const isSent = await sendFile(transport, {
+        files,
+        path: track.filePath,
+        size,
+        onProgress,
+        beforeChunk: waitForTurn
+      })
       if (!isSent) throw new NotTakenError('refused')
     }
 
@@ -65,7 +76,10 @@ export function createUploader ({ device: { clock, files }, services: { peers },
       const totalBytes = uploads.reduce((sum, { size }) => sum + size, 0)
       let sentBytes = 0
       for (const upload of uploads) {
-        const onProgress = share => store.dispatch(transferActions.progressed({ takeId, progress: (sentBytes + share * upload.size) / totalBytes }))
+        const onProgress = share =>
+          store.dispatch(
+            transferActions.progressed({ takeId, progress: (sentBytes + share * upload.size) / totalBytes })
+          )
         await sendTrack(upload, { isAfresh: afreshIds.includes(upload.track.id), onProgress })
         sentBytes += upload.size
       }

@@ -8,7 +8,10 @@ const NOTIFICATION = {
  * Android's foreground service, without which a locked phone records digital silence. Only an app on screen may start
  * it, and a refusal is not reported, so it is asked for again at each return to the screen.
  */
-export function createForegroundService ({ AudioManager, RecordingNotificationManager }, { app, crashReports, session }) {
+export function createForegroundService (
+  { AudioManager, RecordingNotificationManager },
+  { app, crashReports, session }
+) {
   let isWanted = false
   let isConfirmed = false
   let hasAskedToNotify = false

@@ -24,7 +24,10 @@ function assertSuccess (result) {
  * 48 kHz mono input. The recorder's `getCurrentDuration` and `onError` are never called: they take a lock that the
  * audio thread needs, and it drops blocks rather than wait.
  */
-export function createMicrophone ({ AudioRecorder }, { session, service, keepSpeakerRunning, asHandler, crashReports, os }) {
+export function createMicrophone (
+  { AudioRecorder },
+  { session, service, keepSpeakerRunning, asHandler, crashReports, os }
+) {
   const inTurn = createQueue()
   const undoSteps = []
   let recorder = null

@@ -2,7 +2,12 @@ import { createEmitter, createQueue } from '#core/utils'
 
 // `measurement` turns off gain control and has the least latency. No Bluetooth option: a headset's microphone is
 // narrow-band and slow. The mode plays quietly, so it lasts only while the microphone is open.
-const FOR_RECORDING = { iosCategory: 'playAndRecord', iosMode: 'measurement', iosOptions: ['defaultToSpeaker'], iosAllowHaptics: true }
+const FOR_RECORDING = {
+  iosCategory: 'playAndRecord',
+  iosMode: 'measurement',
+  iosOptions: ['defaultToSpeaker'],
+  iosAllowHaptics: true
+}
 const FOR_PLAYING = { iosCategory: 'playback', iosMode: 'default', iosOptions: [] }
 
 /** The system's one audio session (iOS) or audio focus (Android), shared by the microphone and playback. */

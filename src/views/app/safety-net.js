@@ -17,7 +17,11 @@ export class SafetyNet extends Component {
   render () {
     if (!this.state.hasFailed) return this.props.children
     return (
-      <EmptyMessage icon='error-outline' title='This screen could not be shown' detail='Your takes are safe, and a recording goes on.'>
+      <EmptyMessage
+        icon='error-outline'
+        title='This screen could not be shown'
+        detail='Your takes are safe, and a recording goes on.'
+      >
         <Button kind='main' label='Try again' onPress={() => this.setState({ hasFailed: false })} />
       </EmptyMessage>
     )

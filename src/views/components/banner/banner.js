@@ -10,10 +10,19 @@ const ICONS = { bad: 'error-outline', quiet: 'info-outline' }
 const PINNED_FONT_SCALE = 1.3
 
 /**
- * A full-width strip that stays while something is amiss. `tone` is 'bad' or 'quiet'; `steps` is `[{ label, onPress }]`.
+ * A full-width strip that stays while something is amiss.
+ * `tone` is 'bad' or 'quiet'; `steps` is `[{ label, onPress }]`.
  * A screen reader says it at once, unless `isSilent`: its voice would be recorded into a take.
  */
-export function Banner ({ text, detail, tone = 'bad', icon = ICONS[tone], steps = [], isSilent = false, isPinned = false }) {
+export function Banner ({
+  text,
+  detail,
+  tone = 'bad',
+  icon = ICONS[tone],
+  steps = [],
+  isSilent = false,
+  isPinned = false
+}) {
   const scaling = isPinned ? { maxFontSizeMultiplier: PINNED_FONT_SCALE } : {}
   const styles = useStyles()
   useAnnouncement(!isSilent && text)

@@ -7,7 +7,16 @@ import { Text } from '#views/components/text'
 const TONES = { main: 'onInk', danger: 'onInk', plain: 'text', link: 'accentInk', quiet: 'quiet' }
 
 /** `kind`: 'main' and 'danger' are filled, 'plain' is outlined, and 'link' and 'quiet' are bare. */
-export function Button ({ label, icon, kind = 'plain', disabled = false, maxFontSizeMultiplier, style, onPress, ...props }) {
+export function Button ({
+  label,
+  icon,
+  kind = 'plain',
+  disabled = false,
+  maxFontSizeMultiplier,
+  style,
+  onPress,
+  ...props
+}) {
   const styles = useStyles()
   const press = useShieldedPress(onPress)
   const tone = disabled ? 'quiet' : TONES[kind]
@@ -28,7 +37,14 @@ export function Button ({ label, icon, kind = 'plain', disabled = false, maxFont
       {...props}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text kind='strong' tone={tone} maxFontSizeMultiplier={maxFontSizeMultiplier} style={[styles.label, !isBare && styles.centred]}>{label}</Text>
+      <Text
+        kind='strong'
+        tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[styles.label, !isBare && styles.centred]}
+      >
+        {label}
+      </Text>
     </Pressable>
   )
 }

@@ -10,7 +10,9 @@ export function Dialog ({ title, detail, choices, onAnswer }) {
     <Sheet title={title} isCentred onDismiss={() => onAnswer()}>
       {detail && <Text tone='quiet'>{detail}</Text>}
       <View style={styles.choices}>
-        {choices.map(({ label, tone }, index) => <Button key={label} label={label} kind={tone} onPress={() => onAnswer(index)} style={styles.choice} />)}
+        {choices.map(({ label, tone }, index) => (
+          <Button key={label} label={label} kind={tone} onPress={() => onAnswer(index)} style={styles.choice} />
+        ))}
       </View>
     </Sheet>
   )

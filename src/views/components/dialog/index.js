@@ -5,5 +5,9 @@ import { Dialog } from './dialog.js'
 export function CurrentDialog () {
   const dispatch = useDispatch()
   const dialog = useSelector(getDialog)
-  return dialog && <Dialog key={dialog.title} {...dialog} onAnswer={index => dispatch(noticeActions.dialogAnswered(index))} />
+  return (
+    dialog && (
+      <Dialog key={dialog.title} {...dialog} onAnswer={index => dispatch(noticeActions.dialogAnswered(index))} />
+    )
+  )
 }

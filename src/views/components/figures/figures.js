@@ -4,7 +4,10 @@ import { Text } from '#views/components/text'
 
 const FIGURE_WIDTH_EM = 0.61
 
-/** Figures as large as the screen allows, to be read from a music stand. The phone's text size cannot enlarge them further. */
+/**
+ * Figures as large as the screen allows, to be read from a music stand. The phone's text size cannot enlarge them
+ * further.
+ */
 export function Figures ({ text, ...props }) {
   const { width, height } = useWindowDimensions()
   const fontSize = Math.floor(Math.min(height / 3, (width - 2 * space.xl) / (text.length * FIGURE_WIDTH_EM)))

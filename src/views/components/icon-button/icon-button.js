@@ -25,7 +25,13 @@ export function IconButton ({ icon, label, size, tone, disabled = false, repeats
 }
 
 const useStyles = makeStyles(theme => ({
-  button: { width: space.target, height: space.target, borderRadius: space.target, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: space.target,
+    height: space.target,
+    borderRadius: space.target,
+    alignItems: 'center',
+    justifyContent: 'center'
+  },
   disabled: { opacity: 0.35 },
   pressed: { backgroundColor: theme.pressed }
 }))

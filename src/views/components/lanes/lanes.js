@@ -14,7 +14,8 @@ const PARTS = [
   { id: 'voice', every: 24, decay: 0.95 }
 ]
 
-const barHeight = ({ every, decay }, bar) => 2 + Math.round((LANE_HEIGHT - 2) * decay ** (bar % every) * (0.8 + 0.2 * Math.cos(bar * 2.36)))
+const barHeight = ({ every, decay }, bar) =>
+  2 + Math.round((LANE_HEIGHT - 2) * decay ** (bar % every) * (0.8 + 0.2 * Math.cos(bar * 2.36)))
 
 /** The app's picture: three tracks under one playhead. */
 export const Lanes = memo(function Lanes () {
@@ -26,7 +27,9 @@ export const Lanes = memo(function Lanes () {
         {PARTS.map(part => (
           <View key={part.id} style={styles.lane}>
             {Array.from({ length: BARS }, (_, bar) => (
-              <View key={bar} style={styles.slot}><View style={[styles.bar, bar < PLAYED_BARS && styles.played, { height: barHeight(part, bar) }]} /></View>
+              <View key={bar} style={styles.slot}>
+                <View style={[styles.bar, bar < PLAYED_BARS && styles.played, { height: barHeight(part, bar) }]} />
+              </View>
             ))}
           </View>
         ))}
@@ -44,5 +47,13 @@ const useStyles = makeStyles(theme => ({
   slot: { flex: 1, alignItems: 'flex-end' },
   bar: { width: 3, borderRadius: 1.5, backgroundColor: theme.groove },
   played: { backgroundColor: theme.accent },
-  playhead: { position: 'absolute', top: 0, bottom: 0, left: `${100 * PLAYED_BARS / BARS}%`, width: 1.5, marginLeft: 1, backgroundColor: theme.text }
+  playhead: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: `${(100 * PLAYED_BARS) / BARS}%`,
+    width: 1.5,
+    marginLeft: 1,
+    backgroundColor: theme.text
+  }
 }))

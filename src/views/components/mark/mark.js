@@ -16,8 +16,14 @@ function facetColours (id) {
 /** A person's mark: a hexagon of six triangles, coloured from their id so that it is the same on every phone. */
 export const Mark = memo(function Mark ({ id, size = 32 }) {
   const side = size / 2
-  const height = side * Math.sqrt(3) / 2
-  const triangle = { left: side / 2, top: side - height / 2, borderLeftWidth: side / 2, borderRightWidth: side / 2, borderTopWidth: height }
+  const height = (side * Math.sqrt(3)) / 2
+  const triangle = {
+    left: side / 2,
+    top: side - height / 2,
+    borderLeftWidth: side / 2,
+    borderRightWidth: side / 2,
+    borderTopWidth: height
+  }
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       {facetColours(id).map((colour, facet) => {

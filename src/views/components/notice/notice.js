@@ -16,7 +16,12 @@ export function Notice ({ text, tone, isSticky, onDismiss }) {
       role='alert'
       accessibilityHint='Dismisses this message'
       onPress={onDismiss}
-      style={({ pressed }) => [styles.notice, tone === 'bad' && styles.bad, pressed && styles.pressed, { top: insets.top + HEAD_HEIGHT + space.s }]}
+      style={({ pressed }) => [
+        styles.notice,
+        tone === 'bad' && styles.bad,
+        pressed && styles.pressed,
+        { top: insets.top + HEAD_HEIGHT + space.s }
+      ]}
     >
       <Icon name={ICONS[tone] ?? 'info-outline'} size={20} tone='onInk' />
       <Text kind='small' tone='onInk' style={styles.text}>{text}</Text>

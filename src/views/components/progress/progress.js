@@ -7,7 +7,15 @@ export function Progress ({ value, label, tone = 'accent' }) {
   const theme = useTheme()
   const percent = Math.floor(value * 100)
   return (
-    <View accessible role='progressbar' aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.groove}>
+    <View
+      accessible
+      role='progressbar'
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.groove}
+    >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: theme[tone] }]} />
     </View>
   )

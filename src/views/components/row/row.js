@@ -10,8 +10,16 @@ export function Row ({ onPress, end, isActive = false, children, ...props }) {
   return (
     <View style={[styles.row, isActive && styles.active]}>
       {onPress
-        ? <Pressable role='button' onPress={press} style={({ pressed }) => [main, pressed && styles.pressed]} {...props}>{children}</Pressable>
-        : <View accessible style={main} {...props}>{children}</View>}
+        ? (
+          <Pressable role='button' onPress={press} style={({ pressed }) => [main, pressed && styles.pressed]} {...props}>
+            {children}
+          </Pressable>
+          )
+        : (
+          <View accessible style={main} {...props}>
+            {children}
+          </View>
+          )}
       {end && <View style={styles.end}>{end}</View>}
     </View>
   )
@@ -20,7 +28,15 @@ export function Row ({ onPress, end, isActive = false, children, ...props }) {
 const useStyles = makeStyles(theme => ({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: theme.hairline },
   active: { backgroundColor: theme.active },
-  main: { flex: 1, minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingHorizontal: space.l, paddingVertical: 10 },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: 10
+  },
   besideEnd: { paddingRight: space.xs },
   end: { paddingRight: space.xs },
   pressed: { backgroundColor: theme.pressed }

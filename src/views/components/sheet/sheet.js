@@ -15,8 +15,17 @@ export function Sheet ({ title, isCentred = false, onDismiss, children }) {
   useBackButton(onDismiss)
   useAnnouncement(title)
   return (
-    <View role='dialog' aria-modal aria-label={title} onAccessibilityEscape={onDismiss} style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <KeyboardAvoidingView behavior='padding' style={[styles.place, isCentred && styles.centred, { paddingTop: insets.top + space.l }]}>
+    <View
+      role='dialog'
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <KeyboardAvoidingView
+        behavior='padding'
+        style={[styles.place, isCentred && styles.centred, { paddingTop: insets.top + space.l }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, isCentred ? styles.floating : { paddingBottom: insets.bottom }]}>
           <ScrollView bounces={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>

@@ -28,16 +28,28 @@ export function TrackRow ({ deviceId, displayName, status, cause, progress, isOw
   const note = noteOf({ status, cause, progress, isOwn })
   return (
     // Not read as one, or a screen reader could not reach the buttons inside.
-    <PersonRow accessible={false} deviceId={deviceId} displayName={displayName} aside={isOwn && 'You'} status={STATUSES[status]}>
+    <PersonRow
+      accessible={false}
+      deviceId={deviceId}
+      displayName={displayName}
+      aside={isOwn && 'You'}
+      status={STATUSES[status]}
+    >
       <View style={styles.progress}>
-        <View style={styles.bar}><Progress value={progress} tone={isDone ? 'good' : 'accent'} label={`Track from ${displayName}`} /></View>
-        <Text kind='mono' tone='quiet' aria-hidden maxFontSizeMultiplier={1.4} style={styles.percent}>{Math.floor(progress * 100)}%</Text>
+        <View style={styles.bar}>
+          <Progress value={progress} tone={isDone ? 'good' : 'accent'} label={`Track from ${displayName}`} />
+        </View>
+        <Text kind='mono' tone='quiet' aria-hidden maxFontSizeMultiplier={1.4} style={styles.percent}>
+          {Math.floor(progress * 100)}%
+        </Text>
       </View>
       {note && <Text kind='small' tone='quiet'>{note}</Text>}
       {!isDone && status !== 'empty' && (
         <View style={styles.buttons}>
           <Button kind='link' label='Retry' aria-label={`Retry ${displayName}`} onPress={onRetry} />
-          {status !== 'skipped' && <Button kind='link' label='Skip' aria-label={`Skip ${displayName}`} onPress={onSkip} />}
+          {status !== 'skipped' && (
+            <Button kind='link' label='Skip' aria-label={`Skip ${displayName}`} onPress={onSkip} />
+          )}
         </View>
       )}
     </PersonRow>

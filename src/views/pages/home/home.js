@@ -18,8 +18,19 @@ function Ways ({ isUsable, isCreating, problem, onCreate, onCancel, onStep, onJo
   return (
     <View style={styles.ways}>
       {problem?.nextSteps.length > 0
-        ? <NextSteps problem={problem} onStep={onStep} style={styles.step} />
-        : <Way kind='main' icon='add' label={createLabel} disabled={isCreating || !isUsable} onPress={onCreate} style={styles.wide} />}
+        ? (
+          <NextSteps problem={problem} onStep={onStep} style={styles.step} />
+          )
+        : (
+          <Way
+            kind='main'
+            icon='add'
+            label={createLabel}
+            disabled={isCreating || !isUsable}
+            onPress={onCreate}
+            style={styles.wide}
+          />
+          )}
       {isCreating
         ? <Way label='Cancel' onPress={onCancel} />
         : <Way icon='dialpad' label='Join room' disabled={!isUsable} onPress={onJoin} />}
@@ -28,7 +39,17 @@ function Ways ({ isUsable, isCreating, problem, onCreate, onCancel, onStep, onJo
   )
 }
 
-export function Home ({ displayName, deviceId, network, isHotspot, problem, onHotspot, onNotHotspot, onSettings, ...ways }) {
+export function Home ({
+  displayName,
+  deviceId,
+  network,
+  isHotspot,
+  problem,
+  onHotspot,
+  onNotHotspot,
+  onSettings,
+  ...ways
+}) {
   const who = (
     <View style={styles.who}>
       <Mark id={deviceId} />

@@ -24,9 +24,22 @@ export function CodeSlots ({ digits, isCompact }) {
 }
 
 const useStyles = makeStyles(theme => ({
-  slots: { flexDirection: 'row', justifyContent: 'center', gap: space.m, paddingTop: space.xxl, paddingBottom: space.xl },
+  slots: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.m,
+    paddingTop: space.xxl,
+    paddingBottom: space.xl
+  },
   compact: { paddingTop: space.xs, paddingBottom: space.s },
-  slot: { width: 64, height: 76, alignItems: 'center', justifyContent: 'center', borderBottomWidth: 2, borderColor: theme.outline },
+  slot: {
+    width: 64,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderColor: theme.outline
+  },
   next: { borderColor: theme.accent, backgroundColor: theme.active },
   digit: { fontSize: 56, lineHeight: 66 }
 }))

@@ -43,8 +43,19 @@ export function Join ({ digits, problem, isJoining, onDigit, onErase, onPaste, o
     <Page title='Join room' onBack={onBack} foot={foot} scroll>
       <CodeSlots digits={digits} isCompact={Boolean(problem)} />
       {problem
-        ? <Problem problem={problem} />
-        : <View style={styles.prompt}><Prompt isJoining={isJoining} isWhole={digits.length === CODE_LENGTH} onSubmit={onSubmit} onCancel={onCancel} /></View>}
+        ? (
+          <Problem problem={problem} />
+          )
+        : (
+          <View style={styles.prompt}>
+            <Prompt
+              isJoining={isJoining}
+              isWhole={digits.length === CODE_LENGTH}
+              onSubmit={onSubmit}
+              onCancel={onCancel}
+            />
+          </View>
+          )}
     </Page>
   )
 }

@@ -5,7 +5,16 @@ import { Text } from '#views/components/text'
 
 function Key ({ label, onPress, children }) {
   const styles = useStyles()
-  return <Pressable role='button' aria-label={label} onPress={onPress} style={({ pressed }) => [styles.key, pressed && styles.pressed]}>{children}</Pressable>
+  return (
+    <Pressable
+      role='button'
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.key, pressed && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  )
 }
 
 export function Pad ({ onDigit, onErase, onPaste }) {
@@ -18,7 +27,11 @@ export function Pad ({ onDigit, onErase, onPaste }) {
   return (
     <View style={styles.pad}>
       {[...'123456789'].map(digitKey)}
-      <Key label='Paste' onPress={onPaste}><Text kind='strong' tone='accentInk' maxFontSizeMultiplier={1.6}>Paste</Text></Key>
+      <Key label='Paste' onPress={onPaste}>
+        <Text kind='strong' tone='accentInk' maxFontSizeMultiplier={1.6}>
+          Paste
+        </Text>
+      </Key>
       {digitKey('0')}
       <Key label='Delete digit' onPress={onErase}><Icon name='backspace' tone='quiet' /></Key>
     </View>

@@ -33,8 +33,20 @@ export function LobbyPage ({ navigation, leaveButton }) {
   const recordButton = useSelector(getRecordButton)
   const suggestsQuiet = useSelector(state => getIsTipDue(state, QUIET_TIP))
 
-  const takesButton = <IconButton icon='queue-music' label='Takes' tone='quiet' onPress={() => navigation.navigate('Takes')} />
-  const shared = { room, input, noWifi, actions: <>{leaveButton}{takesButton}</> }
+  const takesButton = (
+    <IconButton icon='queue-music' label='Takes' tone='quiet' onPress={() => navigation.navigate('Takes')} />
+  )
+  const shared = {
+    room,
+    input,
+    noWifi,
+    actions: (
+      <>
+        {leaveButton}
+        {takesButton}
+      </>
+    )
+  }
   const body = (
     <>
       {suggestsQuiet && <QuietTip onDone={() => dispatch(noticeActions.tipShown(QUIET_TIP))} />}
@@ -54,7 +66,11 @@ export function LobbyPage ({ navigation, leaveButton }) {
 
   if (!room.isHost) {
     const onKeepTrack = keep => dispatch(profileActions.keepTrackSwitched(keep))
-    return <MemberLobby {...shared} keepTrack={keepTrack} onKeepTrack={onKeepTrack} onHotspot={onHotspot}>{body}</MemberLobby>
+    return (
+      <MemberLobby {...shared} keepTrack={keepTrack} onKeepTrack={onKeepTrack} onHotspot={onHotspot}>
+        {body}
+      </MemberLobby>
+    )
   }
   return (
     <HostLobby

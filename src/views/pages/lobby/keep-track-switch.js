@@ -8,8 +8,12 @@ export function KeepTrackSwitch ({ value, onChange }) {
   return (
     <Row role='switch' aria-checked={value} onPress={() => onChange(!value)}>
       <View style={styles.words}>
-        <Text kind='strong' maxFontSizeMultiplier={1.3}>Keep my track</Text>
-        <Text kind='small' tone='quiet' maxFontSizeMultiplier={1.3}>{value ? 'A copy stays in your Takes' : 'Off: deleted here once the host has it'}</Text>
+        <Text kind='strong' maxFontSizeMultiplier={1.3}>
+          Keep my track
+        </Text>
+        <Text kind='small' tone='quiet' maxFontSizeMultiplier={1.3}>
+          {value ? 'A copy stays in your Takes' : 'Off: deleted here once the host has it'}
+        </Text>
       </View>
       <View aria-hidden style={styles.switch}>
         <Switch value={value} trackColor={{ false: theme.outline, true: theme.accent }} thumbColor={theme.onAccent} />

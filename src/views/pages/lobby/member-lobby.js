@@ -11,7 +11,14 @@ import { NoWifiBanner } from './no-wifi-banner.js'
 function Trouble ({ room, noWifi, onHotspot }) {
   if (noWifi) return <NoWifiBanner text={noWifi} onHotspot={onHotspot} />
   if (room.hostReachable) return null
-  return <Banner isPinned icon='wifi-off' text='Can’t reach the host' detail='This phone keeps trying, and keeps its seat.' />
+  return (
+    <Banner
+      isPinned
+      icon='wifi-off'
+      text='Can’t reach the host'
+      detail='This phone keeps trying, and keeps its seat.'
+    />
+  )
 }
 
 function RoomBanner ({ room }) {
@@ -46,6 +53,13 @@ export function MemberLobby ({ room, input, noWifi, actions, keepTrack, onKeepTr
 }
 
 const useStyles = makeStyles(theme => ({
-  waiting: { alignItems: 'center', gap: space.xs, padding: space.l, paddingTop: space.xl, borderBottomWidth: 1, borderColor: theme.hairline },
+  waiting: {
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.l,
+    paddingTop: space.xl,
+    borderBottomWidth: 1,
+    borderColor: theme.hairline
+  },
   centred: { textAlign: 'center' }
 }))

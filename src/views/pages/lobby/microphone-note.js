@@ -4,12 +4,20 @@ import { Icon } from '#views/components/icon'
 import { Text } from '#views/components/text'
 
 function describe ({ state, problem }) {
-  if (state === 'open') return { icon: 'mic', tone: 'quiet', text: 'The microphone is on. Nothing is saved outside a take.' }
-  if (state === 'call') return { icon: 'mic-off', tone: 'badInk', text: 'A call has the microphone. It comes back when the call ends.' }
+  if (state === 'open') {
+    return { icon: 'mic', tone: 'quiet', text: 'The microphone is on. Nothing is saved outside a take.' }
+  }
+  if (state === 'call') {
+    return { icon: 'mic-off', tone: 'badInk', text: 'A call has the microphone. It comes back when the call ends.' }
+  }
   if (state === 'closed') return { icon: 'mic-off', tone: 'quiet', text: 'The microphone is off.' }
   if (state === 'opening') return { icon: 'mic-none', tone: 'quiet', text: 'Opening the microphone…' }
   const cause = problem ? ` (${problem})` : ''
-  return { icon: 'mic-off', tone: 'badInk', text: `The microphone won’t open${cause}. End any call or other recording.` }
+  return {
+    icon: 'mic-off',
+    tone: 'badInk',
+    text: `The microphone won’t open${cause}. End any call or other recording.`
+  }
 }
 
 export function MicrophoneNote ({ input }) {

@@ -36,5 +36,10 @@ export function describeMember ({ status, reachable, waitingFor, soundCheck }, {
   if (isCutOff) return { status: isOwn ? away : UNKNOWN, isLive: false }
   if (!reachable) return { status: away, isLive: false, note: 'Unlock it, and check that it is on this Wi-Fi.' }
   // A phone on its own has nothing to sync with.
-  return { status: STATUSES[status], isLive: true, note: WAITS[waitingFor], sync: isAlone ? undefined : SYNC[soundCheck] }
+  return {
+    status: STATUSES[status],
+    isLive: true,
+    note: WAITS[waitingFor],
+    sync: isAlone ? undefined : SYNC[soundCheck]
+  }
 }

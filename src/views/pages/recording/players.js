@@ -23,9 +23,17 @@ export function Players ({ members, readLevel }) {
       {rows.map(member => {
         const { deviceId, displayName } = member
         const trouble = troubleOf(member)
-        const status = trouble ? { label: trouble, tone: 'bad' } : { label: LABELS[member.status] ?? 'Recording', tone: 'quiet' }
+        const status = trouble
+          ? { label: trouble, tone: 'bad' }
+          : { label: LABELS[member.status] ?? 'Recording', tone: 'quiet' }
         return (
-          <PersonRow key={deviceId} deviceId={deviceId} displayName={displayName} status={status} isActive={Boolean(trouble)}>
+          <PersonRow
+            key={deviceId}
+            deviceId={deviceId}
+            displayName={displayName}
+            status={status}
+            isActive={Boolean(trouble)}
+          >
             {!absenceOf(member) && !LABELS[member.status] && <Meter read={() => readLevel(deviceId)} />}
           </PersonRow>
         )

@@ -21,7 +21,19 @@ const INPUT_ADVICE = {
   silent: 'This phone hears nothing. Uncover its microphone.'
 }
 
-export function Recording ({ room, ownId, pausedBy, hasRecorded, hasWifi, isFinishing, leaveButton, readElapsedMs, readOwnLevel, readLevel, onStop }) {
+export function Recording ({
+  room,
+  ownId,
+  pausedBy,
+  hasRecorded,
+  hasWifi,
+  isFinishing,
+  leaveButton,
+  readElapsedMs,
+  readOwnLevel,
+  readLevel,
+  onStop
+}) {
   const styles = useStyles()
   const { isHost, hostReachable, members, take } = room
   const advice = INPUT_ADVICE[members.find(member => member.deviceId === ownId)?.input]
@@ -32,22 +44,57 @@ export function Recording ({ room, ownId, pausedBy, hasRecorded, hasWifi, isFini
   const title = (
     <View style={styles.title}>
       {isRunning && <View style={styles.lamp} />}
-      <Text kind='title' role='heading' numberOfLines={1} maxFontSizeMultiplier={1.4}>{isFinishing ? 'Saving…' : pause ? 'Interrupted' : 'Recording'}</Text>
+      <Text kind='title' role='heading' numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {isFinishing ? 'Saving…' : pause ? 'Interrupted' : 'Recording'}
+      </Text>
     </View>
   )
   const foot = isHost
-    ? <View style={styles.foot}><RoundButton sign='stop' label='Stop' disabled={isFinishing} onPress={onStop} /></View>
-    : <View style={styles.foot}><Text kind='small' tone='quiet' maxFontSizeMultiplier={1.4} style={styles.centred}>{members[0].displayName} stops the take</Text></View>
+    ? (
+      <View style={styles.foot}>
+        <RoundButton sign='stop' label='Stop' disabled={isFinishing} onPress={onStop} />
+      </View>
+      )
+    : (
+      <View style={styles.foot}>
+        <Text kind='small' tone='quiet' maxFontSizeMultiplier={1.4} style={styles.centred}>
+          {members[0].displayName} stops the take
+        </Text>
+      </View>
+      )
 
   return (
     <Page title={title} action={leaveButton} foot={foot} scroll>
-      {pause && <Banner isSilent icon='mic-off' text={pause.text} detail={hasRecorded ? `What it recorded is safe. ${pause.next}` : pause.next} />}
-      {offline && <Banner isSilent icon='wifi-off' text={offline} detail={isRunning ? 'Keep playing: this phone is still recording.' : 'This phone keeps trying.'} />}
+      {pause && (
+        <Banner
+          isSilent
+          icon='mic-off'
+          text={pause.text}
+          detail={hasRecorded ? `What it recorded is safe. ${pause.next}` : pause.next}
+        />
+      )}
+      {offline && (
+        <Banner
+          isSilent
+          icon='wifi-off'
+          text={offline}
+          detail={isRunning ? 'Keep playing: this phone is still recording.' : 'This phone keeps trying.'}
+        />
+      )}
       <TakeClock readElapsedMs={readElapsedMs}>
         {isRunning && <Meter read={readOwnLevel} height={16} />}
-        {isRunning && <Text kind='small' tone={advice ? 'badInk' : 'quiet'} style={styles.centred}>{advice ?? 'Your level'}</Text>}
+        {isRunning && (
+          <Text kind='small' tone={advice ? 'badInk' : 'quiet'} style={styles.centred}>
+            {advice ?? 'Your level'}
+          </Text>
+        )}
       </TakeClock>
-      {isHost && hasWifi && <Players members={members.filter(({ deviceId }) => deviceId !== ownId && take.memberIds.includes(deviceId))} readLevel={readLevel} />}
+      {isHost && hasWifi && (
+        <Players
+          members={members.filter(({ deviceId }) => deviceId !== ownId && take.memberIds.includes(deviceId))}
+          readLevel={readLevel}
+        />
+      )}
     </Page>
   )
 }

@@ -10,7 +10,9 @@ const BEAT_MS = 500
 /** After a sleep or a reboot, until another phone has told this one the time. */
 const UNKNOWN_TIME = '--:--'
 
-/** The count-in, then the timer. Both are read off the shared start on every frame, so all phones turn over together. */
+/**
+ * The count-in, then the timer. Both are read off the shared start on every frame, so all phones turn over together.
+ */
 export function TakeClock ({ readElapsedMs, children }) {
   const styles = useStyles()
   const beatsLeft = useFrameState(() => Math.max(0, Math.ceil(-readElapsedMs() / BEAT_MS)))

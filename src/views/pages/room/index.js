@@ -19,6 +19,14 @@ export function RoomPage ({ navigation }) {
   const leave = () => dispatch(sessionActions.leaveTapped())
   useBackButton(leave, useIsFocused())
 
-  const leaveButton = <Button kind='quiet' label={isHost ? 'Close room' : 'Leave'} maxFontSizeMultiplier={1.2} android_disableSound onPress={leave} />
+  const leaveButton = (
+    <Button
+      kind='quiet'
+      label={isHost ? 'Close room' : 'Leave'}
+      maxFontSizeMultiplier={1.2}
+      android_disableSound
+      onPress={leave}
+    />
+  )
   return StagePage && <StagePage navigation={navigation} leaveButton={leaveButton} />
 }

@@ -21,13 +21,27 @@ export function Sending ({ status, progress, problem, room, leaveButton }) {
   useAnnouncement(headline)
   return (
     <Page title={`Room ${room.code}`} action={leaveButton} scroll>
-      {!isSent && !room.hostReachable && <Banner icon='wifi-off' text='Can’t reach the host' detail='Your track is safe here. It goes on from where it stopped.' />}
-      {room.hostReachable && problem && <Banner {...PROBLEMS[problem]} detail='The track stays here, and this phone keeps trying.' />}
+      {!isSent && !room.hostReachable && (
+        <Banner
+          icon='wifi-off'
+          text='Can’t reach the host'
+          detail='Your track is safe here. It goes on from where it stopped.'
+        />
+      )}
+      {room.hostReachable && problem && (
+        <Banner {...PROBLEMS[problem]} detail='The track stays here, and this phone keeps trying.' />
+      )}
       <View style={styles.middle}>
-        <View style={styles.sign}>{isSent ? <Icon name='check-circle-outline' size={72} tone='good' /> : <Mark id={host.deviceId} size={72} />}</View>
-        <Text kind='display' role='heading' maxFontSizeMultiplier={1.4} style={styles.centred}>{headline}</Text>
+        <View style={styles.sign}>
+          {isSent ? <Icon name='check-circle-outline' size={72} tone='good' /> : <Mark id={host.deviceId} size={72} />}
+        </View>
+        <Text kind='display' role='heading' maxFontSizeMultiplier={1.4} style={styles.centred}>
+          {headline}
+        </Text>
         <Progress value={isSent ? 1 : progress} tone={isSent ? 'good' : 'accent'} label='Your track' />
-        <Text tone='quiet' style={styles.centred}>{isSent ? `${host.displayName} has your track` : `${Math.floor(progress * 100)}% to ${host.displayName}`}</Text>
+        <Text tone='quiet' style={styles.centred}>
+          {isSent ? `${host.displayName} has your track` : `${Math.floor(progress * 100)}% to ${host.displayName}`}
+        </Text>
       </View>
     </Page>
   )
