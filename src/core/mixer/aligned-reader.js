@@ -9,9 +9,10 @@ const MIN_PACKETS = 4
 const SALVAGE_FRAMES = SAMPLE_RATE
 
 /** Reads any span of a track in take time, for playback and export alike. Rejects if the track's file is missing. */
-export async function openAlignedReader ({ files, audio }, track) {
+export async function openAlignedReader ({ files, audio, crashReports }, track) {
   const { timeMap, readPackets, packetCount } = await openTrack(files, track)
   const stretches = packetCount < MIN_PACKETS ? [] : placeStretches(timeMap, track.latencyMs)
+  let hasReported = false
 
   /** Resolves to whether the track has any audio there, and rejects if it is damaged. */
   async function readIntact (fromFrame, samples) {
@@ -32,9 +33,8 @@ export async function openAlignedReader ({ files, audio }, track) {
   async function salvage (fromFrame, samples) {
     let hasAudio = false
     for (let at = 0; at < samples.length; at += SALVAGE_FRAMES) {
-      if (await readIntact(fromFrame + at, samples.subarray(at, at + SALVAGE_FRAMES)).catch(() => false)) {
-        hasAudio = true
-      }
+      const second = samples.subarray(at, at + SALVAGE_FRAMES)
+      if (await readIntact(fromFrame + at, second).catch(() => false)) hasAudio = true
     }
     return hasAudio
   }
@@ -46,7 +46,9 @@ export async function openAlignedReader ({ files, audio }, track) {
   async function read (fromFrame, samples) {
     try {
       return { hasAudio: await readIntact(fromFrame, samples), isDamaged: false }
-    } catch {
+    } catch (error) {
+      if (!hasReported) crashReports.report(error)
+      hasReported = true
       return { hasAudio: await salvage(fromFrame, samples), isDamaged: true }
     }
   }

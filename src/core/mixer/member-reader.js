@@ -10,8 +10,8 @@ const PROBE_FRAMES = SAMPLE_RATE / 10
  */
 export async function openMemberReader (device, tracks) {
   const recorded = tracks.filter(track => track.frameCount > 0)
-  const opened = await Promise.allSettled(recorded.map(track => openAlignedReader(device, track)))
-  const readers = opened.filter(({ status }) => status === 'fulfilled').map(({ value }) => value)
+  const open = track => openAlignedReader(device, track).catch(error => { device.crashReports.report(error) })
+  const readers = (await Promise.all(recorded.map(open))).filter(Boolean)
 
   /** As an aligned reader's. Tracks are read in order, so that where two overlap the later is always heard. */
   async function read (fromFrame, samples) {

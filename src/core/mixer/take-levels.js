@@ -1,6 +1,6 @@
 import { FRAMES_PER_LOUDNESS, TAKE_LIMIT_MS, readLoudness, readPeaks, trackPaths } from '#core/takes'
 import { placeStretches } from '#core/time-map'
-import { createQueue, msToFrames } from '#core/utils'
+import { createQueue, explainFailure, msToFrames } from '#core/utils'
 import { estimateLoudness } from './estimate-loudness.js'
 import { chooseGains } from './trims.js'
 import { waveformOf } from './waveform.js'
@@ -54,8 +54,11 @@ export function createLevelsReader (device) {
   const { files, crashReports } = device
   // The Mixer and an export may ask at once, and the second then finds what the first has stored.
   const inTurn = createQueue()
-  // The Mixer names a member whose audio cannot be read, and a level file can be done without.
-  const orElse = fallback => () => fallback
+  // A take can be played without its level files.
+  const orElse = fallback => error => {
+    crashReports.report(error)
+    return fallback
+  }
 
   async function loudnessOf (track, peaks) {
     const windowCount = Math.min(MOST_TRACK_WINDOWS, Math.ceil(track.frameCount / FRAMES_PER_LOUDNESS))
@@ -68,7 +71,8 @@ export function createLevelsReader (device) {
       if (isEnough(stored)) return stored
       const { loudness, isWhole } = await estimateLoudness(device, track, await peaks, windowCount)
       // On a full disk it is merely worked out again next time.
-      if (isWhole) await files.write(trackPaths(track.id).file(ESTIMATE_FILE), loudness).catch(orElse())
+      const path = trackPaths(track.id).file(ESTIMATE_FILE)
+      if (isWhole) await files.write(path, loudness).catch(error => explainFailure(device, error))
       return loudness
     }).catch(orElse(recorded))
   }

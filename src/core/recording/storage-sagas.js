@@ -18,7 +18,8 @@ export function describeStorage (state, trackCount) {
   const minutes = Math.floor(getFreeBytes(state) / TRACK_BYTES_PER_MINUTE / trackCount)
   return {
     title: 'Storage is low',
-    detail: `This phone has under 200 MB free, enough for about ${minutes} min of recording. Delete old takes or other files to make room.`
+    detail: `This phone has under 200 MB free, enough for about ${minutes} min of recording. ` +
+      'Delete old takes or other files to make room.'
   }
 }
 

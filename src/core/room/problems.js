@@ -21,8 +21,8 @@ const PROBLEMS = {
   },
   local_network_denied: {
     message: 'Allow local network access',
-    detail:
-      'The phones find each other and send their tracks over your Wi-Fi. Turn on Local Network for this app in Settings.',
+    detail: 'The phones find each other and send their tracks over your Wi-Fi. ' +
+      'Turn on Local Network for this app in Settings.',
     first: openSettings
   },
   cannot_listen: {

@@ -16,11 +16,9 @@ function * driveMicrophone () {
 function * reportStatus () {
   const getReport = state => getRoom(state).phase === 'inside' && `${getOwnStatus(state)} ${getWaitingFor(state)}`
   yield watch(getReport, function * (isInside) {
-    if (isInside) {
-      yield put(
-        roomActions.selfReported({ status: yield select(getOwnStatus), waitingFor: yield select(getWaitingFor) })
-      )
-    }
+    if (!isInside) return
+    const report = { status: yield select(getOwnStatus), waitingFor: yield select(getWaitingFor) }
+    yield put(roomActions.selfReported(report))
   })
 }
 

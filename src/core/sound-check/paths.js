@@ -14,7 +14,7 @@ import { median, nodeOf } from './pairs.js'
 const OWN_FLIGHT_MS = 0.25
 const CLEAR_SD_MS = 0.25
 const FAINT_SD_MS = 0.6
-// An arrival that is not the strongest, or is faint and was heard once, may be an echo of a path that was blocked.
+// An arrival that is not the strongest may be an echo of a path that was blocked.
 const DOUBTFUL_SD_MS = 3
 const SAME_MS = 0.5
 const MAX_LEAD_MS = 1
@@ -27,7 +27,10 @@ function pathOf ({ from, to, heard }) {
   const agreed = heard.filter(each => Math.abs(each.ms - ms) <= SAME_MS)
   if (agreed.length * 2 <= heard.length) return []
   const direct = agreed.filter(each => each.leadMs <= MAX_LEAD_MS)
-  const sdMs = direct.some(each => each.isClear) ? CLEAR_SD_MS : direct.length > 1 ? FAINT_SD_MS : DOUBTFUL_SD_MS
+  const isClear = direct.some(each => each.isClear)
+  // A faint arrival that came only once may have been a note of the band's.
+  if (!isClear && agreed.length < 2) return []
+  const sdMs = isClear ? CLEAR_SD_MS : direct.length > 1 ? FAINT_SD_MS : DOUBTFUL_SD_MS
   return [{ from, to, ms, sdMs, source: 'one_way' }]
 }
 

@@ -11,7 +11,6 @@ const LEVEL = 0.9
 // A phone's chirp is one sweep up and then one down. They are two separate measurements, which no note or drum fools
 // alike, and a difference in the phones' sample rates shifts them in opposite directions.
 export const SECOND_SWEEP_FRAME = SWEEP_FRAMES + 1536
-export const CHIRP_MS = framesToMs(SECOND_SWEEP_FRAME + SWEEP_FRAMES)
 
 export function risingSweep () {
   const samples = new Float32Array(SWEEP_FRAMES)

@@ -18,7 +18,7 @@ export {
   trackStartMs,
   tracksOf
 } from './records.js'
-export { deleteTake, saveTakes, takesSagas } from './sagas.js'
+export { deleteTake, takesSagas } from './sagas.js'
 export { getAllTakes, getIsAllRead, getTake, getTakes, getTakesLoaded, getTrack } from './selectors.js'
 export { takesActions, takesReducer } from './slice.js'
 export { takeKey } from './take-store.js'

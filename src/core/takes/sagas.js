@@ -6,7 +6,7 @@ import { getIsAllRead, getTake, getTakesById } from './selectors.js'
 import { takesActions } from './slice.js'
 
 /** Returns whether every take, as it now stands, is on disk. */
-export function * saveTakes () {
+function * saveTakes () {
   const { takeStore } = yield getServices()
   return yield call(takeStore.save)
 }

@@ -47,10 +47,8 @@ function * keepMembersTold (isHosting) {
     for (const take of takes) {
       const before = told.get(take.id)
       told.set(take.id, take)
-      if (
-        take.hostDeviceId !== ownId ||
-        ['name', 'stop', 'ties', 'band'].every(field => take[field] === before?.[field])
-      ) { continue }
+      const isNews = ['name', 'stop', 'ties', 'band'].some(field => take[field] !== before?.[field])
+      if (take.hostDeviceId !== ownId || !isNews) continue
       for (const { deviceId } of take.band) {
         if (deviceId !== ownId) peers.send(deviceId, 'take_summary', summaryOf(take, deviceId))
       }

@@ -23,7 +23,7 @@ export function createAudioDevice (libraries, { app, clock, crashReports, files,
   const session = createSession(audioApi, { asHandler })
   const audio = createAudio(libraries, { app, session })
   const service = os === 'android' ? createForegroundService(audioApi, { app, crashReports, session }) : null
-  const { play, keepRunning } = createSpeaker({ audio, clock })
+  const { play, keepRunning } = createSpeaker({ audio, clock, crashReports })
   const parts = { session, service, keepSpeakerRunning: keepRunning, asHandler, crashReports, os }
 
   return {

@@ -6,7 +6,7 @@ const END_OVERDUE_MS = 1000
 const START_OVERDUE_MS = 150
 
 /** Plays short sounds through one output, which runs for as long as anyone needs it. */
-export function createSpeaker ({ audio, clock }) {
+export function createSpeaker ({ audio, clock, crashReports }) {
   let output = null
 
   /** Resolves to the running context and the function that lets go of it. */
@@ -22,7 +22,7 @@ export function createSpeaker ({ audio, clock }) {
     }
 
     // An output that will not start plays nothing, which is no reason to fail the microphone that asked for it.
-    await held.context.resume().catch(() => {})
+    await held.context.resume().catch(crashReports.report)
     return { context: held.context, release }
   }
 
