@@ -51,6 +51,8 @@ export function findArrival (rising, falling) {
 
   const threshold = Math.max(HEARD, both[strongest] * FAINTEST_SHARE)
   const onset = both.findIndex(power => power >= threshold)
+  // What is sounding as the window opens began before it, and is no arrival.
+  if (onset <= PEAK_POINTS) return null
   const first = strongestOf(both, onset, Math.min(onset + PEAK_POINTS + 1, both.length))
   return {
     frame: (centreOf(rising, first) + centreOf(falling, first)) / 2 * FRAMES_PER_POINT,

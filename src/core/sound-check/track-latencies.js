@@ -64,9 +64,9 @@ function withReports (placings, reportsMs) {
     const reported = { shiftMs: reportsMs[index] - zeroMs, errorMs: REPORT_ERROR_MS, source: 'reported' }
     if (!placing) return reported
     const isSharper = placing.errorMs > REPORT_ERROR_MS && placing.errorMs > leastErrorMs
-    return isSharper && Math.abs(reported.shiftMs - placing.shiftMs) <= placing.errorMs + REPORT_ERROR_MS
-      ? reported
-      : placing
+    // Twice the error, since a vague placing may rest on an echo.
+    const agrees = Math.abs(reported.shiftMs - placing.shiftMs) <= 2 * placing.errorMs + REPORT_ERROR_MS
+    return isSharper && agrees ? reported : placing
   })
 }
 
