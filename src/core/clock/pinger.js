@@ -5,6 +5,9 @@ import { PINGS_PER_ROUND } from './rounds.js'
 const EARLY_PING_MS = 50
 const EARLY_PINGS = 3000
 const PING_MS = 100
+// The host's thread seals every answer and opens every track. So a large band shares these, and slows down sooner.
+const HOST_EARLY_PINGS = 7000
+const HOST_PING_MS = 22
 // A link that has gone quiet gets a ping now and then, and no backlog to work through on its return.
 const MAX_UNANSWERED = 10
 const UNANSWERED_PING_MS = 500
@@ -17,7 +20,7 @@ const CATCH_UP_MS = 3000
 /**
  * A member's pings, from now until `stop()`. `onPing` gets the four timestamps of each, and the id of the host's clock.
  */
-export function startPinging ({ clock, peers, levels, hostId, onPing }) {
+export function startPinging ({ clock, peers, levels, hostId, countPingers, onPing }) {
   const caughtUp = createEmitter()
   let owedPings = PINGS_PER_ROUND // sent back to back
   let answered = 0
@@ -34,8 +37,13 @@ export function startPinging ({ clock, peers, levels, hostId, onPing }) {
     if (peers.send(hostId, 'ping', [sentAtMs, level])) unanswered++
   }
 
+  function intervalMs () {
+    const isEarly = answered < Math.min(EARLY_PINGS, HOST_EARLY_PINGS / countPingers())
+    return isEarly ? EARLY_PING_MS : Math.max(PING_MS, HOST_PING_MS * countPingers())
+  }
+
   function tick () {
-    cancelTimer = clock.after(answered < EARLY_PINGS ? EARLY_PING_MS : PING_MS, tick)
+    cancelTimer = clock.after(intervalMs(), tick)
     const nowMs = clock.nowMs()
     if (isBehindChunks(nowMs) || (unanswered >= MAX_UNANSWERED && nowMs - sentAtMs < UNANSWERED_PING_MS)) return
     ping()

@@ -51,7 +51,8 @@ export function createClockServices ({ device, services: { input, peers }, store
       else evidence.addRound(roundOf(ping), clocks)
     }
 
-    pinger = startPinging({ clock, peers, levels, hostId: room().hostDeviceId, onPing })
+    const countPingers = () => room().members.length - 1
+    pinger = startPinging({ clock, peers, levels, hostId: room().hostDeviceId, countPingers, onPing })
     return pinger.stop
   }
 

@@ -1,3 +1,4 @@
+import { peakOf } from '#core/input'
 import { SAMPLE_RATE, fromByteString } from '#core/utils'
 import { createLoudnessMeter } from './k-weighting.js'
 import { readWhole, trackPaths } from './track-files.js'
@@ -17,21 +18,12 @@ const QUIETEST_LUFS = -120
 export const loudnessByte = lufs => Math.min(255, Math.max(1, Math.round(2 * (lufs - QUIETEST_LUFS))))
 export const lufsOfByte = byte => byte / 2 + QUIETEST_LUFS
 
-const peakByte = level => Math.round(255 * Math.sqrt(Math.min(1, level)))
+const peakByte = level => Math.round(255 * Math.sqrt(level))
 
 function createPeakMeter () {
   let peak = 0
   return {
-    add (samples) {
-      let high = peak
-      let low = -peak
-      for (let at = 0, { length } = samples; at < length; at++) {
-        const sample = samples[at]
-        if (sample > high) high = sample
-        else if (sample < low) low = sample
-      }
-      peak = Math.max(high, -low)
-    },
+    add (samples) { peak = Math.max(peak, peakOf(samples)) },
     take () {
       const taken = peak
       peak = 0
