@@ -10,6 +10,7 @@ import { toByteString } from '#core/utils'
 import { makeSound, makeTone, worstDifference } from './support/audio-rig.js'
 import { openDesk } from './support/desk.js'
 import { between, peakOf, toDb, toneLevel } from './support/sound.js'
+import { takeReports } from './support/takes.js'
 
 const TONES = [300, 1100, 2300]
 const threeTones = seconds => ({ seconds, tracks: TONES.map(hz => ({ samples: makeTone(hz, seconds, 0.2) })) })
@@ -77,24 +78,26 @@ test('silent tracks are not decoded', async t => {
 })
 
 test('a damaged track is named and left out; with nothing else to hear, the export fails', async t => {
-  const { phone, take, exportAs, set } = await openDesk(t, threeTones(1))
+  const { world, phone, take, exportAs, set } = await openDesk(t, threeTones(1))
   const { deviceId, filePath, byteLength } = take.tracks[1]
   phone.disk.write(filePath, new Uint8Array(byteLength))
   const job = await exportAs('wav')
   assert.deepEqual([job.state, job.damage], ['ready', { [deviceId]: 'all' }])
   set(1, { solo: true })
   assert.match((await exportAs('wav')).problem, /could not be read/)
+  assert.deepEqual(takeReports(world), ['Failed to decode audio data.'])
   assert.deepEqual(phone.disk.paths('cache/'), [])
 })
 
 test('a bad patch in a file costs the seconds around it, and what follows stays in place', async t => {
-  const { phone, take, job, exportWav } = await openDesk(t, { seconds: 8, tracks: [{ samples: makeSound(8, time => 0.2 * Math.sin(900 * time + 50 * time * time)) }] })
+  const { world, phone, take, job, exportWav } = await openDesk(t, { seconds: 8, tracks: [{ samples: makeSound(8, time => 0.2 * Math.sin(900 * time + 50 * time * time)) }] })
   const whole = await exportWav()
   const { deviceId, filePath } = take.tracks[0]
   // From a packet's edge, since the simulator's decoder crashes on half a packet.
   phone.disk.write(filePath, new Uint8Array(2000), findPackets(toByteString(phone.disk.read(filePath)))[160])
   const { left } = await exportWav()
   assert.deepEqual(job().damage, { [deviceId]: 'some' })
+  assert.deepEqual(takeReports(world), ['Packets are missing'])
   assert.equal(peakOf(between(left, 3.2, 3.8)), 0)
   for (const span of [[0, 2], [5, 8]]) assert.deepEqual(between(left, ...span), between(whole.left, ...span))
 })

@@ -8,6 +8,7 @@ import { framesToMs, msToFrames } from '#core/utils'
 import { makeSound, makeTone, worstDifference } from './support/audio-rig.js'
 import { openDesk } from './support/desk.js'
 import { between, peakOf, strayLevel, toDb, toneLevel } from './support/sound.js'
+import { takeReports } from './support/takes.js'
 
 const ONE_BIT = 2 ** -15
 // A sweep never repeats, so a stretch of it can be found in only one place.
@@ -163,7 +164,7 @@ test('behind a locked screen an iPhone plays on, and Android 17, which would pla
 
 test('a missing or damaged track is marked, and the others play', async t => {
   const tracks = [300, 1100, 2300].map(hz => ({ samples: makeTone(hz, 2, 0.2) }))
-  const { phone, take, listen, play } = await openDesk(t, {
+  const { world, phone, take, listen, play } = await openDesk(t, {
     seconds: 2,
     tracks,
     beforeOpening ({ disk }, { tracks }) {
@@ -174,6 +175,7 @@ test('a missing or damaged track is marked, and the others play', async t => {
   const { left } = await listen(() => play(1500))
   assert.ok(toneLevel(between(left, 0.5, 1.4), 2300) > 0.13)
   assert.deepEqual(getDamage(phone.state()), { [take.tracks[0].deviceId]: 'all', [take.tracks[1].deviceId]: 'all' })
+  assert.deepEqual(takeReports(world), ['The track’s audio file is missing', 'Failed to decode audio data.'])
 })
 
 test('a late track joins while the take plays, in its place', async t => {

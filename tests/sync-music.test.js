@@ -37,10 +37,10 @@ test('tracks that share no sound stay where the clocks put them', async t => {
 })
 
 test('an export that is asked for at once waits for the music', async t => {
-  const world = await openRoom(t, withMusic(silentBand(5, 2)))
+  const world = await openRoom(t, withMusic(silentBand(5, 3)))
   const [host] = world.phones
   await gatherBand(world)
-  await recordTake(world, 10)
+  await recordTake(world, LENGTHS.seconds)
   const takeId = await gatherTake(world)
   const first = host.disk.read(await exportTake(world, takeId)).slice()
   assert.ok(getTake(host.state(), takeId).music.lags.length > 0)

@@ -49,7 +49,7 @@ test('a double tap neither cancels the export that it starts, nor restarts the o
 })
 
 test('400 damaged bytes are called some damage, and the rest of that track is exported', async t => {
-  const { phone, run, sharedFile } = await openTones(t, { tones: TONES, seconds: 8 })
+  const { phone, run, sharedFile, takeReports } = await openTones(t, { tones: TONES, seconds: 8 })
   await run(({ world, core }) => {
     const [{ disk, state }] = world.phones
     const { filePath } = core.takes.getTakes(state())[0].tracks[1]
@@ -59,4 +59,5 @@ test('400 damaged bytes are called some damage, and the rest of that track is ex
   assert.ok(levelIn(await sharedFile(() => exportWav(phone)), TONES.Bo, 6) > 0.05)
   await phone.sees('Some audio is damaged')
   assert.equal(await phone.screen.getByText(/silent/i).count(), 0)
+  assert.deepEqual(await takeReports(), ['Error: Packets are missing'])
 })

@@ -113,7 +113,7 @@ test('acceptance 9: a new name and the mix are still there after a relaunch', as
 
 test('the fader, undo, Save and the transport answer to a finger', async t => {
   const tones = Object.fromEntries(['Ana', 'Bo', 'Cy', 'Dee', 'Eli'].map(name => [name, 300]))
-  const { page, phone, run } = await openMixer(t, { seconds: 20, tones, options: { codec: 'blank' }, context: { hasTouch: true } })
+  const { page, phone, run, takeReports } = await openMixer(t, { seconds: 20, tones, options: { codec: 'blank' }, context: { hasTouch: true } })
   const fader = phone.role('slider', 'Ana volume')
 
   await t.test('a touch far from the knob does not move it, nor does a wobble inside the detent', async () => {
@@ -198,6 +198,7 @@ test('the fader, undo, Save and the transport answer to a finger', async t => {
     await run(({ world, core }) => world.phones[0].disk.remove(core.takes.getTakes(world.phones[0].state())[0].tracks[1].filePath))
     await openTake(phone, 'Jam')
     await phone.role('group', 'Bo').getByText('Audio missing or damaged').waitFor()
+    assert.deepEqual(await takeReports(), ['Error: The track’s audio file is missing'])
   })
 })
 

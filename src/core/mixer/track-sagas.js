@@ -1,5 +1,5 @@
 import { buffers, channel } from 'redux-saga'
-import { all, call, put, select, takeEvery } from 'redux-saga/effects'
+import { call, put, select, takeEvery } from 'redux-saga/effects'
 import { getDevice, getServices, sleep, until } from '#core/utils'
 import { openMemberReader } from './member-reader.js'
 import { getLevels, getLevelsSource } from './selectors.js'
@@ -51,10 +51,9 @@ export function * followTracks (takeId, onReady) {
 
   yield takeEvery(findings, function * (finding) { yield put(mixerActions.damageFound(finding)) })
   while (true) {
-    const source = yield select(getLevelsSource, takeId)
-    const opening = Promise.all(source.parts.filter(part => part.tracks.length > 0).map(readerFor))
-    // Nobody is heard before their trim is set.
-    readers = (yield all([opening, call(loadLevels, takeId)]))[0]
+    // The levels come first: the strips show them, and nobody is heard before their trim is set.
+    const source = yield call(loadLevels, takeId)
+    readers = yield Promise.all(source.parts.filter(part => part.tracks.length > 0).map(readerFor))
     player.setReaders(readers, source.durationMs)
     onReady()
     yield sleep(FOLLOW_EVERY_MS)

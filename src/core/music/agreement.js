@@ -11,6 +11,8 @@ const UNEXPLAINED = 0.12
 const BOTH_WAYS = 5
 // Players stand up to a metre from their phones, so the two ways are not quite as long.
 const BOTH_WAYS_SD_MS = 1.3
+// Over both ways. Two players who share no sound still hit the same note together now and then.
+const SURE_MOMENTS = 22
 
 /** From 0 to 1. Phones lie up to 4 m apart, and seldom 8. A player may stand nearer to the other phone. */
 const flightFit = ms => Math.max(0, Math.min(1, (ms + 3) / 3, (24 - ms) / 12))
@@ -75,8 +77,9 @@ async function placeFrom (first, likelihoods, rest) {
  */
 export async function keepAgreeing (arrivals, rest) {
   // A phone that is fed by cable, or lies in another room, has only chance peaks.
+  const momentsOf = (from, to) => arrivals[from][to][0]?.moments ?? 0
   const sharesSound = arrivals.map((row, track) =>
-    row.some((there, other) => [...there, ...arrivals[other][track]].some(arrival => arrival.provesSharing)))
+    row.some((_, other) => momentsOf(track, other) + momentsOf(other, track) >= SURE_MOMENTS))
   const pairs = []
   const likelihoods = arrivals.map(() => [])
   for (let to = 0; to < arrivals.length; to++) {

@@ -6,7 +6,7 @@ import { BANDS, FFT_SIZE, HOP, SAMPLES_PER_MS, fft } from './spectrogram.js'
  * @typedef {object} Arrival
  * @property {number} ms how much later the sound is in the other track
  * @property {number} chance that this is the player's direct sound
- * @property {boolean} provesSharing whoever's sound it is, both phones heard it
+ * @property {number} [moments] how many bear it out, for the likeliest arrival
  */
 
 const SHIFTS = 2 * REACH + 1
@@ -21,8 +21,6 @@ const CHANCE_CLARITY = 20
 const ODDS_POWER = 2.5
 const MOST_ARRIVALS = 4
 const MOMENT_CELLS = 8 * BANDS
-// Two players who share no sound still hit the same note together now and then.
-const SURE_MOMENTS = 16
 
 const [COSINES, SINES] = [Math.cos, Math.sin]
   .map(wave => Float64Array.from({ length: FFT_SIZE }, (_, at) => wave(2 * Math.PI * at / FFT_SIZE)))
@@ -123,6 +121,6 @@ export function findArrivals (notesByExcerpt, spectrograms) {
   return peaks.slice(0, MOST_ARRIVALS).map(({ lag, odds }, rank) => ({
     ms: lag / SAMPLES_PER_MS,
     chance: odds / total,
-    provesSharing: rank === 0 && momentsBehind(lag, notesByExcerpt, spectrograms) >= SURE_MOMENTS
+    moments: rank === 0 ? momentsBehind(lag, notesByExcerpt, spectrograms) : undefined
   }))
 }

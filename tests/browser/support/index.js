@@ -62,7 +62,13 @@ export async function visit (t, { url, settings, contextOptions }) {
     return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) }
   }
 
-  return { page, phones, run, sharedFile }
+  /** The errors that the apps have reported, which then no longer fail the test. */
+  async function takeReports () {
+    const unshown = await run(({ world }) => world.errors.splice(0).map(error => error.stack))
+    return [...new Set([...errors.splice(0), ...unshown].map(stack => stack.split('\n')[0]))]
+  }
+
+  return { page, phones, run, sharedFile, takeReports }
 }
 
 /**
