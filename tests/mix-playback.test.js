@@ -267,3 +267,11 @@ test('a take that starts stops playback, and nothing plays or buzzes while it ru
   assert.equal(peakOf((await listen(() => play(1000))).left), 0)
   assert.equal(phone.haptics.length, buzzes)
 })
+
+test('the sound check is told while a take plays, so that nobody chirps over it', async t => {
+  const { world, phone, play } = await openDesk(t, { seconds: 1, codec: 'blank', tracks: [{ samples: makeTone(300, 1) }] })
+  await play(500)
+  assert.equal(phone.state().soundCheck.isPlaying, true)
+  await world.run(1500)
+  assert.equal(phone.state().soundCheck.isPlaying, false)
+})

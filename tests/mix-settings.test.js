@@ -3,8 +3,10 @@ import { test } from 'node:test'
 import { getLastChange, getLevels, getMix, getSaveState, mixerActions } from '#core/mixer'
 import { getNotice } from '#core/notices'
 import { takesActions } from '#core/takes'
+import { gatherBand, gatherTake, recordTake } from '#simulator/band.js'
 import { makeTone } from './support/audio-rig.js'
 import { openDesk } from './support/desk.js'
+import { idOf, openBand } from './support/takes.js'
 
 async function openThree (t) {
   const desk = await openDesk(t, { seconds: 1, codec: 'blank', tracks: Array(3).fill({ samples: makeTone(300, 1) }) })
@@ -97,6 +99,24 @@ test('stored settings that make no sense fall back one by one', async t => {
   await world.finish(phone.device.storage.set(`mix/${take.id}`, { version: 2, asCaptured: true, strips: { [a]: { volume: 9, muted: 'no' }, [b]: null, [c]: { volume: 'x', pan: -3 } } }))
   await relaunch()
   assert.deepEqual([each('gain'), each('pan')], [[1.5, 1, 1], [0, 0, -1]])
+})
+
+test('the room’s next take starts from each member’s volume and pan, with mute and solo off', async t => {
+  const [world, ana, bo] = await openBand(t)
+  async function recordAndOpen () {
+    await recordTake(world, 2)
+    const takeId = await gatherTake(world)
+    ana.dispatch(mixerActions.opened(takeId))
+    await world.run(200)
+    return takeId
+  }
+  await recordAndOpen()
+  ana.dispatch(mixerActions.stripChanged({ deviceId: idOf(bo), volume: 0.6, pan: -0.4, muted: true, solo: true }))
+  ana.dispatch(mixerActions.closed())
+  await gatherBand(world)
+  const takeId = await recordAndOpen()
+  const settings = getMix(ana.state(), takeId).map(({ volume, pan, muted, solo }) => [volume, pan, muted, solo])
+  assert.deepEqual(settings, [[1, 0, false, false], [0.6, -0.4, false, false]])
 })
 
 test('deleting a take drops its mix and its export, even with a save under way', async t => {

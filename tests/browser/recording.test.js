@@ -81,6 +81,16 @@ test('the host sees a phone that is clipping or out of reach, and a member sees 
   await ana.sees('Close the room during the take?')
 })
 
+test('a phone that has recorded nothing is not told that its recording is safe', async t => {
+  const { phones: [ana, bo], run, pass } = await openLobby(t, 2)
+  await ana.tap('Record')
+  await pass(200)
+  await run(({ world }) => world.phones[1].call(20000))
+  await pass(4000)
+  await bo.sees('A call has the microphone')
+  assert.equal(await bo.screen.getByText(/is safe/).count(), 0)
+})
+
 test('acceptance 11: Wi-Fi goes off on the member during Gathering and is back within 60 s, and the transfer resumes and completes', async t => {
   const { phones: [ana, bo], run, pass } = await openLobby(t, 2)
   const progress = async () => Number(await rowOf(ana, 'Bo').getByRole('progressbar').getAttribute('aria-valuenow'))

@@ -98,6 +98,12 @@ test('a phone that only hears is placed by its distances, within the error that 
   }), { seed: 1, numRuns: 40 })
 })
 
+test('a faint chirp that was heard only once moves nothing', () => {
+  const spoil = { 'b>a': null, 'a>b': { lateMs: -90 } }
+  const solved = solveFully([A, B], [passOf('r', [A, B], { isClear: false, spoil })])
+  assert.deepEqual(solved.map(each => each.latencyMs), [0, 0])
+})
+
 test('reports place the phones that nothing else does, and give way to sweeps', () => {
   const reporting = BAND.map(phone => ({ ...phone, reportedLatencyMs: phone.ms + 1 }))
   assertWithin(0.01, reporting, solveFully(reporting, []))
