@@ -105,6 +105,18 @@ test('a skipped track stays on its phone when the host deletes the take', () => 
   { lengthMs: 1500, faults: [fault('date', HOST, 500, 0)] }
 )))
 
+test('members keep their tracks when the host dies before it could store the take', () => {
+  const faults = [fault('full disk', HOST, 0, 7000, { phase: 'countdown' }), fault('kill', HOST, 700, 8000, { phase: 'countdown' })]
+  return assertSurvives(planOf(3, ['ios', 'ios'], { lengthMs: 4000, faults }))
+})
+
+test('a headset that is plugged in just as the microphone comes back displaces no audio', async () => {
+  for (let afterMs = 700; afterMs <= 900; afterMs += 20) {
+    const faults = [fault('ring', MEMBER, 500, 630), fault('headset', MEMBER, 500 + afterMs, 0)]
+    await assertSurvives(planOf(3, ['android', 'ios'], { lengthMs: 2500, faults }))
+  }
+})
+
 for (let seed = 1; seed <= 10; seed++) {
   test(`no audio is lost in a drawn evening, seed ${seed}`, () => assertSurvives(drawPlan(seed)))
 }

@@ -2,7 +2,7 @@
 import { getTakes } from '#core/takes'
 import { marksOnDisk, readTake, spansOfMarks } from './audio.js'
 import { placeableTimes } from './clocks.js'
-import { owedAudio } from './owed.js'
+import { closingsThatForget, owedAudio } from './owed.js'
 import { MAX_LATENCY_MS } from './plan.js'
 import { intersect, showMs, showSpans, subtract, totalMs, union } from './spans.js'
 
@@ -31,6 +31,22 @@ async function playableTracks (world, phone, takeId) {
   const tracks = take ? await readTake(world, phone, take) : []
   const isReached = mark => mark.takeMs >= 0 && mark.takeMs <= take.durationMs
   return tracks.map(track => track.timing === 'none' ? track : { ...track, marks: track.marks.filter(isReached) })
+}
+
+/**
+ * The host must play the take. Only if it died before its disk would store any of it, and it has no such take, has it
+ * "left" as the specification has it: each member must then be able to play its own track.
+ */
+async function tracksToJudge ({ world, log }, take) {
+  const [host, ...members] = world.phones
+  if (take.isDeleted) return []
+  const isForgotten = closingsThatForget(log, take).length > 0 && !getTakes(host.state()).some(({ id }) => id === take.id)
+  if (!isForgotten) return playableTracks(world, host, take.id)
+  const tracks = []
+  for (const member of members) {
+    for (const track of await playableTracks(world, member, take.id)) tracks.push({ ...track, part: member.index })
+  }
+  return tracks
 }
 
 function judgePlacing ({ log, fail, counts }, take, tracks) {
@@ -99,7 +115,7 @@ function judgeUnplaced ({ log, fail, counts }, take, tracks, owed) {
 
 async function judgeTake (court, take, allMarks) {
   const { world, log, removals, counts } = court
-  const tracks = take.isDeleted ? [] : await playableTracks(world, world.phones[0], take.id)
+  const tracks = await tracksToJudge(court, take)
   const owed = []
   for (const phone of world.phones) {
     const onDisks = spansOfMarks(allMarks, phone.index)

@@ -95,12 +95,14 @@ export function mayForgetRoom (log, phone, [fromMs, toMs]) {
   return enteredMs > -Infinity && !couldStore(log, phone, enteredMs, fromMs)
 }
 
+/** The closings of the host's app that came before it could store anything of this take. */
+export const closingsThatForget = (log, take) =>
+  log.closed(HOST).filter(([from]) => from >= take.recordMs && !couldStore(log, HOST, take.recordMs, from))
+
 /** A take ends at Stop, when the host leaves, or when the host comes back without it. */
 function endOf (log, take) {
   const left = log.away(HOST).filter(([from]) => from > take.recordMs).map(([from]) => from)
-  const forgot = log.closed(HOST)
-    .filter(([from]) => from > take.recordMs && !couldStore(log, HOST, take.recordMs, from))
-    .map(([, to]) => to)
+  const forgot = closingsThatForget(log, take).map(([, to]) => to)
   return Math.min(take.stopMs, ...left, ...forgot)
 }
 

@@ -67,14 +67,19 @@ export function createTakeStore (device, readTakes) {
     cancelRetry?.()
     cancelRetry = errors.length > 0 ? clock.after(RETRY_MS, save) : null
     if (errors.length > 0 && !wasFailing) await explainFailure(device, errors[0])
-    return errors.length === 0
+    return errors
   }
 
   /** Resolves to whether every take, as it now stands, is on disk. */
-  const save = () => enqueue(writeChanges)
+  const save = async () => (await enqueue(writeChanges)).length === 0
 
   return {
     save,
+    /** As `save`, but it rejects with the first thing that the disk refused. */
+    async saveOrFail () {
+      const errors = await enqueue(writeChanges)
+      if (errors.length > 0) throw errors[0]
+    },
     isDiscarding: () => discardedTakes.size > 0,
     /** Notes a take that was read as it is, and so needs no writing. */
     markStored (take) {

@@ -134,7 +134,7 @@ export function createTrackIntake ({
     }
     for (const track of mismatched) reopen(track)
     if (mismatched.length > 0) return { outcome: 'mismatch', sourceIds: mismatched.map(track => track.sourceId) }
-    if (!await takeStore.save()) throw new Error('The take’s record could not be stored')
+    await takeStore.saveOrFail()
     return { outcome: 'receipt' }
   }
 

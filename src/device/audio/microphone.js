@@ -39,7 +39,8 @@ export function createMicrophone (
   // Our patch adds the fields after `buffer`. They come with the audio, so a change of stream is never out of order.
   const receive = asHandler(({ buffer, capturedAtMs, streamId, route, latencyMs }) => {
     if (!buffer) return
-    const hasRestarted = !isNewRecording && streamId !== stream.id
+    // Each start counts the id up by one, so a restart shows even if it came before a recording's first buffer.
+    const hasRestarted = stream !== null && streamId > stream.id + (isNewRecording ? 1 : 0)
     if (isNewRecording || hasRestarted) stream = { id: streamId, route, latency: createReportedLatency() }
     isNewRecording = false
     stream.latency.add(latencyMs)
