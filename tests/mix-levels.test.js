@@ -79,6 +79,12 @@ test('a phone that heard only hiss is not lifted, alone or beside a player', asy
   }
 })
 
+test('a quiet player who never rests is not taken for hiss', async t => {
+  const wavering = (_, frame) => gainOf(-55 + 1.1 * Math.sin(frame / 12000)) * Math.sin(2 * Math.PI * 310 * frame / SAMPLE_RATE)
+  const { phone, exportAs } = await openLevelled(t, [new Float32Array(SECONDS * SAMPLE_RATE).map(wavering)])
+  assertNear([measureFile(phone, (await exportAs('wav')).outputPath).lufs], [-16], 1)
+})
+
 test('a track that clipped is marked, and its M4A stays under full scale with every fader at 150%', async t => {
   const clipped = hiss(-3, 2).map((sample, frame) => Math.max(-1, Math.min(1, sample * Math.exp(-(frame % 24000) / 3000))))
   const { phone, take, idOf, set, exportAs } = await openLevelled(t, [clipped, part(730, -30)])
