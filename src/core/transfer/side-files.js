@@ -16,7 +16,7 @@ export async function measureSideFiles (files, trackId) {
   return Object.fromEntries(NAMES.map((name, i) => [name, sizes[i] ?? 0]))
 }
 
-/** Sends what lies beyond the lengths that the host holds, through `send(parts, bytes)`. */
+/** Sends what lies beyond the lengths that the host holds, through `send(parts, bytes)`, and waits for no answer. */
 export async function sendSideFiles (files, { id, frameCount }, held, send) {
   const sizes = await measureSideFiles(files, id)
   const offsets = { ...held }
@@ -32,7 +32,7 @@ export async function sendSideFiles (files, { id, frameCount }, held, send) {
     const contents = await Promise.all(
       parts.map(({ name, offset, length }) => files.read(pathOf(id, name), offset, length))
     )
-    await send(parts, contents.join(''))
+    send(parts, contents.join(''))
     for (const { name, length } of parts) offsets[name] += length
   }
 }

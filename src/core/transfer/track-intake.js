@@ -11,6 +11,7 @@ import {
   tracksOf
 } from '#core/takes'
 import { straightTimeMap, trimTimeMap } from '#core/time-map'
+import { wait } from '#core/utils'
 import { fitsAllowance } from './allowance.js'
 import { hashStart } from './hash-start.js'
 import { createFileReceiver } from './receive-file.js'
@@ -18,6 +19,8 @@ import { measureSideFiles, storeSideFiles } from './side-files.js'
 
 /** While the host records, other phones' tracks may not take the room that its own still needs. */
 const OWN_TRACK_BYTES = (TAKE_LIMIT_MS / 60000 + 5) * TRACK_BYTES_PER_MINUTE
+
+const OTHERS_FIRST_MS = 1000
 
 const REFUSED = { outcome: 'refused' }
 const STORED = { outcome: 'stored' }
@@ -125,6 +128,9 @@ export function createTrackIntake ({
 
   /** The member deletes its copy on a receipt. So each file is hashed now, and the record is on disk first. */
   async function verify (take, deviceId, { tracks }) {
+    // Hashing an hour holds the disk for a while, and the band is waiting for the others' last chunks.
+    const isAwaited = member => member.state === 'awaited' && member.deviceId !== take.hostDeviceId
+    if (take.band.some(isAwaited)) await wait(clock, OTHERS_FIRST_MS)
     const mismatched = []
     for (const { sourceId, size, hash } of tracks) {
       const track = findTrack(take, deviceId, sourceId)

@@ -49,12 +49,18 @@ export function createUploader ({ device: { clock, files }, services: { peers },
     async function sendTrack ({ track, size }, { isAfresh = false, onProgress = () => {} } = {}) {
       const sourceId = track.id
       const details = Object.fromEntries(TRACK_DETAILS.map(field => [field, track[field]]))
+      // Requests keep their order, so the audio need not wait a round trip for these answers.
+      const sideAnswers = []
+      function sendParts (parts, bytes) {
+        const answer = ask('track_files', { sourceId, parts }, ['stored'], bytes)
+        answer.catch(() => {}) // awaited below, unless a chunk has failed by then
+        sideAnswers.push(answer)
+      }
+
       const transport = createTrackTransport({
         async nextChunk () {
           const { nextChunk, held } = await ask('track_offer', { sourceId, size, track: details }, ['resume'])
-          await sendSideFiles(files, track, held, (parts, bytes) =>
-            ask('track_files', { sourceId, parts }, ['stored'], bytes)
-          )
+          await sendSideFiles(files, track, held, sendParts)
           return isAfresh ? 0 : nextChunk
         },
         async accept ({ bytes, ...chunk }) {
@@ -69,6 +75,7 @@ export function createUploader ({ device: { clock, files }, services: { peers },
         beforeChunk: waitForTurn
       })
       if (!isSent) throw new NotTakenError('refused')
+      await Promise.all(sideAnswers)
     }
 
     /** `afreshIds` are tracks whose file on the host failed its hash. */
