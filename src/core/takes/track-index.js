@@ -7,6 +7,8 @@ const ENTRY_BYTES = 4
 export const INDEX_BYTES_PER_SECOND = Math.ceil(ENTRY_BYTES * SAMPLE_RATE / PACKET_FRAMES / PACKETS_PER_ENTRY)
 /** An AAC packet of one channel holds at most 768 bytes, after its header. */
 const MAX_ENTRY_SPAN = PACKETS_PER_ENTRY * 1024
+/** A power cut can zero an entry from its second byte on. What is left of it is less than this. */
+const MIN_ENTRY_SPAN = 256
 const SCAN_BYTES = 256 * 1024
 
 export const indexEntry = offset =>
@@ -21,7 +23,7 @@ function soundEntries (index, byteLength) {
       (index.charCodeAt(at + 1) << 8) |
       (index.charCodeAt(at + 2) << 16) |
       (index.charCodeAt(at + 3) << 24)
-    if (offset <= last || offset > last + MAX_ENTRY_SPAN || offset >= byteLength) break
+    if (offset < last + MIN_ENTRY_SPAN || offset > last + MAX_ENTRY_SPAN || offset >= byteLength) break
     offsets.push(last = offset)
   }
   return offsets
