@@ -30,6 +30,18 @@ test('audio and index cut anywhere still give every whole packet, by number', as
   }), { seed: 1, numRuns: 200 })
 })
 
+test('an index that is zeroed from any byte on still gives the whole track', async () => {
+  const files = createMemoryFiles()
+  const packets = Array.from({ length: 300 }, (_, number) => packetOf(341, number)).flat()
+  await createTrackAppender(files, 'id').addPackets(Uint8Array.from(packets))
+  const index = files.held.get(paths.index)
+  for (let kept = 0; kept < index.length; kept++) {
+    files.held.set(paths.index, index.slice(0, kept).padEnd(index.length, '\0'))
+    const measured = await measureAudio(files, { id: 'id', filePath: paths.audio })
+    assert.deepEqual(measured, { byteLength: packets.length, frameCount: 299 * 1024 }, `from byte ${kept}`)
+  }
+})
+
 test('peaks are 200 a minute, whatever the size of each write', async () => {
   const files = createMemoryFiles()
   const appender = createTrackAppender(files, 'id')
