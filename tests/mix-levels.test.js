@@ -5,23 +5,23 @@ import { getLevels, mixerActions } from '#core/mixer'
 import { trackPaths } from '#core/takes'
 import { SAMPLE_RATE } from '#core/utils'
 import { measureFile } from '#simulator/audio/ebur128.js'
+import { dbToGain } from '#simulator/audio/room/acoustics.js'
 import { createRandom } from '#simulator/random.js'
 import { openDesk } from './support/desk.js'
 import { between, peakOf, toDb, toneLevel } from './support/sound.js'
 
 const SECONDS = 6
 const PITCHES_HZ = [310, 730, 1270]
-const gainOf = db => 10 ** (db / 20)
 
 function hiss (db, seed) {
   const random = createRandom(seed)
-  return Float32Array.from({ length: SECONDS * SAMPLE_RATE }, () => gainOf(db) * random.normal())
+  return Float32Array.from({ length: SECONDS * SAMPLE_RATE }, () => dbToGain(db) * random.normal())
 }
 
 /** A note for four seconds, between rests. */
 const part = (hz, db) => hiss(-90, hz).map((noise, frame) => {
   const seconds = frame / SAMPLE_RATE
-  return noise + (seconds >= 1 && seconds < 5 ? gainOf(db) * Math.sin(2 * Math.PI * hz * seconds) : 0)
+  return noise + (seconds >= 1 && seconds < 5 ? dbToGain(db) * Math.sin(2 * Math.PI * hz * seconds) : 0)
 })
 
 const openLevelled = (t, sounds, options) =>
@@ -80,7 +80,7 @@ test('a phone that heard only hiss is not lifted, alone or beside a player', asy
 })
 
 test('a quiet player who never rests is not taken for hiss', async t => {
-  const wavering = (_, frame) => gainOf(-55 + 1.1 * Math.sin(frame / 12000)) * Math.sin(2 * Math.PI * 310 * frame / SAMPLE_RATE)
+  const wavering = (_, frame) => dbToGain(-55 + 1.1 * Math.sin(frame / 12000)) * Math.sin(2 * Math.PI * 310 * frame / SAMPLE_RATE)
   const { phone, exportAs } = await openLevelled(t, [new Float32Array(SECONDS * SAMPLE_RATE).map(wavering)])
   assertNear([measureFile(phone, (await exportAs('wav')).outputPath).lufs], [-16], 1)
 })
